@@ -1,0 +1,9 @@
+import type { Clock } from './Clock';
+
+export const systemClock: Clock = {
+  getTimeMs: () => Date.now(),
+  setTimeout(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};

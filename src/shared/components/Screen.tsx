@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing, type Tone } from '../constants/theme';
+import { ScreenBackdrop } from './ScreenBackdrop';
+
+type Props = {
+  header?: ReactNode;
+  /** Pinned under the content and above the keyboard. */
+  footer?: ReactNode;
+  /** False when the child is a list that scrolls by itself. */
+  isScrollable?: boolean;
+  backdropTone?: Tone;
+  children: ReactNode;
+};
+
+/** The frame of every screen that has no map. */
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  backdropTone,
+  children,
+}: Props) {
+  const insets = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: Math.max(insets.bottom, spacing.md),
+  };
+  return (
+    <View style={[styles.screen, safeArea]}>
+      {backdropTone && <ScreenBackdrop tone={backdropTone} />}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.sm}
+        style={styles.fill}
+      >
+        {header}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: 12,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+  },
+});

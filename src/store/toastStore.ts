@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+
+interface ToastState {
+  /** An object, so that showing the same message twice restarts its timer. */
+  toast: { message: string } | null;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null }));
+
+export function showToast(message: string): void {
+  useToastStore.setState({ toast: { message } });
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
