@@ -1,0 +1,43 @@
+import type { AppleSignIn } from '../../src/platform/auth/AppleSignIn';
+import { Button } from '../../src/shared/components/Button';
+import { colors } from '../../src/shared/constants/theme';
+import type { DevServerClient } from './devServerClient';
+
+const WHITE_BUTTON_STYLE = { backgroundColor: colors.text };
+
+function FakeAppleButton({ onPress }: { onPress: () => void }) {
+  return (
+    <Button
+      label="Sign in with Apple"
+      icon="apple"
+      onPress={onPress}
+      style={WHITE_BUTTON_STYLE}
+    />
+  );
+}
+
+export interface FakeAppleSignIn extends AppleSignIn {
+  isCancelled: boolean;
+}
+
+export function createFakeAppleSignIn(
+  issuer: Pick<DevServerClient, 'issueAppleIdentityToken'>,
+): FakeAppleSignIn {
+  const appleSignIn: FakeAppleSignIn = {
+    isSupported: true,
+    isCancelled: false,
+    Button: FakeAppleButton,
+    async requestCredential() {
+      if (appleSignIn.isCancelled) {
+        return null;
+      }
+      const nonce = `fake-nonce-${Date.now()}-${Math.random()}`;
+      return {
+        identityToken: await issuer.issueAppleIdentityToken(nonce),
+        authorizationCode: 'fake-authorization-code',
+        nonce,
+      };
+    },
+  };
+  return appleSignIn;
+}
