@@ -20,3 +20,18 @@ class ApiError(Exception):
         super().__init__(message)
         self.message = message
         self.headers = headers
+
+
+class NotFoundError(ApiError):
+    status_code = 404
+    code = "not_found"
+
+
+class ServiceUnavailableError(ApiError):
+    """A dependency is down. The same request may succeed later."""
+
+    status_code = 503
+    code = "service_unavailable"
+
+    def __init__(self, message: str) -> None:
+        super().__init__(message, {"Retry-After": "2"})

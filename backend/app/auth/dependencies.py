@@ -1,0 +1,65 @@
+"""Authentication and the rate limits that depend on who is calling."""
+
+from ipaddress import IPv6Address, IPv6Network, ip_address
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from app.auth.errors import UnauthorizedError
+from app.auth.sessions import Principal, authenticate_token
+from app.profiles.models import Profile
+from app.services import Services, ServicesDep
+
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
+
+BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+def admit_token(services: Services, token: str) -> Principal:
+    """Authenticate `token` and count the request against its account's rate limit."""
+    principal = authenticate_token(services.engine, services.settings, token)
+    services.rate_limiter.consume(
+        services.settings.account_rate_limit, f"account:{principal.profile.id}"
+    )
+    return principal
+
+
+def get_principal(credentials: BearerDep, services: ServicesDep) -> Principal:
+    if credentials is None:
+        raise UnauthorizedError("The Authorization header has no bearer token.")
+    return admit_token(services, credentials.credentials)
+
+
+PrincipalDep = Annotated[Principal, Depends(get_principal)]
+
+
+async def get_current_profile(principal: PrincipalDep) -> Profile:
+    """Return a read-only snapshot. To change the profile, use `AccountWriteDep`."""
+    return principal.profile
+
+
+CurrentProfileDep = Annotated[Profile, Depends(get_current_profile)]
+
+
+def get_client_key(host: str) -> str:
+    """Identify an IPv6 client by its network, since one subscriber holds a whole /64."""
+    try:
+        address = ip_address(host)
+    except ValueError:
+        return host
+    if not isinstance(address, IPv6Address):
+        return host
+    if address.ipv4_mapped:
+        return str(address.ipv4_mapped)
+    return str(IPv6Network((address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False))
+
+
+def limit_sign_in_requests(request: Request, services: ServicesDep) -> None:
+    client_key = get_client_key(request.client.host if request.client else "unknown")
+    services.rate_limiter.consume(services.settings.sign_in_rate_limit, f"sign-in:{client_key}")
+
+
+def limit_practice_requests(profile: CurrentProfileDep, services: ServicesDep) -> None:
+    """Apply the lower limit of the endpoints that search for or match a whole route."""
+    services.rate_limiter.consume(services.settings.practice_rate_limit, f"practice:{profile.id}")

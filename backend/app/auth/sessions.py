@@ -1,0 +1,87 @@
+"""Session tokens: JWTs that are valid only while their `AuthSession` row exists."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import Engine, bindparam
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col, delete, select
+
+from app.auth.errors import UnauthorizedError
+from app.auth.keys import derive_key
+from app.auth.models import AuthSession
+from app.auth.schemas import SessionToken
+from app.clock import get_current_time
+from app.config import Settings
+from app.database import open_session
+from app.profiles.models import Profile
+
+SESSION_LIFETIME = timedelta(days=365)
+TOKEN_ALGORITHM = "HS256"
+TOKEN_AUDIENCE = "steadyway-api"
+
+# Built once, because it runs on every request.
+PROFILE_BY_SESSION_ID = (
+    select(Profile).join(AuthSession).where(col(AuthSession.id) == bindparam("session_id"))
+)
+
+
+@dataclass(frozen=True)
+class Principal:
+    session_id: UUID
+    profile: Profile
+
+
+def get_or_create_profile(
+    session: Session, *, email: str | None = None, apple_subject: str | None = None
+) -> Profile:
+    """Find the account by its one identifier. Safe against a concurrent first sign-in."""
+    fields = Profile(email=email, apple_subject=apple_subject).model_dump()
+    session.exec(insert(Profile).values(fields).on_conflict_do_nothing())
+    statement = select(Profile).where(
+        Profile.email == email, Profile.apple_subject == apple_subject
+    )
+    return session.exec(statement).one()
+
+
+def create_session_token(session: Session, settings: Settings, user_id: UUID) -> SessionToken:
+    auth_session = AuthSession(user_id=user_id, expires_at=get_current_time() + SESSION_LIFETIME)
+    session.add(auth_session)
+    claims = {
+        "sub": str(user_id),
+        "jti": str(auth_session.id),
+        "aud": TOKEN_AUDIENCE,
+        "exp": auth_session.expires_at,
+    }
+    token = jwt.encode(claims, derive_key(settings, "session_token"), TOKEN_ALGORITHM)
+    return SessionToken(token=token, account_id=user_id)
+
+
+def authenticate_token(engine: Engine, settings: Settings, token: str) -> Principal:
+    try:
+        claims = jwt.decode(
+            token,
+            derive_key(settings, "session_token"),
+            algorithms=[TOKEN_ALGORITHM],
+            audience=TOKEN_AUDIENCE,
+            options={"require": ["exp", "jti"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("The session token is invalid or has expired.") from error
+    session_id = UUID(claims["jti"])
+    # A session of its own, so that no connection is held while a route is computed.
+    with open_session(engine) as session:
+        profile = session.exec(PROFILE_BY_SESSION_ID, params={"session_id": session_id}).first()
+    if profile is None:
+        raise UnauthorizedError("The session has been revoked.")
+    return Principal(session_id, profile)
+
+
+def revoke_session(session: Session, session_id: UUID) -> None:
+    session.exec(delete(AuthSession).where(col(AuthSession.id) == session_id))
+
+
+def purge_expired_sessions(session: Session) -> None:
+    session.exec(delete(AuthSession).where(col(AuthSession.expires_at) < get_current_time()))

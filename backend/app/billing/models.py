@@ -1,0 +1,20 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import Field, SQLModel
+
+from app.billing.gateway import ProductId, Store
+from app.columns import create_enum_type
+
+
+class Subscription(SQLModel, table=True):
+    """A store subscription as last verified. Its key binds it to one account."""
+
+    store: Store = Field(primary_key=True, sa_type=create_enum_type(Store))
+    reference: str = Field(primary_key=True)
+    user_id: UUID = Field(foreign_key="profile.id", ondelete="CASCADE", index=True)
+    product_id: ProductId = Field(sa_type=create_enum_type(ProductId))
+    is_active: bool
+    expires_at: datetime | None
+    verified_at: datetime
+    next_check_at: datetime | None = Field(index=True)

@@ -1,0 +1,54 @@
+"""The scheduled check for renewals, expiries and refunds."""
+
+import logging
+from datetime import timedelta
+
+from sqlmodel import col, select
+
+from app.billing import service
+from app.billing.errors import InvalidProofError, StoreUnavailableError
+from app.billing.gateway import Store
+from app.billing.models import Subscription
+from app.clock import get_current_time
+from app.database import open_session
+from app.services import Services
+
+logger = logging.getLogger(__name__)
+
+BATCH_SIZE = 500
+UNVERIFIED_ENTITLEMENT_LIFETIME = timedelta(days=7)
+
+
+def recheck_subscription(services: Services, store: Store, reference: str) -> None:
+    with open_session(services.engine) as session:
+        subscription = service.lock_subscription(session, store, reference)
+        now = get_current_time()
+        # Another worker may have checked it since the batch was selected.
+        if not subscription or not subscription.next_check_at or subscription.next_check_at > now:
+            return
+        try:
+            status = service.get_gateway(services, store).fetch_status(reference)
+        except InvalidProofError:
+            subscription.is_active = False
+            subscription.next_check_at = None
+        except StoreUnavailableError as error:
+            logger.warning("Subscription check failed: %s", error.message)
+            if now - subscription.verified_at > UNVERIFIED_ENTITLEMENT_LIFETIME:
+                subscription.is_active = False
+            subscription.next_check_at = now + service.OVERDUE_CHECK_INTERVAL
+        else:
+            service.apply_status(subscription, status)
+        service.commit_entitlements(session, services, {subscription.user_id})
+
+
+def recheck_due_subscriptions(services: Services) -> None:
+    statement = (
+        select(Subscription.store, Subscription.reference)
+        .where(col(Subscription.next_check_at) <= get_current_time())
+        .order_by(col(Subscription.next_check_at))
+        .limit(BATCH_SIZE)
+    )
+    with open_session(services.engine) as session:
+        due_keys = session.exec(statement).all()
+    for store, reference in due_keys:
+        recheck_subscription(services, store, reference)

@@ -1,0 +1,65 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Path, Query
+
+from app.auth.dependencies import CurrentProfileDep
+from app.database import SessionDep
+from app.drives import service
+from app.drives.cursor import CURSOR_PATTERN
+from app.drives.models import Drive
+from app.drives.schemas import DrivePage, DrivePublic, DriveUpsert, ExposureCompletionPublic
+from app.live_updates.schemas import Resource
+from app.writes.dependencies import AccountWriteDep
+
+router = APIRouter(tags=["drives"])
+
+DriveId = Annotated[UUID, Path(alias="id")]
+
+
+@router.get("/drives")
+def list_drives(
+    profile: CurrentProfileDep,
+    session: SessionDep,
+    limit: Annotated[int, Query(ge=1, le=100)] = 30,
+    cursor: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
+    is_practice_only: bool = False,
+) -> DrivePage:
+    """List drives, newest first. `cursor` is the previous page's `next_cursor`."""
+    return service.get_drive_page(session, profile.id, limit, cursor, is_practice_only)
+
+
+@router.post("/drives")
+def upsert_drive(fields: DriveUpsert, write: AccountWriteDep) -> DrivePublic:
+    """Create or replace a drive. A deleted id is 410 `deleted`."""
+    write.lock_profile()
+    write.reject_deleted_id(fields.id)
+    if not write.claim_idempotency_key():
+        return DrivePublic.model_validate(
+            service.get_drive(write.session, write.user_id, fields.id)
+        )
+    drive = service.upsert_drive(write.session, write.user_id, fields)
+    if service.record_completion(write.session, drive):
+        write.commit(Resource.DRIVES, Resource.COMPLETIONS)
+    else:
+        write.commit(Resource.DRIVES)
+    return DrivePublic.model_validate(drive)
+
+
+@router.get("/drives/{id}")
+def get_drive(drive_id: DriveId, profile: CurrentProfileDep, session: SessionDep) -> DrivePublic:
+    return DrivePublic.model_validate(service.get_drive(session, profile.id, drive_id))
+
+
+@router.delete("/drives/{id}", status_code=204)
+def delete_drive(drive_id: DriveId, write: AccountWriteDep) -> None:
+    write.lock_profile()
+    write.delete_row(Drive, drive_id)
+    write.commit(Resource.DRIVES)
+
+
+@router.get("/exposure/completions")
+def list_exposure_completions(
+    profile: CurrentProfileDep, session: SessionDep
+) -> list[ExposureCompletionPublic]:
+    return service.list_completions(session, profile.id)

@@ -1,0 +1,78 @@
+from uuid import UUID
+
+from sqlmodel import Session, col, select, tuple_
+
+from app.drives.cursor import decode_cursor, encode_cursor
+from app.drives.models import Drive, ExposureCompletion
+from app.drives.schemas import DrivePage, DrivePublic, DriveUpsert, ExposureCompletionPublic
+from app.errors import NotFoundError
+
+MIN_COMPLETION_PERCENT = 80
+
+
+def list_drives(
+    session: Session,
+    user_id: UUID,
+    *,
+    limit: int | None = None,
+    cursor: str | None = None,
+    is_practice_only: bool = False,
+) -> list[DrivePublic]:
+    statement = (
+        select(Drive)
+        .where(Drive.user_id == user_id)
+        .order_by(col(Drive.started_at).desc(), col(Drive.id).desc())
+        .limit(limit)
+    )
+    if cursor is not None:
+        sort_key = tuple_(col(Drive.started_at), col(Drive.id))
+        statement = statement.where(sort_key < decode_cursor(cursor))
+    if is_practice_only:
+        statement = statement.where(col(Drive.exposure_level).is_not(None))
+    return [DrivePublic.model_validate(drive) for drive in session.exec(statement)]
+
+
+def get_drive_page(
+    session: Session, user_id: UUID, limit: int, cursor: str | None, is_practice_only: bool
+) -> DrivePage:
+    drives = list_drives(
+        session, user_id, limit=limit + 1, cursor=cursor, is_practice_only=is_practice_only
+    )
+    next_cursor = encode_cursor(drives[limit - 1]) if len(drives) > limit else None
+    return DrivePage(items=drives[:limit], next_cursor=next_cursor)
+
+
+def get_drive(session: Session, user_id: UUID, drive_id: UUID) -> Drive:
+    drive = session.get(Drive, (user_id, drive_id))
+    if drive is None:
+        raise NotFoundError(f"No Drive has id {drive_id}.")
+    return drive
+
+
+def upsert_drive(session: Session, user_id: UUID, fields: DriveUpsert) -> Drive:
+    return session.merge(Drive(user_id=user_id, **fields.model_dump()))
+
+
+def record_completion(session: Session, drive: Drive) -> bool:
+    """Count a qualifying practice drive once. Return whether it was counted by this call."""
+    has_covered_route = (
+        drive.planned_distance_m > 0
+        and drive.distance_m * 100 >= drive.planned_distance_m * MIN_COMPLETION_PERCENT
+    )
+    if drive.exposure_level is None or not drive.completed or not has_covered_route:
+        return False
+    if session.get(ExposureCompletion, (drive.user_id, drive.id)) is not None:
+        return False
+    session.add(
+        ExposureCompletion(user_id=drive.user_id, drive_id=drive.id, level=drive.exposure_level)
+    )
+    return True
+
+
+def list_completions(session: Session, user_id: UUID) -> list[ExposureCompletionPublic]:
+    statement = (
+        select(ExposureCompletion)
+        .where(ExposureCompletion.user_id == user_id)
+        .order_by(col(ExposureCompletion.level), col(ExposureCompletion.drive_id))
+    )
+    return [ExposureCompletionPublic.model_validate(row) for row in session.exec(statement)]

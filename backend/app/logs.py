@@ -1,0 +1,113 @@
+"""Logging that omits coordinates, search text, email addresses and notes.
+
+Those reach logs through request URLs and exception messages, so neither is ever written.
+"""
+
+import copy
+import logging
+import re
+import time
+import traceback
+from collections.abc import Mapping
+
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+access_logger = logging.getLogger("app.access")
+
+LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s %(message)s"
+QUERY_STRING_PATTERN = re.compile(r"\?[^\s\"]+")
+# Celery passes these to its log calls already converted to text.
+CELERY_PRIVATE_FIELDS = frozenset({"args", "kwargs", "exc", "traceback", "return_value"})
+
+
+def describe_exception(error: BaseException) -> str:
+    """Return the type, and for a database error its SQLSTATE, in place of the message."""
+    sqlstate = getattr(error, "sqlstate", None)
+    name = f"{type(error).__module__}.{type(error).__qualname__}"
+    return f"{name} (SQLSTATE {sqlstate})" if sqlstate else name
+
+
+def format_traceback(error: BaseException) -> str:
+    """Return the frames of `error`, then those of its causes and of its group's members."""
+    sections: list[str] = []
+    visited_ids: set[int] = set()
+    pending_errors = [error]
+    while pending_errors:
+        current = pending_errors.pop()
+        if id(current) in visited_ids:
+            continue
+        visited_ids.add(id(current))
+        frames = "".join(traceback.format_tb(current.__traceback__))
+        sections.append(f"{describe_exception(current)}\n{frames}")
+        if isinstance(current, BaseExceptionGroup):
+            pending_errors.extend(current.exceptions)
+        if (cause := current.__cause__ or current.__context__) is not None:
+            pending_errors.append(cause)
+    return "Caused by ".join(sections).rstrip()
+
+
+def redact_argument(argument: object) -> object:
+    return describe_exception(argument) if isinstance(argument, BaseException) else argument
+
+
+class RedactingFormatter(logging.Formatter):
+    def format(self, record: logging.LogRecord) -> str:
+        record = copy.copy(record)
+        record.msg = redact_argument(record.msg)
+        if isinstance(record.args, Mapping):
+            record.args = {
+                name: "[redacted]" if name in CELERY_PRIVATE_FIELDS else redact_argument(value)
+                for name, value in record.args.items()
+            }
+        elif record.args:
+            record.args = tuple(map(redact_argument, record.args))
+        error = record.exc_info[1] if record.exc_info else None
+        record.exc_info = None
+        record.exc_text = format_traceback(error) if error else None
+        return QUERY_STRING_PATTERN.sub("", super().format(record))
+
+
+def configure_logging(level: str) -> None:
+    handler = logging.StreamHandler()
+    handler.setFormatter(RedactingFormatter(LOG_FORMAT))
+    # `level` applies to our loggers only: libraries log payloads and URLs at lower levels.
+    logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
+    logging.getLogger("app").setLevel(level)
+    for name in ("uvicorn", "uvicorn.error"):
+        uvicorn_logger = logging.getLogger(name)
+        uvicorn_logger.handlers.clear()
+        uvicorn_logger.propagate = True
+        uvicorn_logger.setLevel(max(logging.INFO, logging.getLevelNamesMapping()[level]))
+    uvicorn_access_logger = logging.getLogger("uvicorn.access")
+    uvicorn_access_logger.handlers.clear()
+    uvicorn_access_logger.propagate = False
+
+
+class AccessLogMiddleware:
+    """Replaces uvicorn's access log, naming the route's template in place of the URL."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+
+        start_time = time.perf_counter()
+        status_code = 500
+
+        async def send_and_record_status(message: Message) -> None:
+            nonlocal status_code
+            if message["type"] == "http.response.start":
+                status_code = message["status"]
+            await send(message)
+
+        try:
+            await self.app(scope, receive, send_and_record_status)
+        finally:
+            route_template = getattr(scope.get("route"), "path", "-")
+            duration_ms = (time.perf_counter() - start_time) * 1000
+            access_logger.info(
+                "%s %s %d %.1f ms", scope["method"], route_template, status_code, duration_ms
+            )

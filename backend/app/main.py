@@ -1,0 +1,79 @@
+"""The API application. Serve it with `uvicorn --factory app.main:create_production_app`."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from app import health
+from app.account.router import router as account_router
+from app.auth.router import router as auth_router
+from app.billing.router import router as billing_router
+from app.config import Settings
+from app.database import MAX_REQUEST_SESSIONS
+from app.drives.router import router as drives_router
+from app.error_handlers import register_error_handlers
+from app.errors import ErrorResponse
+from app.live_updates.hub import LiveUpdateHub
+from app.live_updates.router import router as live_updates_router
+from app.logs import AccessLogMiddleware, configure_logging
+from app.places.router import router as places_router
+from app.profiles.router import router as profiles_router
+from app.request_limits import BodySizeLimitMiddleware, ConcurrencyLimitMiddleware
+from app.services import Integrations, create_services
+
+
+@asynccontextmanager
+async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.live_update_hub.close()
+    app.state.services.redis.close()
+    app.state.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Declare the routes. This needs no settings, so it can generate the OpenAPI document."""
+    app = FastAPI(
+        title="Steadyway API",
+        version="1.0.0",
+        lifespan=manage_connections,
+        docs=None,
+        redirect_slashes=False,
+        # Spans and log records would carry URLs, request values and exception messages.
+        telemetry={"tracing": False, "logs": False, "metrics": False},
+        generate_unique_id_function=lambda route: route.name,
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "The request was refused."},
+            "5XX": {"model": ErrorResponse, "description": "The request can be retried."},
+        },
+    )
+    register_error_handlers(app)
+    app.include_router(health.router)
+    app.include_router(auth_router)
+    app.include_router(profiles_router)
+    app.include_router(places_router)
+    app.include_router(drives_router)
+    app.include_router(billing_router)
+    app.include_router(account_router)
+    app.include_router(live_updates_router)
+    return app
+
+
+def create_app(settings: Settings, integrations: Integrations | None = None) -> FastAPI:
+    app = create_api()
+    app.state.settings = settings
+    app.state.services = create_services(settings, integrations)
+    app.state.engine = app.state.services.engine
+    app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSIONS)
+    app.state.live_update_hub = LiveUpdateHub(settings.redis_url, settings.redis_key_prefix)
+    app.add_middleware(BodySizeLimitMiddleware)
+    app.add_middleware(ConcurrencyLimitMiddleware, max_requests=settings.max_concurrent_requests)
+    app.add_middleware(AccessLogMiddleware)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    settings = Settings()
+    configure_logging(settings.log_level)
+    return create_app(settings)

@@ -1,0 +1,42 @@
+from uuid import UUID
+
+from sqlmodel import Session, col, func, select
+
+from app.errors import ApiError, NotFoundError
+from app.places.models import SavedPlace
+from app.places.schemas import SavedPlaceCreate, SavedPlacePublic
+
+MAX_PLACES_PER_ACCOUNT = 1000
+
+
+class PlaceLimitReachedError(ApiError):
+    status_code = 409
+    code = "place_limit_reached"
+
+
+def list_places(session: Session, user_id: UUID) -> list[SavedPlacePublic]:
+    statement = (
+        select(SavedPlace)
+        .where(SavedPlace.user_id == user_id)
+        .order_by(col(SavedPlace.created_at), col(SavedPlace.id))
+    )
+    return [SavedPlacePublic.model_validate(place) for place in session.exec(statement)]
+
+
+def get_place(session: Session, user_id: UUID, saved_place_id: UUID) -> SavedPlace:
+    place = session.get(SavedPlace, (user_id, saved_place_id))
+    if place is None:
+        raise NotFoundError(f"No SavedPlace has id {saved_place_id}.")
+    return place
+
+
+def create_place(session: Session, user_id: UUID, fields: SavedPlaceCreate) -> SavedPlace:
+    """Return an existing place unchanged, so that a late duplicate cannot undo a rename."""
+    if existing_place := session.get(SavedPlace, (user_id, fields.id)):
+        return existing_place
+    place_count = session.exec(select(func.count()).where(SavedPlace.user_id == user_id)).one()
+    if place_count >= MAX_PLACES_PER_ACCOUNT:
+        raise PlaceLimitReachedError(f"An account holds at most {MAX_PLACES_PER_ACCOUNT} places.")
+    place = SavedPlace(user_id=user_id, **fields.model_dump())
+    session.add(place)
+    return place

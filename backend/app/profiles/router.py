@@ -1,0 +1,24 @@
+from fastapi import APIRouter
+
+from app.auth.dependencies import CurrentProfileDep
+from app.live_updates.schemas import Resource
+from app.profiles import service
+from app.profiles.schemas import ProfilePublic, ProfileUpdate
+from app.writes.dependencies import AccountWriteDep
+
+router = APIRouter(prefix="/profile", tags=["profile"])
+
+
+@router.get("")
+async def get_profile(profile: CurrentProfileDep) -> ProfilePublic:
+    return ProfilePublic.model_validate(profile)
+
+
+@router.patch("")
+def update_profile(update: ProfileUpdate, write: AccountWriteDep) -> ProfilePublic:
+    """Choosing a premium voice without a subscription is 403 `premium_required`."""
+    profile = write.lock_profile()
+    if write.claim_idempotency_key():
+        service.apply_profile_update(profile, update)
+        write.commit(Resource.PROFILE)
+    return ProfilePublic.model_validate(profile)

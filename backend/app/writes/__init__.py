@@ -1,0 +1,1 @@
+"""What makes a queued write safe to deliver late, twice or concurrently."""
