@@ -1,0 +1,141 @@
+"""Fetches a bounded set of entries that may match a query, whatever the size of the index."""
+
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass
+
+from sqlalchemy import Connection, text
+
+from app.geo import Point
+from app.search.index_keys import (
+    CONTEXT_FIELD,
+    LOCAL_CELL_DEG,
+    MIN_KEY_LENGTH,
+    NAME_FIELD,
+    PROMINENT_KEY,
+    REGIONAL_CELL_DEG,
+    build_neighbourhood_keys,
+    build_word_key,
+)
+from app.search.models import House
+from app.search.query import ParsedQuery
+from app.search.schemas import PlaceKind
+
+MAX_SCANNED_ROW_COUNT = 1000
+MAX_CANDIDATES_PER_LOOKUP = 30
+
+# The ORDER BY approximates `ranking.py`, which scores the survivors properly.
+FETCH_CANDIDATES = text("""
+    SELECT DISTINCT ON (id)
+        place_id, kind, name, address, locality, lat, lng, importance, names, keywords, context,
+        houses -> CAST(:house_number AS text) AS house
+    FROM unnest(CAST(:lookups AS tsquery[])) AS lookup, LATERAL (
+        SELECT * FROM (
+            SELECT * FROM search_entry
+            WHERE keys @@ lookup AND version_id = :version_id
+            LIMIT :max_scanned_row_count
+        ) AS scanned
+        ORDER BY
+            0.35 * importance
+            + 0.3 * CAST(CAST(:name AS text) = ANY(names) AS integer)
+            + 0.15 * CAST(starts_with(names[1], :first_word) AS integer)
+            - 0.004 * length(name)
+            - coalesce(0.1 * ln(1 + 55 * (point(lng * 0.6, lat) <-> point(:lng * 0.6, :lat))), 0)
+            DESC
+        LIMIT :max_candidate_count
+    ) AS best
+""")
+
+
+@dataclass(frozen=True, slots=True)
+class Candidate:
+    place_id: str
+    kind: PlaceKind
+    name: str
+    address: str
+    locality: str
+    lat: float
+    lng: float
+    importance: float
+    names: list[str]
+    keywords: list[str]
+    context: str
+    house: House | None
+    """The house with the query's number, if the entry has one."""
+
+
+@dataclass(frozen=True)
+class CandidateSource:
+    connection: Connection
+    version_id: str
+    query: ParsedQuery
+    origin: Point | None
+
+    def fetch_candidates(
+        self, words: Sequence[str], corrections: Mapping[str, Sequence[str]]
+    ) -> list[Candidate]:
+        """Return entries that have each of `words`, or one of its `corrections`."""
+        if len(words) > 1 and len(words[-1]) < MIN_KEY_LENGTH:
+            words = words[:-1]
+        conditions = _build_text_conditions([[word, *corrections.get(word, ())] for word in words])
+        scopes = [[PROMINENT_KEY]]
+        if self.origin:
+            scopes += [
+                build_neighbourhood_keys(self.origin, size_deg)
+                for size_deg in (LOCAL_CELL_DEG, REGIONAL_CELL_DEG)
+            ]
+        candidates = self._run_lookups(
+            [f"{condition} & {_join_keys(scope)}" for condition in conditions for scope in scopes]
+        )
+        # A lookup with no scope is slow for exactly those words that match plenty nearby.
+        if not self.origin or len(candidates) < MAX_CANDIDATES_PER_LOOKUP:
+            candidates += self._run_lookups(conditions)
+        return candidates
+
+    def _run_lookups(self, lookups: Sequence[str]) -> list[Candidate]:
+        parameters = {
+            "lookups": lookups,
+            "version_id": self.version_id,
+            "name": " ".join(self.query.words),
+            "first_word": self.query.words[0],
+            "house_number": self.query.house_number,
+            "lat": self.origin and self.origin.lat,
+            "lng": self.origin and self.origin.lng,
+            "max_scanned_row_count": MAX_SCANNED_ROW_COUNT,
+            "max_candidate_count": MAX_CANDIDATES_PER_LOOKUP,
+        }
+        return [
+            Candidate(
+                **dict(
+                    row, kind=PlaceKind(row["kind"]), house=row["house"] and House(*row["house"])
+                )
+            )
+            for row in self.connection.execute(FETCH_CANDIDATES, parameters).mappings()
+        ]
+
+
+def _build_text_conditions(spellings_by_word: Sequence[Sequence[str]]) -> list[str]:
+    """Return tsquery texts for every word in the name, and for some words in the context.
+
+    They are looked up separately so that the roads in Bristol cannot displace "Bristol Road".
+    """
+    in_name = [_join_word_keys(spellings, NAME_FIELD) for spellings in spellings_by_word]
+    if len(in_name) == 1:
+        return in_name
+    in_any_field = [
+        _join_word_keys(spellings, NAME_FIELD, CONTEXT_FIELD) for spellings in spellings_by_word
+    ]
+    starts_or_ends_in_name = f"({in_name[0]} | {in_name[-1]})"
+    return [" & ".join(in_name), " & ".join([starts_or_ends_in_name, *in_any_field])]
+
+
+def _join_word_keys(spellings: Sequence[str], *fields: str) -> str:
+    # The singular finds "Tesco" from "tescos".
+    singulars = [word.removesuffix("s") for word in spellings[:1] if len(word) > 3]
+    return _join_keys(
+        {build_word_key(field, word) for field in fields for word in (*spellings, *singulars)}
+    )
+
+
+def _join_keys(keys: Iterable[str]) -> str:
+    """Keys come from `normalize_text` and `index_keys`, so none holds a tsquery operator."""
+    return f"({' | '.join(sorted(keys))})"

@@ -1,0 +1,85 @@
+"""Orders matching entries by text match, importance and distance."""
+
+import math
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+from app.geo import Point
+from app.search.candidates import Candidate
+from app.search.localities import join_address_parts
+from app.search.projection import METRES_PER_DEGREE
+from app.search.schemas import PlaceKind, PlacePrediction
+from app.search.text_matching import TextMatch
+
+MAX_RESULT_COUNT = 10
+IMPORTANCE_WEIGHT = 0.35
+DISTANCE_WEIGHT = 0.1
+DISTANCE_SCALE_M = 2000
+# Drivers travel further to a city than to a shop, so importance cancels part of the penalty.
+IMPORTANCE_DISTANCE_DISCOUNT = 0.6
+MAX_TEXT_SCORE_GAP = 0.4
+# One place is often mapped as a point, a building and its grounds.
+MAX_DUPLICATE_DISTANCE_M = 150
+
+
+@dataclass(frozen=True, slots=True)
+class MatchedCandidate:
+    candidate: Candidate
+    text_match: TextMatch
+
+
+def rank_matches(
+    matches: Iterable[MatchedCandidate], house_number: str, origin: Point | None
+) -> list[PlacePrediction]:
+    ranked = sorted(
+        matches, key=lambda match: (-_score_match(match, origin), match.candidate.place_id)
+    )
+    predictions: list[PlacePrediction] = []
+    for match in ranked:
+        if match.text_match.score < ranked[0].text_match.score - MAX_TEXT_SCORE_GAP:
+            continue
+        prediction = _create_prediction(match.candidate, house_number)
+        if not any(_is_duplicate(prediction, other) for other in predictions):
+            predictions.append(prediction)
+        if len(predictions) == MAX_RESULT_COUNT:
+            break
+    return predictions
+
+
+def measure_distance_m(
+    first: Point | Candidate | PlacePrediction, second: Point | Candidate | PlacePrediction
+) -> float:
+    east_deg = (first.lng - second.lng) * math.cos(math.radians((first.lat + second.lat) / 2))
+    return math.hypot(east_deg, first.lat - second.lat) * METRES_PER_DEGREE
+
+
+def _score_match(match: MatchedCandidate, origin: Point | None) -> float:
+    importance = match.candidate.importance
+    distance_m = measure_distance_m(match.candidate, origin) if origin else 0
+    distance_weight = DISTANCE_WEIGHT * (1 - IMPORTANCE_DISTANCE_DISCOUNT * importance)
+    return (
+        match.text_match.score
+        + IMPORTANCE_WEIGHT * importance
+        - distance_weight * math.log1p(distance_m / DISTANCE_SCALE_M)
+    )
+
+
+def _create_prediction(candidate: Candidate, house_number: str) -> PlacePrediction:
+    if house := candidate.house:
+        return PlacePrediction(
+            place_id=f"{candidate.place_id}:{house_number}",
+            name=f"{house_number.upper()} {house.street}",
+            address=join_address_parts(candidate.locality, house.postcode),
+            kind=PlaceKind.ADDRESS,
+            lat=house.lat,
+            lng=house.lng,
+        )
+    return PlacePrediction.model_validate(candidate, from_attributes=True)
+
+
+def _is_duplicate(first: PlacePrediction, second: PlacePrediction) -> bool:
+    return (
+        first.name.casefold() == second.name.casefold()
+        and (first.kind == second.kind or first.kind in {PlaceKind.OTHER, PlaceKind.ADDRESS})
+        and measure_distance_m(first, second) <= MAX_DUPLICATE_DISTANCE_M
+    )
