@@ -25,7 +25,7 @@ import { createFakeStorage } from './fakeStorage';
 
 type Issuer = Pick<
   DevServerClient,
-  'issuePurchaseProof' | 'issueAppleIdentityToken'
+  'issuePurchaseProof' | 'issueAppleCredential'
 >;
 
 interface Options
@@ -44,7 +44,7 @@ const unsignedIssuer: Issuer = {
     store: 'app_store',
     proof: `${productId}:${accountId}`,
   }),
-  issueAppleIdentityToken: async nonce => `identity:${nonce}`,
+  issueAppleCredential: async nonce => ({identityToken: 'unsigned-identity-token', authorizationCode: 'unsigned-authorization-code', nonce}),
 };
 
 async function rejectRequest(request: Request): Promise<Response> {

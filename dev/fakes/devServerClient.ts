@@ -1,3 +1,4 @@
+import type { AppleCredential } from '../../src/platform/auth/AppleSignIn';
 import type { PurchaseProof } from '../../src/platform/billing/Billing';
 import type { Point } from '../../src/shared/api/types';
 
@@ -32,22 +33,21 @@ export function createDevServerClient(apiBaseUrl: string) {
       );
       return code;
     },
-    async issuePurchaseProof(
-      productId: string,
-      accountId: string,
-    ): Promise<PurchaseProof> {
-      const { proof } = await requestJson<{ proof: string }>(
-        '/dev/store/purchases',
-        { product_id: productId, account_id: accountId },
-      );
-      return { store: 'app_store', proof };
-    },
-    async issueAppleIdentityToken(nonce: string): Promise<string> {
-      const body = await requestJson<{ identity_token: string }>(
-        '/dev/apple/identity',
-        { nonce },
-      );
-      return body.identity_token;
+    issuePurchaseProof: (productId: string, accountId: string) =>
+      requestJson<PurchaseProof>('/dev/store/purchases', {
+        product_id: productId,
+        account_id: accountId,
+      }),
+    async issueAppleCredential(nonce: string): Promise<AppleCredential> {
+      const body = await requestJson<{
+        identity_token: string;
+        authorization_code: string;
+      }>('/dev/apple/identity', { nonce });
+      return {
+        identityToken: body.identity_token,
+        authorizationCode: body.authorization_code,
+        nonce,
+      };
     },
   };
 }

@@ -21,7 +21,7 @@ export interface FakeAppleSignIn extends AppleSignIn {
 }
 
 export function createFakeAppleSignIn(
-  issuer: Pick<DevServerClient, 'issueAppleIdentityToken'>,
+  issuer: Pick<DevServerClient, 'issueAppleCredential'>,
 ): FakeAppleSignIn {
   const appleSignIn: FakeAppleSignIn = {
     isSupported: true,
@@ -32,11 +32,7 @@ export function createFakeAppleSignIn(
         return null;
       }
       const nonce = `fake-nonce-${Date.now()}-${Math.random()}`;
-      return {
-        identityToken: await issuer.issueAppleIdentityToken(nonce),
-        authorizationCode: 'fake-authorization-code',
-        nonce,
-      };
+      return issuer.issueAppleCredential(nonce);
     },
   };
   return appleSignIn;
