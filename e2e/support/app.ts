@@ -1,0 +1,68 @@
+import type { Page } from '@playwright/test';
+import type { PreviewOptions } from '../../dev/preview/phone/previewOptions';
+import type { DeviceState } from '../../dev/preview/simulator/deviceState';
+import type { TestAccount } from './account';
+import { API_BASE_URL } from './server';
+
+export interface LaunchOptions extends Partial<DeviceState> {
+  /** Opens the app signed in to this account. */
+  account?: TestAccount;
+}
+
+/** Puts the session in the keychain as the app stores it, before the first launch only. */
+async function storeSession(page: Page, { token, id }: TestAccount) {
+  await page.addInitScript(
+    session => {
+      if (localStorage.length === 0) {
+        localStorage.setItem('keychain:session', JSON.stringify(session));
+      }
+    },
+    { version: 1, value: { token, accountId: id } },
+  );
+}
+
+export function createAppControl(page: Page, isMapDrawn: boolean) {
+  const waitForLaunch = () => page.waitForFunction(() => !!window.simulator);
+  const matchApiPath = (apiPath: string) => (url: URL) =>
+    url.origin === API_BASE_URL && url.pathname === apiPath;
+
+  return {
+    /** Launches the app on a new phone, parked on the island with location granted. */
+    async open({ account, ...deviceState }: LaunchOptions = {}) {
+      const options: Partial<PreviewOptions> = {
+        isMapDrawn,
+        isSoundEnabled: false,
+        initialDeviceState: { locationPermission: 'granted', ...deviceState },
+      };
+      await page.addInitScript(value => {
+        window.previewOptions = value;
+      }, options);
+      if (account) {
+        await storeSession(page, account);
+      }
+      await page.goto('/phone.html');
+      await waitForLaunch();
+    },
+    /** Kills the app and launches it again. Storage and the device's state are kept. */
+    async restart() {
+      await page.reload();
+      await waitForLaunch();
+    },
+    /** Leaves requests to `apiPath` unanswered, to hold a screen in its loading state. */
+    stallRequests: (apiPath: string) =>
+      page.route(matchApiPath(apiPath), () => {}),
+    /** Drops requests to `apiPath`, or answers them with the server's kind of error. */
+    failRequests: (apiPath: string, error?: { status: number; code: string }) =>
+      page.route(matchApiPath(apiPath), route =>
+        error
+          ? route.fulfill({
+              status: error.status,
+              json: { code: error.code, message: 'Injected by a test.' },
+            })
+          : route.abort(),
+      ),
+    restoreRequests: () => page.unrouteAll(),
+  };
+}
+
+export type AppControl = ReturnType<typeof createAppControl>;
