@@ -21,6 +21,9 @@ from app.logs import AccessLogMiddleware, configure_logging
 from app.places.router import router as places_router
 from app.profiles.router import router as profiles_router
 from app.request_limits import BodySizeLimitMiddleware, ConcurrencyLimitMiddleware
+from app.road_data.store import RoadDataStore
+from app.routing.router import router as routing_router
+from app.search.router import router as search_router
 from app.services import Integrations, create_services
 
 
@@ -52,7 +55,9 @@ def create_api() -> FastAPI:
     app.include_router(health.router)
     app.include_router(auth_router)
     app.include_router(profiles_router)
+    app.include_router(search_router)
     app.include_router(places_router)
+    app.include_router(routing_router)
     app.include_router(drives_router)
     app.include_router(billing_router)
     app.include_router(account_router)
@@ -63,6 +68,7 @@ def create_api() -> FastAPI:
 def create_app(settings: Settings, integrations: Integrations | None = None) -> FastAPI:
     app = create_api()
     app.state.settings = settings
+    app.state.road_data_store = RoadDataStore(settings.road_data_directory)
     app.state.services = create_services(settings, integrations)
     app.state.engine = app.state.services.engine
     app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSIONS)

@@ -98,7 +98,7 @@ class Step(BaseModel):
 
 
 class MotorwaySegment(BaseModel):
-    """A continuous run of motorway, from the start of its entry slip to the end of its exit slip."""
+    """A continuous run of motorway, including its entry and exit slip roads."""
 
     start_idx: int
     end_idx: int

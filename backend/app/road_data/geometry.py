@@ -1,0 +1,61 @@
+"""Spherical geometry over short distances. A coordinate array has `(lat, lng)` rows in degrees."""
+
+import math
+
+import numpy as np
+from numpy.typing import NDArray
+
+type FloatArray = NDArray[np.float64]
+type IndexArray = NDArray[np.integer]
+type BoolArray = NDArray[np.bool_]
+
+EARTH_RADIUS_M = 6_371_009.0
+METERS_PER_DEGREE = math.radians(EARTH_RADIUS_M)
+
+
+def compute_displacements_m(starts: FloatArray, ends: FloatArray) -> tuple[FloatArray, FloatArray]:
+    """Return the north and east components from each start to its end."""
+    deltas = (ends - starts) * METERS_PER_DEGREE
+    return deltas[..., 0], deltas[..., 1] * np.cos(np.radians(starts[..., 0]))
+
+
+def compute_distances_m(starts: FloatArray, ends: FloatArray) -> FloatArray:
+    north_m, east_m = compute_displacements_m(starts, ends)
+    return np.hypot(north_m, east_m)
+
+
+def compute_bearings_deg(starts: FloatArray, ends: FloatArray) -> FloatArray:
+    north_m, east_m = compute_displacements_m(starts, ends)
+    return np.degrees(np.arctan2(east_m, north_m)) % 360
+
+
+def normalize_angle_deg[T: (float, FloatArray)](angle_deg: T) -> T:
+    """Wrap to [-180, 180). For a change of bearing, negative is left."""
+    return (angle_deg + 180) % 360 - 180
+
+
+def convert_to_cartesian_m(coordinates: FloatArray) -> FloatArray:
+    """Return Earth-centred positions, whose Euclidean distances suit a k-d tree."""
+    lat, lng = np.radians(coordinates).T
+    unit_vectors = (np.cos(lat) * np.cos(lng), np.cos(lat) * np.sin(lng), np.sin(lat))
+    return np.column_stack(unit_vectors) * EARTH_RADIUS_M
+
+
+def interpolate_coordinates(
+    coordinates: FloatArray, distances_m: FloatArray, targets_m: FloatArray
+) -> FloatArray:
+    """Return the positions at `targets_m` along a line with cumulative `distances_m`."""
+    result = np.empty((len(targets_m), 2))
+    result[:, 0] = np.interp(targets_m, distances_m, coordinates[:, 0])
+    result[:, 1] = np.interp(targets_m, distances_m, coordinates[:, 1])
+    return result
+
+
+def expand_counts(counts: IndexArray) -> tuple[IndexArray, IndexArray]:
+    """Return each item's group and its rank within the group: [2, 1] gives [0, 0, 1], [0, 1, 0]."""
+    groups = np.arange(len(counts)).repeat(counts)
+    return groups, np.arange(len(groups)) - (counts.cumsum() - counts)[groups]
+
+
+def convert_counts_to_offsets(counts: IndexArray) -> NDArray[np.int64]:
+    return np.concatenate(([0], np.cumsum(counts, dtype=np.int64)))

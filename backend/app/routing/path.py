@@ -1,0 +1,69 @@
+"""A drive through the road graph, before it is described for the app."""
+
+from dataclasses import dataclass
+from functools import cached_property
+
+import numpy as np
+
+from app.road_data.codes import RoadRank
+from app.road_data.geometry import BoolArray, FloatArray, IndexArray
+from app.road_data.graph import RoadGraph
+
+
+@dataclass(frozen=True, eq=False)
+class RoadPath:
+    """Consecutive segments, of which the first and the last may be driven only in part.
+
+    A position is an index into `segments`. Turn `i` leads from position `i` to position `i + 1`.
+    """
+
+    graph: RoadGraph
+    segments: IndexArray
+    start_offset_m: float  # From the start of the first segment.
+    end_offset_m: float  # From the start of the last segment.
+
+    @cached_property
+    def turns(self) -> IndexArray:
+        return self.graph.get_turn_indexes(self.segments)
+
+    @cached_property
+    def lengths_m(self) -> FloatArray:
+        """The distance driven on each segment."""
+        lengths_m = self.graph.segments.length_m[self.segments]
+        lengths_m[-1] = min(self.end_offset_m, lengths_m[-1])
+        lengths_m[0] = max(lengths_m[0] - self.start_offset_m, 0)
+        return lengths_m
+
+    @cached_property
+    def distances_m(self) -> list[float]:
+        """The distance driven before each position, then the total."""
+        return [0.0, *self.lengths_m.cumsum().tolist()]
+
+    @cached_property
+    def is_motorway(self) -> BoolArray:
+        is_motorway: BoolArray = self.graph.segments.rank[self.segments] == RoadRank.MOTORWAY
+        return is_motorway
+
+    def compute_durations_s(self, is_peak_period: bool) -> FloatArray:
+        """Return the time on each segment, including the turn at its end."""
+        table = self.graph.segments
+        durations_s = (
+            table.duration_s[self.segments] * self.lengths_m / table.length_m[self.segments]
+        )
+        if is_peak_period:
+            durations_s *= table.congestion_factor[self.segments]
+        durations_s[:-1] += self.graph.turns.duration_s[self.turns]
+        return durations_s
+
+    def compute_duration_s(self, is_peak_period: bool) -> float:
+        return float(self.compute_durations_s(is_peak_period).sum())
+
+    def is_legal(self) -> bool:
+        return bool(self.graph.turns.is_legal[self.turns].all()) and not (
+            self.graph.forbidden_sequences.occur_in(self.segments)
+        )
+
+    def prepend_segments(self, segments: list[int], start_offset_m: float) -> "RoadPath":
+        """Return this path reached by `segments`, starting at `start_offset_m` along the first."""
+        joined = np.array([*segments, *self.segments], dtype=self.segments.dtype)
+        return RoadPath(self.graph, joined, start_offset_m, self.end_offset_m)

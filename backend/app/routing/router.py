@@ -1,0 +1,21 @@
+from fastapi import APIRouter
+
+from app.auth.dependencies import CurrentProfileDep
+from app.road_data.dependencies import RoadDataDep
+from app.routing.schemas import Coverage, Route, RouteRequest
+from app.routing.service import plan_route
+
+router = APIRouter(tags=["routing"])
+
+
+@router.post("/route")
+def create_route(
+    request: RouteRequest, profile: CurrentProfileDep, road_data: RoadDataDep
+) -> Route:
+    """Plan a drive. Errors: `outside_coverage`, `no_route`, `no_route_without_motorways`."""
+    return plan_route(road_data, request, profile.licence_type)
+
+
+@router.get("/route/coverage")
+def get_coverage(_profile: CurrentProfileDep, road_data: RoadDataDep) -> Coverage:
+    return road_data.manifest.coverage

@@ -1,0 +1,131 @@
+"""Describes a path's instructions as the API's steps."""
+
+from itertools import pairwise
+
+import numpy as np
+
+from app.geo import Point
+from app.road_data.codes import NO_TEXT, DirectionCode, ManeuverCode, RoadRank, SegmentFlag
+from app.road_data.geometry import compute_bearings_deg, compute_distances_m, normalize_angle_deg
+from app.routing.instructions import Instruction, list_instructions
+from app.routing.lanes import TURN_DIRECTIONS, build_lanes
+from app.routing.line import Line
+from app.routing.path import RoadPath
+from app.routing.schemas import ManeuverType, RoadClass, Step, TurnDirection
+
+ROAD_CLASSES = {rank.value: RoadClass[rank.name] for rank in RoadRank}
+CONNECTOR_FLAGS = SegmentFlag.LINK | SegmentFlag.ROUNDABOUT
+# An unnamed piece of road this short belongs to the junction, so the road beyond it is named.
+MAX_UNNAMED_LENGTH_M = 60
+# A destination nearer to the centre line than this is on neither side.
+MIN_SIDE_DISTANCE_M = 4
+
+
+def build_steps(
+    path: RoadPath, line: Line, times_s: list[float], destination: Point | None
+) -> list[Step]:
+    """`times_s` is the time driven before each position, then the total."""
+    end = len(path.segments)
+    instructions = [
+        Instruction(ManeuverCode.NONE, DirectionCode.STRAIGHT, 0, 0),
+        *list_instructions(path, line),
+        Instruction(ManeuverCode.NONE, DirectionCode.STRAIGHT, end, end - 1),
+    ]
+    steps = [
+        _build_step(path, line, times_s, instruction, following.position)
+        for instruction, following in pairwise([*instructions, instructions[-1]])
+    ]
+    steps[-1].direction = _get_destination_side(line, destination)
+    return steps
+
+
+def get_road_label(path: RoadPath, position: int, end: int) -> tuple[str | None, str | None]:
+    """Return the name and ref of the road at `position`, or of the road that it leads to.
+
+    A slip road or a ring is known by the road beyond it. Otherwise the search stops at `end`.
+    """
+    table, texts = path.graph.segments, path.graph.texts
+    for index in range(position, len(path.segments)):
+        segment = path.segments.item(index)
+        if table.flags.item(segment) & CONNECTOR_FLAGS:
+            continue
+        name_id, ref_id = table.name_id.item(segment), table.ref_id.item(segment)
+        length_m = path.distances_m[index + 1] - path.distances_m[position]
+        is_named = name_id != NO_TEXT or ref_id != NO_TEXT
+        if is_named or index + 1 >= end or length_m > MAX_UNNAMED_LENGTH_M:
+            return texts.get_text(name_id), texts.get_text(ref_id)
+    return None, None
+
+
+def _build_step(
+    path: RoadPath, line: Line, times_s: list[float], instruction: Instruction, end: int
+) -> Step:
+    graph, position = path.graph, instruction.position
+    table, texts = graph.segments, graph.texts
+    road = path.segments.item(instruction.road_position)
+    road_name, road_ref = get_road_label(path, instruction.road_position, end)
+    step = Step(
+        maneuver=ManeuverType.DEPART if position == 0 else ManeuverType.ARRIVE,
+        direction=TURN_DIRECTIONS[instruction.direction],
+        location=line.get_location(position),
+        start_idx=line.indexes[position],
+        # Rounding the running totals makes the steps add up to the route.
+        distance_m=round(path.distances_m[end]) - round(path.distances_m[position]),
+        duration_s=round(times_s[end]) - round(times_s[position]),
+        road_class=ROAD_CLASSES[table.rank.item(road)],
+        road_name=road_name,
+        road_ref=road_ref,
+        junction_ref=None,
+        destinations=[],
+        arm_count=0,
+        roundabout=instruction.roundabout,
+        lanes=[],
+    )
+    if instruction.code == ManeuverCode.NONE:
+        return step
+    approach = path.segments.item(position - 1)
+    node = table.to_node.item(approach)
+    destinations = texts.get_text(table.destinations_id.item(road)) or ""
+    turn_lanes = texts.get_text(table.turn_lanes_id.item(approach))
+    return step.model_copy(
+        update={
+            "maneuver": ManeuverType[instruction.code.name],
+            "junction_ref": texts.get_text(graph.nodes.junction_ref_id.item(node)),
+            "destinations": [name.strip() for name in destinations.split(";") if name.strip()],
+            "arm_count": _count_arms(path, instruction, node),
+            "lanes": build_lanes(turn_lanes, instruction.direction),
+        }
+    )
+
+
+def _count_arms(path: RoadPath, instruction: Instruction, node: int) -> int:
+    """Count a node's arms or, at a roundabout, the exits all the way round the ring."""
+    graph = path.graph
+    first_segment = segment = path.segments.item(instruction.position)
+    if not graph.segments.flags.item(segment) & SegmentFlag.ROUNDABOUT:
+        return int(graph.nodes.arm_count.item(node))
+    exit_count, visited = 0, set[int]()
+    while segment not in visited:
+        visited.add(segment)
+        for turn in range(graph.turns.offsets.item(segment), graph.turns.offsets.item(segment + 1)):
+            if graph.turns.maneuver.item(turn) == ManeuverCode.NONE:
+                exit_count += graph.turns.exit_count.item(turn)
+                segment = graph.turns.to_segment.item(turn)
+                break
+    is_closed = segment == first_segment
+    exit_number = instruction.roundabout.exit_number if instruction.roundabout else 1
+    return max(exit_count, exit_number, 2) if is_closed else exit_number + 1
+
+
+def _get_destination_side(line: Line, destination: Point | None) -> TurnDirection:
+    if destination is None:
+        return TurnDirection.STRAIGHT
+    end, target = line.coordinates[-1], np.array([destination.lat, destination.lng])
+    end_m = line.distances_m[-1]
+    if end_m < 1 or compute_distances_m(end, target) < MIN_SIDE_DISTANCE_M:
+        return TurnDirection.STRAIGHT
+    [travel_bearing_deg] = line.compute_bearings_deg((end_m - 10, end_m))
+    angle_deg = normalize_angle_deg(float(compute_bearings_deg(end, target)) - travel_bearing_deg)
+    if abs(angle_deg) < 30:
+        return TurnDirection.STRAIGHT
+    return TurnDirection.RIGHT if angle_deg > 0 else TurnDirection.LEFT
