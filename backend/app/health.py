@@ -9,6 +9,7 @@ from sqlmodel import select
 
 from app.database import SessionDep
 from app.errors import ServiceUnavailableError
+from app.road_data.dependencies import RoadDataDep
 from app.services import ServicesDep
 
 router = APIRouter(tags=["health"])
@@ -19,7 +20,7 @@ class Health(BaseModel):
 
 
 @router.get("/health")
-def get_health(session: SessionDep, services: ServicesDep) -> Health:
+def get_health(session: SessionDep, services: ServicesDep, _road_data: RoadDataDep) -> Health:
     """Succeed once the database, Redis and the road data are ready."""
     session.exec(select(1))
     try:

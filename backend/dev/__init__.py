@@ -1,0 +1,1 @@
+"""Local development only: the dev entry, stand-ins for external services and test roads."""

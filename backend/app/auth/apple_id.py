@@ -29,7 +29,7 @@ class AppleIdClient:
     bundle_id: str
     team_id: str
     key_id: str
-    private_key_pem: bytes
+    private_key: jwt.Key
     jwks_client: jwt.PyJWKClient
     http_client: httpx.Client
 
@@ -56,7 +56,7 @@ class AppleIdClient:
         try:
             return jwt.decode(
                 identity_token,
-                self.jwks_client.get_signing_key_from_jwt(identity_token).key,
+                self.jwks_client.get_signing_key_from_jwt(identity_token),
                 algorithms=["RS256"],
                 audience=self.bundle_id,
                 issuer=APPLE_ID_URL,
@@ -88,7 +88,7 @@ class AppleIdClient:
             "iat": now,
             "exp": now + CLIENT_SECRET_LIFETIME,
         }
-        return jwt.encode(claims, self.private_key_pem, "ES256", headers={"kid": self.key_id})
+        return jwt.encode(claims, self.private_key, "ES256", headers={"kid": self.key_id})
 
 
 def create_apple_id_client(settings: Settings) -> AppleIdClient | None:
@@ -98,7 +98,7 @@ def create_apple_id_client(settings: Settings) -> AppleIdClient | None:
         bundle_id=settings.app_bundle_id,
         team_id=settings.apple_team_id,
         key_id=settings.apple_key_id,
-        private_key_pem=settings.apple_private_key_file.read_bytes(),
+        private_key=jwt.Key.load(settings.apple_private_key_file.read_bytes(), "ES256"),
         jwks_client=jwt.PyJWKClient(f"{APPLE_ID_URL}/auth/keys", timeout=REQUEST_TIMEOUT_S),
         http_client=httpx.Client(timeout=REQUEST_TIMEOUT_S),
     )

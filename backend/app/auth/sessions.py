@@ -34,6 +34,10 @@ class Principal:
     profile: Profile
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(derive_key(settings, "session_token"), TOKEN_ALGORITHM)
+
+
 def get_or_create_profile(
     session: Session, *, email: str | None = None, apple_subject: str | None = None
 ) -> Profile:
@@ -55,7 +59,7 @@ def create_session_token(session: Session, settings: Settings, user_id: UUID) ->
         "aud": TOKEN_AUDIENCE,
         "exp": auth_session.expires_at,
     }
-    token = jwt.encode(claims, derive_key(settings, "session_token"), TOKEN_ALGORITHM)
+    token = jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
     return SessionToken(token=token, account_id=user_id)
 
 
@@ -63,7 +67,7 @@ def authenticate_token(engine: Engine, settings: Settings, token: str) -> Princi
     try:
         claims = jwt.decode(
             token,
-            derive_key(settings, "session_token"),
+            load_signing_key(settings),
             algorithms=[TOKEN_ALGORITHM],
             audience=TOKEN_AUDIENCE,
             options={"require": ["exp", "jti"]},
