@@ -8,6 +8,7 @@ const nativeOnlyLibraries = [
   '@sayem314/react-native-keep-awake',
   '@sentry/react-native',
   'react-native-config',
+  'react-native-file-access',
   'react-native-keychain',
   'react-native-maps',
   'react-native-permissions',

@@ -1,11 +1,18 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const backendDirectory = path.join(__dirname, 'backend') + path.sep;
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    // Keeps the virtual environment and the road data out of Metro's file watcher.
+    blockList: [new RegExp(`^${backendDirectory.replace(/\W/g, '\\$&')}`)],
+  },
+});
+
+// Adds the debug id that matches a crash report to its source map.
+module.exports = withSentryConfig(config, {
+  includeWebReplay: false,
+  includeWebFeedback: false,
+});
