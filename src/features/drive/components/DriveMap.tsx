@@ -1,0 +1,54 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import type { MapCamera, MapPadding } from '../../../platform/map/MapView';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { createRouteMarkers } from '../../../shared/utils/createRouteMarkers';
+import { useDriveStore } from '../hooks/useDriveStore';
+import { getFollowZoom, getMapTheme } from './mapAppearance';
+
+type Props = { padding: MapPadding };
+
+export function DriveMap({ padding }: Props) {
+  const { t } = useTranslation();
+  const { MapView, clock } = usePlatform();
+  const routeLine = useDriveStore(view => view.routeLine);
+  const stressEvents = useDriveStore(view => view.stressEvents);
+  const vehicle = useDriveStore(view => view.vehicle);
+  const zoom = useDriveStore(view => getFollowZoom(view.speedMph ?? 0));
+
+  const [startPoint] = routeLine;
+  const pendingCenter = vehicle ? undefined : startPoint;
+  const camera = useMemo(
+    (): MapCamera =>
+      pendingCenter
+        ? { mode: 'center', center: pendingCenter, zoom }
+        : { mode: 'follow', zoom },
+    [pendingCenter, zoom],
+  );
+  const markers = useMemo(
+    () => createRouteMarkers(stressEvents, routeLine.at(-1)),
+    [routeLine, stressEvents],
+  );
+  const theme = startPoint
+    ? getMapTheme(clock.getTimeMs(), startPoint)
+    : 'night';
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <StatusBar
+        barStyle={theme === 'day' ? 'dark-content' : 'light-content'}
+      />
+      <MapView
+        isInteractive={false}
+        theme={theme}
+        accessibilityLabel={t('drive.map')}
+        camera={camera}
+        padding={padding}
+        routeLine={routeLine}
+        markers={markers}
+        vehicle={vehicle ?? undefined}
+      />
+    </View>
+  );
+}

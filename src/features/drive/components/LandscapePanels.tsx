@@ -1,0 +1,58 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, spacing } from '../../../shared/constants/theme';
+import { DriveControls } from './DriveControls';
+import { getSideColumnWidth, PANEL_MARGIN } from './driveLayout';
+import { DriveNotices } from './DriveNotices';
+import { ManeuverPanel } from './ManeuverPanel';
+import { panelStyles } from './panelStyles';
+import { PromptCaption } from './PromptCaption';
+import { RouteTimeline } from './RouteTimeline';
+import { SpeedGauges } from './SpeedGauges';
+
+export function LandscapePanels() {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const safeArea = {
+    paddingTop: insets.top + spacing.sm,
+    paddingRight: insets.right + PANEL_MARGIN,
+    paddingBottom: Math.max(insets.bottom, spacing.sm),
+    paddingLeft: insets.left + PANEL_MARGIN,
+  };
+  return (
+    <View style={[styles.overlay, safeArea]}>
+      <View style={[styles.sideColumn, { width: getSideColumnWidth(width) }]}>
+        <ManeuverPanel />
+        <View style={styles.fill}>
+          <DriveNotices />
+        </View>
+        <View style={[panelStyles.overlay, styles.controls]}>
+          <DriveControls />
+        </View>
+      </View>
+      <View style={styles.mapColumn}>
+        <View style={styles.mapRow}>
+          <View style={styles.fill}>
+            <PromptCaption />
+          </View>
+          <View>
+            <RouteTimeline />
+          </View>
+        </View>
+        <View style={styles.gauges}>
+          <SpeedGauges />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, flexDirection: 'row', gap: spacing.sm },
+  fill: { flex: 1 },
+  sideColumn: { gap: spacing.sm },
+  controls: { padding: spacing.sm, borderRadius: radii.xl },
+  mapColumn: { flex: 1, gap: spacing.sm },
+  mapRow: { flex: 1, flexDirection: 'row', gap: spacing.sm },
+  gauges: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../shared/components/Icon';
+import { colors, radii, spacing } from '../../../shared/constants/theme';
+import { useDriveStore } from '../hooks/useDriveStore';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
+import { DriveText } from './DriveText';
+
+export function PromptCaption() {
+  const isCompact = useIsCompactLayout();
+  const caption = useDriveStore(view => view.promptCaption);
+  if (caption === null) {
+    return null;
+  }
+  return (
+    <View style={[styles.caption, isCompact && styles.compact]}>
+      <Icon name="waveform" color="success" />
+      <DriveText variant={isCompact ? 'caption' : 'body'} style={styles.text}>
+        {caption}
+      </DriveText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 12,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.lg,
+    backgroundColor: colors.promptCaption,
+  },
+  compact: {
+    gap: spacing.sm,
+    paddingHorizontal: 12,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+});

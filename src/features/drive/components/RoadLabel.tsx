@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import type { Step } from '../../../shared/api/types';
+import { spacing } from '../../../shared/constants/theme';
+import { formatRoadLabel } from '../text/instructionText';
+import { DriveText } from './DriveText';
+import { RoadBadge } from './RoadBadge';
+
+type Props = { step: Step };
+
+/** The number and name of the road that a step leads onto. */
+export function RoadLabel({ step }: Props) {
+  const label = formatRoadLabel(step);
+  if (!step.road_ref && !label) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      {!!step.road_ref && (
+        <RoadBadge roadRef={step.road_ref} roadClass={step.road_class} />
+      )}
+      <DriveText color="textSecondary" numberOfLines={1} style={styles.label}>
+        {label}
+      </DriveText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: 2,
+  },
+  label: { flex: 1 },
+});

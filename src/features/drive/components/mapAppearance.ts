@@ -1,0 +1,20 @@
+import { getPosition } from 'suncalc';
+import type { Point } from '../../../shared/api/types';
+import type { MapTheme } from '../../../shared/constants/theme';
+
+const STANDSTILL_ZOOM = 17.75;
+const MOTORWAY_ZOOM = 15.25;
+const MOTORWAY_SPEED_MPH = 70;
+/** Coarse enough that the map does not pulse with every mile per hour. */
+const ZOOM_INCREMENT = 0.25;
+
+/** Zooms out with speed, so that the map shows a similar time ahead. */
+export function getFollowZoom(speedMph: number): number {
+  const fraction = Math.min(speedMph / MOTORWAY_SPEED_MPH, 1);
+  const zoom = STANDSTILL_ZOOM + (MOTORWAY_ZOOM - STANDSTILL_ZOOM) * fraction;
+  return Math.round(zoom / ZOOM_INCREMENT) * ZOOM_INCREMENT;
+}
+
+export function getMapTheme(timeMs: number, { lat, lng }: Point): MapTheme {
+  return getPosition(new Date(timeMs), lat, lng).altitude > 0 ? 'day' : 'night';
+}

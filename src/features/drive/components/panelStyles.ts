@@ -1,0 +1,10 @@
+import { StyleSheet } from 'react-native';
+import { colors } from '../../../shared/constants/theme';
+
+export const panelStyles = StyleSheet.create({
+  overlay: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.overlay,
+  },
+});

@@ -1,0 +1,176 @@
+import { useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
+import { IconButton } from '../../../shared/components/IconButton';
+import { IconNote } from '../../../shared/components/IconNote';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { Skeleton } from '../../../shared/components/Skeleton';
+import { StatusMessage } from '../../../shared/components/StatusMessage';
+import { TextField } from '../../../shared/components/TextField';
+import type { Drive } from '../../../shared/api/types';
+import type {
+  RoutePreviewParams,
+  ScreenProps,
+} from '../../../shared/types/navigation';
+import { DeleteDriveDialog } from '../../history/components/DeleteDriveDialog';
+import { useDrive } from '../../history/hooks/useDrive';
+import { RatingCard } from '../components/summary/RatingCard';
+import { SummaryHeading } from '../components/summary/SummaryHeading';
+import { SummaryStats } from '../components/summary/SummaryStats';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useDriveReviewForm } from '../hooks/useDriveReviewForm';
+
+function getRepeatParams(drive: Drive): RoutePreviewParams | null {
+  if (drive.exposure_level === null || drive.practice_polyline === null) {
+    return null;
+  }
+  return {
+    kind: 'practice',
+    level: drive.exposure_level,
+    polyline: drive.practice_polyline,
+    origin: {
+      label: drive.dest_label,
+      point: { lat: drive.dest_lat, lng: drive.dest_lng },
+    },
+  };
+}
+
+export function DriveSummaryScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'DriveSummary'>) {
+  const { t } = useTranslation();
+  const drive = useDrive(params.driveId);
+  const { control, isDirty, isSubmitting, saveReview } =
+    useDriveReviewForm(drive);
+  const guard = useDiscardGuard(isDirty);
+  const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
+  const isFromHistory = params.source === 'history';
+  const isPractice = Boolean(drive?.exposure_level);
+  const repeatParams = drive && getRepeatParams(drive);
+
+  function closeScreen() {
+    guard.bypassGuard();
+    if (isPractice && !isFromHistory) {
+      navigation.replace('ExposureProgress');
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  function openRoutePreview(previewParams: RoutePreviewParams) {
+    guard.bypassGuard();
+    navigation.replace('RoutePreview', previewParams);
+  }
+
+  function getSaveLabel() {
+    if (!isFromHistory) {
+      return t('summary.save');
+    }
+    return t(isDirty ? 'summary.saveChanges' : 'common.done');
+  }
+
+  return (
+    <Screen
+      backdropTone={drive?.completed ? 'success' : 'accent'}
+      header={
+        isFromHistory && (
+          <ScreenHeader
+            onBack={navigation.goBack}
+            action={
+              drive && (
+                <IconButton
+                  icon="trash-can-outline"
+                  color="danger"
+                  label={t('summary.delete')}
+                  onPress={() => setIsDeleteDialogVisible(true)}
+                />
+              )
+            }
+          />
+        )
+      }
+      footer={
+        <Button
+          label={getSaveLabel()}
+          isLoading={isSubmitting}
+          onPress={() => saveReview(closeScreen)}
+        />
+      }
+    >
+      {drive && (
+        <>
+          <SummaryHeading drive={drive} isFromHistory={isFromHistory} />
+          <SummaryStats drive={drive} />
+          {isPractice && !drive.completed && (
+            <IconNote
+              icon="information-outline"
+              text={t('summary.practiceNotCounted')}
+            />
+          )}
+          <Controller
+            control={control}
+            name="calmRating"
+            render={({ field }) => (
+              <RatingCard
+                value={field.value}
+                expectedRating={drive.calm_rating_before}
+                onChange={field.onChange}
+              />
+            )}
+          />
+          <Controller
+            control={control}
+            name="note"
+            render={({ field, fieldState }) => (
+              <TextField
+                multiline
+                label={t('summary.note.label')}
+                placeholder={t('summary.note.placeholder')}
+                value={field.value}
+                onChangeText={field.onChange}
+                error={fieldState.error?.message}
+              />
+            )}
+          />
+        </>
+      )}
+      {repeatParams && (
+        <Button
+          variant="text"
+          icon="repeat"
+          label={t('summary.repeat')}
+          onPress={() => saveReview(() => openRoutePreview(repeatParams))}
+        />
+      )}
+      {!drive &&
+        (isFromHistory ? (
+          <StatusMessage
+            icon="map-marker-path"
+            tone="textSecondary"
+            title={t('summary.missing')}
+          />
+        ) : (
+          <Skeleton />
+        ))}
+      <DeleteDriveDialog
+        driveId={isDeleteDialogVisible ? params.driveId : null}
+        onDeleted={closeScreen}
+        onCancel={() => setIsDeleteDialogVisible(false)}
+      />
+      <ConfirmDialog
+        isVisible={guard.isAsking}
+        icon="pencil-outline"
+        title={t('summary.discard.title')}
+        message={t('summary.discard.message')}
+        confirmLabel={t('summary.discard.confirm')}
+        cancelLabel={t('summary.discard.cancel')}
+        onConfirm={guard.discardChanges}
+        onCancel={guard.keepChanges}
+      />
+    </Screen>
+  );
+}

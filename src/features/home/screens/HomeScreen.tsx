@@ -1,0 +1,69 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LocationPermissionBanner } from '../../../shared/components/LocationPermissionBanner';
+import { MapSheet } from '../../../shared/components/MapSheet';
+import { OfflineBanner } from '../../../shared/components/OfflineBanner';
+import { colors, spacing } from '../../../shared/constants/theme';
+import { useLayoutHeight } from '../../../shared/hooks/useLayoutHeight';
+import { ExposureCard } from '../../exposure/components/ExposureCard';
+import { HomeMap } from '../components/HomeMap';
+import { HomeSearchBar } from '../components/HomeSearchBar';
+import { RecentDrivesSection } from '../components/RecentDrivesSection';
+import { ResumeDriveDialog } from '../components/ResumeDriveDialog';
+import { SavedPlacesSection } from '../components/SavedPlacesSection';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [isExpanded, setIsExpanded] = useState(true);
+  const [headerHeight, handleHeaderLayout] = useLayoutHeight();
+  const [sheetHeight, handleSheetLayout] = useLayoutHeight();
+  const mapPadding = useMemo(
+    () => ({ ...insets, top: headerHeight, bottom: sheetHeight }),
+    [headerHeight, insets, sheetHeight],
+  );
+  const safeArea = {
+    paddingTop: insets.top + spacing.sm,
+    paddingLeft: insets.left + spacing.md,
+    paddingRight: insets.right + spacing.md,
+  };
+
+  return (
+    <View style={styles.screen}>
+      <HomeMap padding={mapPadding} />
+      <View onLayout={handleHeaderLayout} style={[styles.header, safeArea]}>
+        <HomeSearchBar />
+        <LocationPermissionBanner />
+        <OfflineBanner />
+      </View>
+      <MapSheet
+        isExpanded={isExpanded}
+        onExpandedChange={setIsExpanded}
+        handleLabel={t('home.sheet')}
+        maxHeight="56%"
+        onLayout={handleSheetLayout}
+      >
+        <SavedPlacesSection />
+        {isExpanded && (
+          <View style={styles.details}>
+            <ExposureCard />
+            <RecentDrivesSection />
+          </View>
+        )}
+      </MapSheet>
+      <ResumeDriveDialog />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    justifyContent: 'space-between',
+    backgroundColor: colors.background,
+  },
+  header: { gap: spacing.sm, pointerEvents: 'box-none' },
+  details: { gap: spacing.xs, paddingTop: 14 },
+});

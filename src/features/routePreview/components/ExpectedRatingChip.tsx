@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Button } from '../../../shared/components/Button';
+import { CalmRatingPicker } from '../../../shared/components/CalmRatingPicker';
+import { Chip } from '../../../shared/components/Chip';
+import { Dialog } from '../../../shared/components/Dialog';
+import { CALM_RATINGS } from '../../../shared/constants/calmRatings';
+
+type Props = {
+  value: number | null;
+  onChange: (value: number | null) => void;
+  style: StyleProp<ViewStyle>;
+};
+
+export function ExpectedRatingChip({ value, onChange, style }: Props) {
+  const { t } = useTranslation();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const selected = CALM_RATINGS.find(({ rating }) => rating === value);
+  const closeDialog = () => setIsDialogVisible(false);
+
+  return (
+    <>
+      <Chip
+        icon={selected?.icon ?? 'emoticon-outline'}
+        iconColor={selected ? 'success' : 'accent'}
+        label={
+          selected
+            ? t(`common.calmRating.${selected.rating}`)
+            : t('routePreview.rating.prompt')
+        }
+        onPress={() => setIsDialogVisible(true)}
+        style={style}
+      />
+      <Dialog
+        isVisible={isDialogVisible}
+        title={t('routePreview.rating.title')}
+        message={t('routePreview.rating.message')}
+        onDismiss={closeDialog}
+      >
+        <CalmRatingPicker
+          label={t('routePreview.rating.title')}
+          value={value}
+          onChange={rating => {
+            onChange(rating);
+            closeDialog();
+          }}
+        />
+        <Button
+          variant="secondary"
+          label={t(selected ? 'common.done' : 'routePreview.rating.skip')}
+          onPress={closeDialog}
+        />
+      </Dialog>
+    </>
+  );
+}

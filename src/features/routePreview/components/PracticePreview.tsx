@@ -1,0 +1,136 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../../shared/account/useProfile';
+import { ApiError, hasErrorCode } from '../../../shared/api/ApiError';
+import exposureLevels from '../../../shared/api/generated/exposureLevels.json';
+import { getErrorMessage } from '../../../shared/api/getErrorMessage';
+import { Chip } from '../../../shared/components/Chip';
+import type { NamedPoint } from '../../../shared/types/navigation';
+import { useIsPremium } from '../../billing/hooks/useIsPremium';
+import { fetchPracticeRoute } from '../api/routeRequests';
+import { useRouteQuery } from '../hooks/useRouteQuery';
+import { InstructorRequiredStatus } from './InstructorRequiredStatus';
+import { RouteCard } from './RouteCard';
+import { RoutePreviewLayout } from './RoutePreviewLayout';
+import { RouteStats } from './RouteStats';
+import { RouteStatus } from './RouteStatus';
+
+type Props = { level: number; origin: NamedPoint; polyline?: string };
+
+const SEED_LIMIT = 2 ** 31;
+
+function generateSeed(): number {
+  return Math.floor(Math.random() * SEED_LIMIT);
+}
+
+function getLevelDefinition(level: number) {
+  const definition = exposureLevels.find(entry => entry.level === level);
+  if (!definition) {
+    throw new Error(`level ${level} is not in exposureLevels.json.`);
+  }
+  return definition;
+}
+
+export function PracticePreview({ level, origin, polyline }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLearner = useProfile().licence_type === 'provisional';
+  const isPremium = useIsPremium();
+  const [loop, setLoop] = useState(() => ({ polyline, seed: generateSeed() }));
+  const [hasApprovedInstructor, setHasApprovedInstructor] = useState(false);
+
+  const definition = getLevelDefinition(level);
+  const needsPremium = definition.premium && !isPremium;
+  const needsInstructor =
+    definition.allow_motorway && isLearner && !hasApprovedInstructor;
+  const {
+    data: route,
+    error,
+    refetch,
+  } = useRouteQuery(
+    fetchPracticeRoute,
+    needsPremium || needsInstructor
+      ? null
+      : { ...loop, level, origin: origin.point, hasApprovedInstructor },
+  );
+
+  function buildDifferentLoop() {
+    setLoop({ polyline: undefined, seed: generateSeed() });
+  }
+
+  function getErrorAction(routeError: Error) {
+    if (routeError instanceof ApiError && routeError.isTransient) {
+      return { label: t('common.retry'), onPress: refetch };
+    }
+    // The roads may have changed since a repeated loop was first driven.
+    return loop.polyline
+      ? {
+          label: t('routePreview.practice.buildDifferent'),
+          onPress: buildDifferentLoop,
+        }
+      : {
+          label: t('routePreview.origin.choose'),
+          onPress: () => navigation.dispatch(StackActions.popTo('Exposure')),
+        };
+  }
+
+  function renderRoute() {
+    if (needsPremium || hasErrorCode(error, 'premium_required')) {
+      return (
+        <RouteStatus
+          icon="crown-outline"
+          message={t('errors.premium_required')}
+          action={{
+            label: t('routePreview.practice.seePremium'),
+            onPress: () => navigation.navigate('Paywall'),
+          }}
+        />
+      );
+    }
+    if (needsInstructor) {
+      return (
+        <InstructorRequiredStatus
+          onConfirm={() => setHasApprovedInstructor(true)}
+        />
+      );
+    }
+    if (error) {
+      return (
+        <RouteStatus
+          icon="map-marker-question-outline"
+          message={getErrorMessage(error)}
+          action={getErrorAction(error)}
+        />
+      );
+    }
+    if (!route) {
+      return <RouteStatus message={t('routePreview.loading.practice')} />;
+    }
+    return (
+      <>
+        <RouteCard
+          label={t('routePreview.practice.label', { level })}
+          route={route}
+        />
+        <RouteStats route={route} />
+        <Chip
+          icon="shuffle-variant"
+          label={t('routePreview.practice.buildDifferent')}
+          onPress={buildDifferentLoop}
+        />
+      </>
+    );
+  }
+
+  return (
+    <RoutePreviewLayout
+      destination={{ label: definition.name, point: origin.point }}
+      source={{ kind: 'practice', level }}
+      hasApprovedInstructor={hasApprovedInstructor}
+      route={route}
+    >
+      {renderRoute()}
+    </RoutePreviewLayout>
+  );
+}

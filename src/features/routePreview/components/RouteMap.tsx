@@ -1,0 +1,104 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { MapCamera } from '../../../platform/map/MapView';
+import { usePlatform } from '../../../platform/PlatformContext';
+import type { Point, Route } from '../../../shared/api/types';
+import { AppText } from '../../../shared/components/AppText';
+import { colors, radii, spacing } from '../../../shared/constants/theme';
+import { createRouteMarkers } from '../../../shared/utils/createRouteMarkers';
+import { decodePolyline } from '../../../shared/utils/geo';
+
+type Props = {
+  route: Route | undefined;
+  alternativeRoute: Route | undefined;
+  destination: Point;
+  /** A step or stress event to zoom in on. */
+  focusedPoint: Point | null;
+  sheetHeight: number;
+};
+
+const AREA_ZOOM = 14;
+const JUNCTION_ZOOM = 17;
+
+export function RouteMap({
+  route,
+  alternativeRoute,
+  destination,
+  focusedPoint,
+  sheetHeight,
+}: Props) {
+  const { t } = useTranslation();
+  const { MapView } = usePlatform();
+  const insets = useSafeAreaInsets();
+  const routeLine = useMemo(
+    () => route && decodePolyline(route.polyline),
+    [route],
+  );
+  const alternativeLine = useMemo(
+    () => alternativeRoute && decodePolyline(alternativeRoute.polyline),
+    [alternativeRoute],
+  );
+  const padding = useMemo(
+    () => ({ ...insets, bottom: sheetHeight }),
+    [insets, sheetHeight],
+  );
+
+  const camera = useMemo((): MapCamera => {
+    if (focusedPoint) {
+      return { mode: 'center', center: focusedPoint, zoom: JUNCTION_ZOOM };
+    }
+    return routeLine
+      ? { mode: 'fit', points: routeLine.concat(alternativeLine ?? []) }
+      : { mode: 'center', center: destination, zoom: AREA_ZOOM };
+  }, [alternativeLine, destination, focusedPoint, routeLine]);
+
+  const markers = useMemo(
+    () =>
+      createRouteMarkers(
+        route?.stress_events ?? [],
+        routeLine?.at(-1) ?? destination,
+        routeLine?.[0],
+      ),
+    [destination, route, routeLine],
+  );
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <MapView
+        isInteractive
+        theme="night"
+        accessibilityLabel={t('routePreview.map')}
+        camera={camera}
+        padding={padding}
+        routeLine={routeLine}
+        alternativeLine={alternativeLine}
+        markers={markers}
+      />
+      <AppText
+        variant="label"
+        color="textSecondary"
+        // Any larger, and it would cover the map provider's logo.
+        maxFontSizeMultiplier={1}
+        style={[
+          styles.attribution,
+          { right: insets.right + spacing.sm, bottom: sheetHeight },
+        ]}
+      >
+        {t('routePreview.attribution')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  attribution: {
+    position: 'absolute',
+    marginBottom: spacing.xs,
+    paddingHorizontal: 6,
+    borderRadius: radii.sm,
+    backgroundColor: colors.overlay,
+    fontWeight: '400',
+  },
+});

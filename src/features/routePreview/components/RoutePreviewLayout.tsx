@@ -1,0 +1,149 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Point, Route } from '../../../shared/api/types';
+import { AppText } from '../../../shared/components/AppText';
+import { Chip } from '../../../shared/components/Chip';
+import { IconButton } from '../../../shared/components/IconButton';
+import { MapSheet } from '../../../shared/components/MapSheet';
+import { colors, spacing } from '../../../shared/constants/theme';
+import { useLayoutHeight } from '../../../shared/hooks/useLayoutHeight';
+import type { DrivePlan } from '../../drive/types';
+import { ExpectedRatingChip } from './ExpectedRatingChip';
+import { RouteMap } from './RouteMap';
+import { StartActions } from './StartActions';
+import { StepList } from './StepList';
+
+type Props = Omit<DrivePlan, 'route' | 'calmRatingBefore'> & {
+  /** Undefined while loading and after a failure, which disables Start. */
+  route: Route | undefined;
+  alternativeRoute?: Route;
+  /** A button over the map, opposite Back. */
+  mapAction?: ReactNode;
+  children: ReactNode;
+};
+
+/** What every kind of preview shares: the map, the step list, the rating and Start. */
+export function RoutePreviewLayout({
+  route,
+  alternativeRoute,
+  mapAction,
+  children,
+  ...planFields
+}: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const [sheetHeight, handleSheetLayout] = useLayoutHeight();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [focusedPoint, setFocusedPoint] = useState<Point | null>(null);
+  const [calmRatingBefore, setCalmRatingBefore] = useState<number | null>(null);
+  const { destination } = planFields;
+  const isStepListVisible = isExpanded && route !== undefined;
+  const safeArea = {
+    paddingTop: insets.top + spacing.sm,
+    paddingLeft: insets.left + spacing.md,
+    paddingRight: insets.right + spacing.md,
+  };
+
+  function setStepListVisible(isVisible: boolean) {
+    setIsExpanded(isVisible && route !== undefined);
+    setFocusedPoint(null);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <RouteMap
+        route={route}
+        alternativeRoute={alternativeRoute}
+        destination={destination.point}
+        focusedPoint={focusedPoint}
+        sheetHeight={sheetHeight}
+      />
+      <View style={[styles.mapButtons, safeArea]}>
+        <IconButton
+          icon="chevron-left"
+          variant="overlay"
+          label={t('common.back')}
+          onPress={navigation.goBack}
+        />
+        {mapAction}
+      </View>
+      <MapSheet
+        isExpanded={isStepListVisible}
+        onExpandedChange={setStepListVisible}
+        handleLabel={t('routePreview.steps.sheet')}
+        maxHeight="68%"
+        onLayout={handleSheetLayout}
+        header={
+          isStepListVisible && (
+            <View style={styles.row}>
+              <AppText role="heading" variant="title" style={styles.fill}>
+                {t('routePreview.steps.title')}
+              </AppText>
+              <IconButton
+                icon="close"
+                label={t('routePreview.steps.close')}
+                onPress={() => setStepListVisible(false)}
+              />
+            </View>
+          )
+        }
+        footer={
+          <StartActions
+            plan={route && { ...planFields, route, calmRatingBefore }}
+          />
+        }
+      >
+        {isStepListVisible ? (
+          <StepList route={route} onSelect={setFocusedPoint} />
+        ) : (
+          <View style={styles.summary}>
+            <AppText role="heading" variant="title" numberOfLines={2}>
+              {destination.label}
+            </AppText>
+            {children}
+            <View style={styles.row}>
+              <Chip
+                icon="format-list-numbered"
+                label={t('routePreview.steps.title')}
+                isDisabled={!route}
+                onPress={() => setStepListVisible(true)}
+                style={styles.chip}
+              />
+              <ExpectedRatingChip
+                value={calmRatingBefore}
+                onChange={setCalmRatingBefore}
+                style={styles.chip}
+              />
+            </View>
+          </View>
+        )}
+      </MapSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    justifyContent: 'space-between',
+    backgroundColor: colors.background,
+  },
+  mapButtons: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  summary: { gap: 12, paddingTop: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  fill: { flex: 1 },
+  chip: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,48 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../shared/components/AppText';
+import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
+import type { IconName } from '../../../shared/components/Icon';
+import { IconBadge } from '../../../shared/components/IconBadge';
+import { colors, spacing } from '../../../shared/constants/theme';
+
+type Props = {
+  message: string;
+  /** Without it, a spinner shows. */
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+};
+
+/** Stands in for the route's figures, at their height, so that the controls under it stay put. */
+export function RouteStatus({ message, icon, action }: Props) {
+  return (
+    <Card style={styles.card}>
+      <View role="status" aria-live="polite" style={styles.status}>
+        {icon ? (
+          <IconBadge icon={icon} tone="textSecondary" />
+        ) : (
+          <ActivityIndicator
+            aria-label={message}
+            size="large"
+            color={colors.accent}
+          />
+        )}
+        <AppText align="center" color={icon ? 'text' : 'textSecondary'}>
+          {message}
+        </AppText>
+      </View>
+      {action && (
+        <Button
+          variant="text"
+          label={action.label}
+          onPress={() => action.onPress()}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: 170, justifyContent: 'center', paddingBottom: spacing.sm },
+  status: { alignItems: 'center', gap: spacing.sm },
+});

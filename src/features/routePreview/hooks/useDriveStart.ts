@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useLocationPermission } from '../../../shared/hooks/useLocationPermission';
+import { useDriveController } from '../../drive/hooks/useDriveController';
+import type { DrivePlan } from '../../drive/types';
+
+export function useDriveStart() {
+  const navigation = useNavigation();
+  const controller = useDriveController();
+  const { status, requestPermission } = useLocationPermission();
+  const [wasStartBlocked, setWasStartBlocked] = useState(false);
+
+  async function startDrive(plan: DrivePlan) {
+    if (status !== 'granted') {
+      // Even if the driver now allows it, the route must first be planned from their position.
+      if (status === 'undetermined') {
+        await requestPermission();
+      }
+      setWasStartBlocked(true);
+      return;
+    }
+    controller.startDrive(plan);
+    // The preview goes, and with it an instructor confirmation that was for this drive only.
+    navigation.reset({
+      index: 1,
+      routes: [{ name: 'Home' }, { name: 'Drive' }],
+    });
+  }
+
+  function startRouteSimulation(plan: DrivePlan) {
+    controller.startRouteSimulation(plan);
+    navigation.navigate('Drive');
+  }
+
+  return { wasStartBlocked, startDrive, startRouteSimulation };
+}

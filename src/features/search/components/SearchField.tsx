@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Icon } from '../../../shared/components/Icon';
+import { IconButton } from '../../../shared/components/IconButton';
+import {
+  colors,
+  radii,
+  spacing,
+  typography,
+} from '../../../shared/constants/theme';
+
+type Props = {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  onBack: () => void;
+};
+
+const MAX_QUERY_LENGTH = 100;
+
+export function SearchField({ label, value, onChangeText, onBack }: Props) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="chevron-left"
+        label={t('common.back')}
+        onPress={onBack}
+      />
+      <View style={styles.pill}>
+        <Icon name="magnify" color="accent" />
+        <TextInput
+          autoFocus
+          role="searchbox"
+          aria-label={label}
+          placeholder={label}
+          value={value}
+          onChangeText={onChangeText}
+          autoCorrect={false}
+          enterKeyHint="search"
+          keyboardAppearance="dark"
+          maxLength={MAX_QUERY_LENGTH}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.accent}
+          style={styles.input}
+        />
+        {value !== '' && (
+          <IconButton
+            icon="close-circle"
+            variant="plain"
+            color="textSecondary"
+            label={t('search.clear')}
+            onPress={() => onChangeText('')}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  pill: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    color: colors.text,
+    fontSize: typography.heading.fontSize,
+    // The pill's border already shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

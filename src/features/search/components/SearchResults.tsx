@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../../shared/api/getErrorMessage';
+import type { Point } from '../../../shared/api/types';
+import { Banner } from '../../../shared/components/Banner';
+import { Skeleton } from '../../../shared/components/Skeleton';
+import { StatusMessage } from '../../../shared/components/StatusMessage';
+import type { Destination } from '../../../shared/types/navigation';
+import type { PlaceSearch } from '../hooks/usePlaceSearch';
+import { PlaceList } from './PlaceList';
+
+type Props = {
+  search: PlaceSearch;
+  /** Saved places listed above stand in for an empty state. */
+  hasSavedPlaces: boolean;
+  driverPoint: Point | undefined;
+  onSelect: (destination: Destination) => void;
+};
+
+export function SearchResults({ search, hasSavedPlaces, ...listProps }: Props) {
+  const { t } = useTranslation();
+
+  if (search.status === 'loading') {
+    return <Skeleton rowCount={4} />;
+  }
+  if (search.status === 'error') {
+    return (
+      <StatusMessage
+        icon="cloud-alert-outline"
+        tone="textSecondary"
+        title={t('search.error')}
+        message={getErrorMessage(search.error)}
+        action={{ label: t('common.retry'), onPress: () => search.refetch() }}
+      />
+    );
+  }
+  if (search.status === 'success' && search.predictions.length > 0) {
+    return (
+      <PlaceList
+        title={t('search.results')}
+        places={search.predictions}
+        {...listProps}
+      />
+    );
+  }
+  if (hasSavedPlaces) {
+    return search.status === 'offline' ? (
+      <Banner icon="cloud-off-outline" message={t('search.savedPlacesOnly')} />
+    ) : null;
+  }
+  const emptyState = search.status === 'success' ? 'noMatch' : search.status;
+  return (
+    <StatusMessage
+      icon={
+        emptyState === 'offline' ? 'cloud-off-outline' : 'map-search-outline'
+      }
+      tone={emptyState === 'idle' ? 'accent' : 'textSecondary'}
+      title={t(`search.${emptyState}.title`)}
+      message={t(`search.${emptyState}.message`)}
+    />
+  );
+}

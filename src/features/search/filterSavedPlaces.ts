@@ -1,0 +1,21 @@
+import type { SavedPlace } from '../../shared/api/types';
+
+/** Lower case, with no accents, spaces or punctuation: "St. Mary’s" becomes "stmarys". */
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\s.,'‘’-]/g, '');
+}
+
+/** The places whose label or address contains every word of `query`. */
+export function filterSavedPlaces(
+  places: readonly SavedPlace[],
+  query: string,
+): SavedPlace[] {
+  const terms = query.split(/\s+/).map(normalizeText);
+  return places.filter(({ label, address }) => {
+    const text = normalizeText(label + address);
+    return terms.every(term => text.includes(term));
+  });
+}

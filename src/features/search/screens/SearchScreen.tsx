@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Card } from '../../../shared/components/Card';
+import { ListRow } from '../../../shared/components/ListRow';
+import { Screen } from '../../../shared/components/Screen';
+import type {
+  Destination,
+  ScreenProps,
+} from '../../../shared/types/navigation';
+import { useCurrentPosition } from '../../location/hooks/useCurrentPosition';
+import { useSavedPlaces } from '../../places/hooks/useSavedPlaces';
+import { PlaceList } from '../components/PlaceList';
+import { SavePlaceDialog } from '../components/SavePlaceDialog';
+import { SearchField } from '../components/SearchField';
+import { SearchResults } from '../components/SearchResults';
+import { filterSavedPlaces } from '../filterSavedPlaces';
+import { usePlaceSearch } from '../hooks/usePlaceSearch';
+
+export function SearchScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'Search'>) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [placeToSave, setPlaceToSave] = useState<Destination | null>(null);
+  const { position } = useCurrentPosition();
+  const { places } = useSavedPlaces();
+  const search = usePlaceSearch(text, position?.point);
+
+  const savedPlaces =
+    params.purpose === 'saved_place' ? [] : filterSavedPlaces(places, text);
+  const driverPoint = position?.source === 'live' ? position.point : undefined;
+
+  function selectPlace(place: Destination) {
+    Keyboard.dismiss();
+    switch (params.purpose) {
+      case 'destination':
+        navigation.navigate('RoutePreview', {
+          kind: 'trip',
+          destination: place,
+        });
+        break;
+      case 'origin':
+        navigation.popTo('RoutePreview', {
+          kind: 'trip',
+          destination: params.destination,
+          origin: place,
+        });
+        break;
+      case 'saved_place':
+        setPlaceToSave(place);
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <SearchField
+          label={t(`search.label.${params.purpose}`)}
+          value={text}
+          onChangeText={setText}
+          onBack={navigation.goBack}
+        />
+      }
+    >
+      {params.purpose === 'origin' && driverPoint && text === '' && (
+        <Card hasPadding={false}>
+          <ListRow
+            icon="crosshairs-gps"
+            title={t('search.currentLocation')}
+            onPress={() =>
+              navigation.popTo('RoutePreview', {
+                kind: 'trip',
+                destination: params.destination,
+              })
+            }
+          />
+        </Card>
+      )}
+      {savedPlaces.length > 0 && (
+        <PlaceList
+          title={t('search.savedPlaces')}
+          places={savedPlaces}
+          driverPoint={driverPoint}
+          onSelect={selectPlace}
+        />
+      )}
+      <SearchResults
+        search={search}
+        hasSavedPlaces={savedPlaces.length > 0}
+        driverPoint={driverPoint}
+        onSelect={selectPlace}
+      />
+      {placeToSave && (
+        <SavePlaceDialog
+          destination={placeToSave}
+          onSaved={navigation.goBack}
+          onCancel={() => setPlaceToSave(null)}
+        />
+      )}
+    </Screen>
+  );
+}
