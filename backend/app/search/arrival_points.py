@@ -9,7 +9,7 @@ from collections.abc import Sequence
 import numpy as np
 import shapely
 
-from app.search.extract_reader import MapData, Place
+from app.search.map_data import MapData, Place
 from app.search.projection import Coordinates
 
 MAX_ROAD_DISTANCE_M = 2000
@@ -44,13 +44,13 @@ class ArrivalPointFinder:
         self.public_street = RoadSnapper(
             [road.geometry for road in roads if not road.is_service_road], MAX_ROAD_DISTANCE_M
         )
-        self._car_parks = shapely.STRtree(map_data.car_parks)
+        self._car_parks = shapely.STRtree([car_park.geometry for car_park in map_data.car_parks])
 
     def find_car_park(self, place: Place) -> shapely.Geometry | None:
         """Return a point in the largest public car park in or beside a large place."""
-        if place.geometry.area < MIN_GROUNDS_AREA_M2:
+        if shapely.area(place.geometry) < MIN_GROUNDS_AREA_M2:
             return None
         indexes = self._car_parks.query(place.geometry, "dwithin", MAX_CAR_PARK_GAP_M)
         car_parks: list[shapely.Geometry] = list(self._car_parks.geometries[indexes])
-        largest = max(car_parks, key=lambda car_park: car_park.area, default=None)
+        largest = max(car_parks, key=shapely.area, default=None)
         return shapely.point_on_surface(largest)

@@ -3,6 +3,7 @@
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 
+from pydantic import BaseModel
 from sqlalchemy import Connection, text
 
 from app.geo import Point
@@ -46,8 +47,7 @@ FETCH_CANDIDATES = text("""
 """)
 
 
-@dataclass(frozen=True, slots=True)
-class Candidate:
+class Candidate(BaseModel):
     place_id: str
     kind: PlaceKind
     name: str
@@ -74,7 +74,7 @@ class CandidateSource:
         self, words: Sequence[str], corrections: Mapping[str, Sequence[str]]
     ) -> list[Candidate]:
         """Return entries that have each of `words`, or one of its `corrections`."""
-        if len(words) > 1 and len(words[-1]) < MIN_KEY_LENGTH:
+        if len(words) > 1 and len(words[-1]) < MIN_KEY_LENGTH and words[-1].isalpha():
             words = words[:-1]
         conditions = _build_text_conditions([[word, *corrections.get(word, ())] for word in words])
         scopes = [[PROMINENT_KEY]]
@@ -92,25 +92,20 @@ class CandidateSource:
         return candidates
 
     def _run_lookups(self, lookups: Sequence[str]) -> list[Candidate]:
+        article = "the " if self.query.starts_with_article else ""
         parameters = {
             "lookups": lookups,
             "version_id": self.version_id,
-            "name": " ".join(self.query.words),
-            "first_word": self.query.words[0],
+            "name": article + " ".join(self.query.words),
+            "first_word": article + self.query.words[0],
             "house_number": self.query.house_number,
             "lat": self.origin and self.origin.lat,
             "lng": self.origin and self.origin.lng,
             "max_scanned_row_count": MAX_SCANNED_ROW_COUNT,
             "max_candidate_count": MAX_CANDIDATES_PER_LOOKUP,
         }
-        return [
-            Candidate(
-                **dict(
-                    row, kind=PlaceKind(row["kind"]), house=row["house"] and House(*row["house"])
-                )
-            )
-            for row in self.connection.execute(FETCH_CANDIDATES, parameters).mappings()
-        ]
+        rows = self.connection.execute(FETCH_CANDIDATES, parameters).mappings()
+        return [Candidate.model_validate(dict(row)) for row in rows]
 
 
 def _build_text_conditions(spellings_by_word: Sequence[Sequence[str]]) -> list[str]:

@@ -86,6 +86,7 @@ CATEGORIES: Mapping[str, Mapping[str, Category | None]] = {
     "shop": {
         "mall": Category(PlaceKind.SHOP, 0.6, "shopping centre"),
         "supermarket": Category(PlaceKind.SHOP, 0.45, "supermarket"),
+        "convenience": Category(PlaceKind.SHOP, 0.3),
         "department_store": Category(PlaceKind.SHOP, 0.4),
         "doityourself": Category(PlaceKind.SHOP, 0.3, "diy"),
         "garden_centre": Category(PlaceKind.SHOP, 0.3, "garden centre"),

@@ -5,20 +5,29 @@ import re
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, field
+from functools import lru_cache
 
 import numpy as np
 import shapely
 
-from app.search.arrival_points import MAX_OWN_STREET_DISTANCE_M, ArrivalPointFinder, RoadSnapper
+from app.search.arrival_points import (
+    MAX_OWN_STREET_DISTANCE_M,
+    MIN_GROUNDS_AREA_M2,
+    ArrivalPointFinder,
+    RoadSnapper,
+)
 from app.search.categories import POSTCODE, POSTCODE_DISTRICT, STREET, Category
-from app.search.extract_reader import Address, MapData, Place
+from app.search.importance import list_adjusted_categories
 from app.search.localities import Locality, LocalityFinder, join_address_parts
+from app.search.map_data import Address, MapData, Place, get_positions
 from app.search.models import House
+from app.search.normalization import normalize_text
 from app.search.projection import Coordinates, project_to_degrees
 from app.search.schemas import PlaceKind
 from app.search.streets import Street, group_streets
 
 COORDINATE_DECIMALS = 6
+MAX_POSTCODE_DISTANCE_M = 1000
 MAX_HOUSE_NUMBER_RANGE = 40
 HOUSE_NUMBER_PATTERN = re.compile(r"\d+[a-z]?")
 HOUSE_NUMBER_RANGE_PATTERN = re.compile(r"(\d+) ?- ?(\d+)")
@@ -54,12 +63,19 @@ def build_entries(map_data: MapData) -> list[Entry]:
     for street in streets:
         _move_addresses_onto_street(street)
 
-    places = [_build_place_entry(place, arrival_points) for place in map_data.places]
+    categories = list_adjusted_categories(map_data.places)
+    places = [
+        _build_place_entry(place, category, arrival_points)
+        for place, category in zip(map_data.places, categories, strict=True)
+        if normalize_text(place.name)
+    ]
+    postcodes = list(_build_postcode_entries(map_data.addresses))
     settlements = [entry for entry in places if entry.category.kind == PlaceKind.SETTLEMENT]
+    _assign_postcode_districts(settlements, postcodes)
     others = [
         *(entry for entry in places if entry.category.kind != PlaceKind.SETTLEMENT),
         *map(_build_street_entry, streets),
-        *_build_postcode_entries(map_data.addresses),
+        *postcodes,
     ]
     return [
         *_locate_entries(settlements, arrival_points.public_street, locality_finder),
@@ -67,40 +83,59 @@ def build_entries(map_data: MapData) -> list[Entry]:
     ]
 
 
+def _assign_postcode_districts(settlements: Sequence[Entry], postcodes: Sequence[Entry]) -> None:
+    """The district tells one Newport from another."""
+    tree = shapely.STRtree([entry.point for entry in postcodes])
+    for settlement in settlements:
+        for index in tree.query_nearest(settlement.point, MAX_POSTCODE_DISTANCE_M):
+            settlement.postcode = _get_district(postcodes[index].name)
+
+
 def _move_addresses_onto_street(street: Street) -> None:
     lines = [road.geometry for road in street.roads if road.allows_stopping]
     if lines and street.addresses:
         snapper = RoadSnapper(lines, MAX_OWN_STREET_DISTANCE_M)
-        positions = snapper.snap_points([address.geometry for address in street.addresses])
-        indexes = np.flatnonzero(np.isfinite(positions[:, 0]))
-        for index, point in zip(
-            indexes, np.asarray(shapely.points(positions[indexes])), strict=True
+        points = list(np.asarray(shapely.points(get_positions(street.addresses))))
+        for address, (east_m, north_m) in zip(
+            street.addresses, snapper.snap_points(points).tolist(), strict=True
         ):
-            street.addresses[index].geometry = point
+            if not math.isnan(east_m):
+                address.position = east_m, north_m
 
 
-def _build_place_entry(place: Place, arrival_points: ArrivalPointFinder) -> Entry:
+def _build_place_entry(
+    place: Place, category: Category, arrival_points: ArrivalPointFinder
+) -> Entry:
     address = place.address
-    point = shapely.point_on_surface(place.geometry)
+    point: shapely.Geometry = shapely.point_on_surface(place.geometry)
     if place.category.kind not in {PlaceKind.SETTLEMENT, PlaceKind.PARKING, PlaceKind.FUEL}:
-        is_on_street = bool(address.street) and place.geometry.area < MAX_OWN_STREET_DISTANCE_M**2
-        point = arrival_points.find_car_park(place) or (address.geometry if is_on_street else point)
+        is_on_street = address.street and shapely.area(place.geometry) < MIN_GROUNDS_AREA_M2
+        fallback = shapely.Point(address.position) if is_on_street else point
+        point = arrival_points.find_car_park(place) or fallback
     return Entry(
         place_id=place.place_id,
         name=place.name,
-        category=place.category,
+        category=category,
         point=point,
         aliases=place.aliases,
-        street_address=address.street and f"{address.house_number} {address.street}".strip(),
+        street_address=_format_street_address(address),
         postal_town=address.town,
         postcode=address.postcode,
     )
+
+
+def _format_street_address(address: Address) -> str:
+    """Shorten a list of numbers such as "52,54,56" to "52-56"."""
+    first, *others = re.split(r" *[,;] *", address.house_number)
+    house_number = "-".join([first, *others[-1:]])
+    return address.street and f"{house_number} {address.street}".strip()
 
 
 def _build_street_entry(street: Street) -> Entry:
     point = street.find_central_point()
     postcodes = [address.postcode for address in street.addresses]
     postcodes += [road.postcode for road in street.roads]
+    towns = [address.town for address in street.addresses]
     if street.roads:
         identifier = str(min(road.way_id for road in street.roads))
     else:
@@ -111,9 +146,9 @@ def _build_street_entry(street: Street) -> Entry:
         category=STREET,
         point=point,
         aliases=[alias for road in street.roads for alias in road.aliases],
-        postal_town=_find_most_common(address.town for address in street.addresses),
+        postal_town=_find_most_common(towns),
         postcode=_find_most_common(_get_district(postcode) for postcode in postcodes),
-        context=[*postcodes, *(address.town for address in street.addresses)],
+        context=list({*postcodes, *towns}),
         houses=_index_houses(street.addresses),
     )
 
@@ -121,20 +156,22 @@ def _build_street_entry(street: Street) -> Entry:
 def _build_postcode_entries(addresses: Sequence[Address]) -> Iterator[Entry]:
     groups: dict[str, list[Address]] = defaultdict(list)
     for address in addresses:
-        for postcode in {address.postcode, _get_district(address.postcode)} - {""}:
-            groups[postcode].append(address)
+        groups[address.postcode].append(address)
+    groups.pop("", None)
+    for postcode in [postcode for postcode in groups if postcode != _get_district(postcode)]:
+        groups[_get_district(postcode)] += groups[postcode]
 
     for postcode, members in groups.items():
-        positions = shapely.get_coordinates([address.geometry for address in members])
+        positions = get_positions(members)
         # The median ignores an address whose postcode is mistyped.
-        offsets = positions - np.median(positions, axis=0)
+        offsets = positions - np.sort(positions, axis=0)[len(members) // 2]
         central_address = members[int(np.hypot(*offsets.T).argmin())]
         is_district = postcode == _get_district(postcode)
         yield Entry(
             place_id=f"postcode:{postcode.replace(' ', '')}",
             name=postcode,
             category=POSTCODE_DISTRICT if is_district else POSTCODE,
-            point=central_address.geometry,
+            point=shapely.Point(central_address.position),
             street_address="" if is_district else central_address.street,
             postal_town=_find_most_common(address.town for address in members),
             houses={} if is_district else _index_houses(members),
@@ -142,8 +179,7 @@ def _build_postcode_entries(addresses: Sequence[Address]) -> Iterator[Entry]:
 
 
 def _index_houses(addresses: Sequence[Address]) -> dict[str, House]:
-    points = [address.geometry for address in addresses]
-    lng_lats = _convert_to_degrees(shapely.get_coordinates(points))
+    lng_lats = _convert_to_degrees(get_positions(addresses))
     return {
         number: House(lat, lng, address.street, address.postcode)
         for address, (lng, lat) in zip(addresses, lng_lats, strict=True)
@@ -152,7 +188,8 @@ def _index_houses(addresses: Sequence[Address]) -> dict[str, House]:
     }
 
 
-def expand_house_numbers(tag_value: str) -> list[str]:
+@lru_cache(maxsize=4096)
+def expand_house_numbers(tag_value: str) -> Sequence[str]:
     """Return each number in an `addr:housenumber` such as "12A", "3;5" or "2-8"."""
     numbers = HOUSE_NUMBER_PATTERN.findall(tag_value.lower())
     if match := HOUSE_NUMBER_RANGE_PATTERN.fullmatch(tag_value):
@@ -168,7 +205,7 @@ def _locate_entries(
 ) -> list[Entry]:
     positions = snapper.snap_points([entry.point for entry in entries])
     is_reachable = np.isfinite(positions[:, 0])
-    reachable = [entries[index] for index in np.flatnonzero(is_reachable)]
+    reachable = [entries[index] for index in np.flatnonzero(is_reachable).tolist()]
     positions = positions[is_reachable]
     for entry, lng_lat, locality in zip(
         reachable,
@@ -184,11 +221,10 @@ def _locate_entries(
 
 def _format_locality(entry: Entry, locality: Locality) -> str:
     if entry.category.kind != PlaceKind.SETTLEMENT:
-        return locality.format_label(entry.postal_town)
-    if locality.town:
-        return "" if locality.town == entry.name else locality.town
-    _, nearest_town, *_ = locality.nearby_names
-    return nearest_town and f"Near {nearest_town}"
+        return join_address_parts(locality.district, entry.postal_town or locality.town)
+    if locality.nearest_town == entry.name:
+        return entry.category.keywords.capitalize()
+    return locality.town or (locality.nearest_town and f"Near {locality.nearest_town}")
 
 
 def _convert_to_degrees(positions: Coordinates) -> list[list[float]]:
@@ -201,5 +237,5 @@ def _get_district(postcode: str) -> str:
 
 
 def _find_most_common(values: Iterable[str]) -> str:
-    counts = Counter(value for value in values if value)
+    counts = Counter(filter(None, values))
     return max(counts, key=counts.__getitem__, default="")

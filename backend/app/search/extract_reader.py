@@ -2,15 +2,16 @@
 
 import sys
 from collections.abc import Sequence
-from dataclasses import dataclass, field
 from pathlib import Path
 
+import numpy as np
 import osmium
 import shapely
 from osmium.filter import EntityFilter, KeyFilter
 from osmium.osm import AREA, NODE, WAY, Area, Node, TagList, Way
 
-from app.search.categories import NAMED_HOUSE, Category, find_category
+from app.search.categories import NAMED_BUILDING, NAMED_HOUSE, find_category
+from app.search.map_data import Address, CarPark, MapData, Place, Road
 from app.search.normalization import format_postcode
 from app.search.projection import project_to_metres
 
@@ -25,128 +26,103 @@ PUBLIC_ACCESS_VALUES = frozenset(
 ALIAS_KEYS = ("name:en", "name:cy", "name:gd", "alt_name", "short_name", "official_name", "brand")
 PLACE_KEYS = ("name", "amenity", "addr:housename")
 ADDRESS_KEYS = ("addr:housenumber", "addr:postcode")
-
-
-@dataclass(slots=True)
-class Road:
-    way_id: int
-    name: str
-    aliases: tuple[str, ...]
-    postcode: str
-    allows_stopping: bool
-    """Whether a drive may end here: public, and neither a tunnel nor a fast carriageway."""
-    is_service_road: bool
-    geometry: shapely.Geometry
-
-
-@dataclass(slots=True)
-class Address:
-    house_number: str
-    street: str
-    town: str
-    postcode: str
-    geometry: shapely.Geometry
-
-
-@dataclass(slots=True)
-class Place:
-    place_id: str
-    name: str
-    aliases: tuple[str, ...]
-    category: Category
-    settlement_type: str
-    address: Address
-    geometry: shapely.Geometry
-
-
-@dataclass
-class MapData:
-    """Every geometry is in the metres of `project_to_metres`. An address is a point."""
-
-    roads: list[Road] = field(default_factory=list)
-    addresses: list[Address] = field(default_factory=list)
-    places: list[Place] = field(default_factory=list)
-    car_parks: list[shapely.Geometry] = field(default_factory=list)
+GEOMETRY_BATCH_SIZE = 10_000
 
 
 def read_map_data(extract_paths: Sequence[Path]) -> MapData:
     reader = _ExtractReader()
     for extract_path in extract_paths:
         reader.read_extract(extract_path)
-    return reader.finish_map_data()
+    return reader.map_data
 
 
 class _ExtractReader:
     def __init__(self) -> None:
+        self.map_data = MapData()
         self._factory = osmium.geom.WKBFactory()
-        self._map_data = MapData()
         self._place_ids: set[str] = set()
+        self._pending_records: list[tuple[Road | Address | Place | CarPark, bytes]] = []
 
     def read_extract(self, extract_path: Path) -> None:
+        way_filter = KeyFilter("highway")
+        way_filter.enable_for(WAY)
+        location_filter = KeyFilter(*PLACE_KEYS, *ADDRESS_KEYS)
+        location_filter.enable_for(NODE | AREA)
         processor = (
             osmium.FileProcessor(extract_path)
             .with_areas(KeyFilter(*PLACE_KEYS, *ADDRESS_KEYS))
             .with_filter(EntityFilter(NODE | WAY | AREA))
-            .with_filter(KeyFilter("highway").enable_for(WAY))
-            .with_filter(KeyFilter(*PLACE_KEYS, *ADDRESS_KEYS).enable_for(NODE | AREA))
+            .with_filter(way_filter)
+            .with_filter(location_filter)
         )
         for entity in processor:
             if isinstance(entity, Way):
                 self._add_road(entity)
             elif isinstance(entity, Node | Area):
                 self._add_location(entity)
+            if len(self._pending_records) >= GEOMETRY_BATCH_SIZE:
+                self._assign_geometries()
+        self._assign_geometries()
 
-    def finish_map_data(self) -> MapData:
-        data = self._map_data
-        records: list[Road | Place | Address] = [*data.roads, *data.places, *data.addresses]
-        projected = shapely.transform([record.geometry for record in records], project_to_metres)
-        for record, geometry in zip(records, projected, strict=True):
-            record.geometry = geometry
-        data.car_parks = list(shapely.transform(data.car_parks, project_to_metres))
-        return data
+    def _assign_geometries(self) -> None:
+        """Shapely is several times faster on a batch than on single geometries."""
+        wkbs = np.array([wkb for _, wkb in self._pending_records], dtype=object)
+        geometries = shapely.transform(shapely.from_wkb(wkbs), project_to_metres)
+        centroids = shapely.centroid(geometries)
+        positions = zip(
+            shapely.get_x(centroids).tolist(), shapely.get_y(centroids).tolist(), strict=True
+        )
+        for (record, _), geometry, position in zip(
+            self._pending_records, geometries, positions, strict=True
+        ):
+            if isinstance(record, Address):
+                record.position = position
+            else:
+                record.geometry = geometry
+        self._pending_records.clear()
 
-    def _create_geometry(self, entity: Node | Way | Area) -> shapely.Geometry | None:
+    def _create_wkb(self, entity: Node | Way | Area) -> bytes | None:
         """Return None where clipping the extract has left `entity` incomplete."""
         try:
             if isinstance(entity, Node):
-                return shapely.from_wkb(self._factory.create_point(entity.location))
+                return bytes.fromhex(self._factory.create_point(entity.location))
             if isinstance(entity, Way):
-                return shapely.from_wkb(self._factory.create_linestring(entity))
-            return shapely.from_wkb(self._factory.create_multipolygon(entity))
+                return bytes.fromhex(self._factory.create_linestring(entity))
+            return bytes.fromhex(self._factory.create_multipolygon(entity))
         except (osmium.InvalidLocationError, RuntimeError):
             return None
 
     def _add_road(self, way: Way) -> None:
-        if way.tags["highway"] not in STREET_HIGHWAYS:
+        if way.tags["highway"] not in STREET_HIGHWAYS or not (wkb := self._create_wkb(way)):
             return
-        if geometry := self._create_geometry(way):
-            tags = dict(way.tags)
-            road = Road(
-                way_id=way.id,
-                name=tags.get("name", ""),
-                aliases=_get_aliases(tags),
-                postcode=format_postcode(tags.get("postal_code", "")),
-                allows_stopping=_allows_stopping(tags),
-                is_service_road=tags["highway"] == "service",
-                geometry=geometry,
-            )
-            self._map_data.roads.append(road)
+        tags = dict(way.tags)
+        # The paved grounds of an attraction are indexed as that attraction.
+        is_place = way.is_closed() and find_category(tags) is not None
+        road = Road(
+            way_id=way.id,
+            name="" if is_place else tags.get("name", ""),
+            aliases=_get_aliases(tags),
+            postcode=format_postcode(tags.get("postal_code", "")),
+            allows_stopping=_allows_stopping(tags),
+            is_service_road=tags["highway"] == "service",
+        )
+        self.map_data.roads.append(road)
+        self._pending_records.append((road, wkb))
 
     def _add_location(self, entity: Node | Area) -> None:
-        geometry = self._create_geometry(entity)
-        if not geometry:
+        if not (wkb := self._create_wkb(entity)):
             return
         osm_tags = entity.tags
-        address = _read_address(osm_tags, shapely.centroid(geometry))
-        if address.house_number or address.postcode:
-            self._map_data.addresses.append(address)
+        address = _read_address(osm_tags)
+        self._pending_records.append((address, wkb))
+        if address.house_number or address.street or address.postcode:
+            self.map_data.addresses.append(address)
         # Most entities are plain addresses, and copying every tag is slow.
-        if any(key in osm_tags for key in PLACE_KEYS):
-            self._add_place(_get_place_id(entity), dict(osm_tags), address, geometry)
+        if any(map(osm_tags.get, PLACE_KEYS)):
+            self._add_place(_get_place_id(entity), dict(osm_tags), address, wkb)
 
-    def _add_place(
-        self, place_id: str, tags: dict[str, str], address: Address, geometry: shapely.Geometry
-    ) -> None:
+    def _add_place(self, place_id: str, tags: dict[str, str], address: Address, wkb: bytes) -> None:
+        # Neighbouring extracts overlap.
         if place_id in self._place_ids:
             return
         self._place_ids.add(place_id)
@@ -154,7 +130,9 @@ class _ExtractReader:
         if tags.get("amenity") == "parking":
             if not _is_public(tags):
                 return
-            self._map_data.car_parks.append(geometry)
+            car_park = CarPark()
+            self.map_data.car_parks.append(car_park)
+            self._pending_records.append((car_park, wkb))
 
         category = find_category(tags)
         name = tags.get("name") or tags.get("brand")
@@ -162,11 +140,19 @@ class _ExtractReader:
             name = category.default_name
         if not (category and name):
             category, name = NAMED_HOUSE, tags.get("addr:housename")
-        if name:
-            aliases, settlement_type = _get_aliases(tags), tags.get("place", "")
-            self._map_data.places.append(
-                Place(place_id, name, aliases, category, settlement_type, address, geometry)
+        # Some mappers put a house number in the name.
+        if name and not (name.isdigit() and category in {NAMED_HOUSE, NAMED_BUILDING}):
+            place = Place(
+                place_id=place_id,
+                name=name,
+                aliases=_get_aliases(tags),
+                category=category,
+                is_notable="wikidata" in tags or tags.get("emergency") == "yes",
+                settlement_type=tags.get("place", ""),
+                address=address,
             )
+            self.map_data.places.append(place)
+            self._pending_records.append((place, wkb))
 
 
 def _get_place_id(entity: Node | Area) -> str:
@@ -175,13 +161,12 @@ def _get_place_id(entity: Node | Area) -> str:
     return f"{'way' if entity.from_way() else 'relation'}:{entity.orig_id()}"
 
 
-def _read_address(tags: TagList, point: shapely.Geometry) -> Address:
+def _read_address(tags: TagList) -> Address:
     return Address(
         house_number=tags.get("addr:housenumber") or "",
         street=sys.intern(tags.get("addr:street") or tags.get("addr:place") or ""),
         town=sys.intern(tags.get("addr:city") or ""),
         postcode=sys.intern(format_postcode(tags.get("addr:postcode") or "")),
-        geometry=point,
     )
 
 

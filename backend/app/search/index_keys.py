@@ -62,8 +62,10 @@ def _build_cell_key(
 
 @lru_cache(maxsize=65_536)
 def _build_prefix_keys(field: str, word: str) -> frozenset[str]:
+    # One digit is enough for the sector of a postcode, as in "PO30 5".
+    min_length = 1 if word[0].isdigit() else MIN_KEY_LENGTH
     return frozenset(
         build_word_key(field, variant[:length])
         for variant in get_word_variants(word)
-        for length in range(MIN_KEY_LENGTH, MAX_KEY_LENGTH + 1)
+        for length in range(min_length, MAX_KEY_LENGTH + 1)
     )

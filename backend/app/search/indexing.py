@@ -26,7 +26,10 @@ ENTRY_COLUMNS = (
 
 def build_search_index(engine: Engine, extract_paths: Sequence[Path], version_id: str) -> None:
     """Index `extract_paths` as `version_id` in one transaction, leaving other versions alone."""
-    entries = build_entries(read_map_data(extract_paths))
+    write_search_index(engine, build_entries(read_map_data(extract_paths)), version_id)
+
+
+def write_search_index(engine: Engine, entries: Iterable[Entry], version_id: str) -> None:
     words: set[str] = set()
 
     def generate_entry_rows() -> Iterator[Mapping[str, object]]:
@@ -65,7 +68,7 @@ def _build_entry_row(entry: Entry) -> tuple[dict[str, object], list[str]]:
     context_words = sorted(set(" ".join(_normalize_texts([address, *entry.context])).split()))
     point = Point(lat=entry.lat, lng=entry.lng)
     keys = build_entry_keys(names + keywords, context_words, point, entry.category.importance)
-    row = {
+    row: dict[str, object] = {
         "place_id": entry.place_id,
         "kind": entry.category.kind.value,
         "name": entry.name,

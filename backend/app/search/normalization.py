@@ -17,6 +17,7 @@ SYNONYM_GROUPS = (
     "first 1st", "second 2nd", "third 3rd", "cooperative coop",
 )  # fmt: skip
 
+_SYNONYM_SETS = [set(group.split()) for group in SYNONYM_GROUPS]
 _OUTWARD_CODE = r"[a-z]{1,2}\d[a-z\d]?"
 _INWARD_CODE = r"\d[a-z]{2}"
 _POSTCODE_PATTERN = re.compile(rf"({_OUTWARD_CODE})(?: ({_INWARD_CODE}))?")
@@ -37,6 +38,7 @@ def normalize_text(text: str) -> str:
     return _UNSPACED_POSTCODE_PATTERN.sub(r"\1 \2", text)
 
 
+@lru_cache(maxsize=65_536)
 def format_postcode(text: str) -> str:
     """Return `text` as "PO30 5TG" or "PO30", or "" if it is neither a postcode nor a district."""
     match = _POSTCODE_PATTERN.fullmatch(normalize_text(text))
@@ -46,8 +48,7 @@ def format_postcode(text: str) -> str:
 @lru_cache(maxsize=65_536)
 def get_word_variants(word: str) -> frozenset[str]:
     """Return `word` with its abbreviations, or with what it abbreviates."""
-    groups = (group.split() for group in SYNONYM_GROUPS)
-    return frozenset({word}.union(*(group for group in groups if word in group)))
+    return frozenset({word}.union(*(group for group in _SYNONYM_SETS if word in group)))
 
 
 def get_significant_words(name: str) -> list[str]:

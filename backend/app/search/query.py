@@ -19,6 +19,7 @@ class ParsedQuery:
     words: tuple[str, ...]
     """Without the house number. The last word may be unfinished."""
     house_number: str = ""
+    starts_with_article: bool = False
 
 
 def parse_query(query_text: str) -> ParsedQuery:
@@ -29,4 +30,4 @@ def parse_query(query_text: str) -> ParsedQuery:
     words = text.split()
     # The last word is kept even as a stop word: "the" may be the start of "theatre".
     words = [word for word in words[:-1] if word not in STOP_WORDS] + words[-1:]
-    return ParsedQuery(tuple(words[:MAX_WORD_COUNT]), house_number)
+    return ParsedQuery(tuple(words[:MAX_WORD_COUNT]), house_number, text.startswith("the "))

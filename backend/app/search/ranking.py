@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from app.geo import Point
 from app.search.candidates import Candidate
 from app.search.localities import join_address_parts
+from app.search.normalization import normalize_text
 from app.search.projection import METRES_PER_DEGREE
 from app.search.schemas import PlaceKind, PlacePrediction
 from app.search.text_matching import TextMatch
@@ -18,8 +19,10 @@ DISTANCE_SCALE_M = 2000
 # Drivers travel further to a city than to a shop, so importance cancels part of the penalty.
 IMPORTANCE_DISTANCE_DISCOUNT = 0.6
 MAX_TEXT_SCORE_GAP = 0.4
-# One place is often mapped as a point, a building and its grounds.
-MAX_DUPLICATE_DISTANCE_M = 150
+# One place is often mapped as a point, a building, its grounds and the road through them.
+MAX_DUPLICATE_DISTANCE_M = 200
+MAX_SETTLEMENT_DUPLICATE_DISTANCE_M = 2000
+UNSPECIFIC_KINDS = frozenset({PlaceKind.OTHER, PlaceKind.ADDRESS, PlaceKind.STREET})
 
 
 @dataclass(frozen=True, slots=True)
@@ -39,7 +42,7 @@ def rank_matches(
         if match.text_match.score < ranked[0].text_match.score - MAX_TEXT_SCORE_GAP:
             continue
         prediction = _create_prediction(match.candidate, house_number)
-        if not any(_is_duplicate(prediction, other) for other in predictions):
+        if not any(is_duplicate(prediction, other) for other in predictions):
             predictions.append(prediction)
         if len(predictions) == MAX_RESULT_COUNT:
             break
@@ -77,9 +80,11 @@ def _create_prediction(candidate: Candidate, house_number: str) -> PlacePredicti
     return PlacePrediction.model_validate(candidate, from_attributes=True)
 
 
-def _is_duplicate(first: PlacePrediction, second: PlacePrediction) -> bool:
+def is_duplicate(prediction: PlacePrediction, better: PlacePrediction) -> bool:
+    are_settlements = prediction.kind == better.kind == PlaceKind.SETTLEMENT
     return (
-        first.name.casefold() == second.name.casefold()
-        and (first.kind == second.kind or first.kind in {PlaceKind.OTHER, PlaceKind.ADDRESS})
-        and measure_distance_m(first, second) <= MAX_DUPLICATE_DISTANCE_M
+        normalize_text(prediction.name) == normalize_text(better.name)
+        and (prediction.kind == better.kind or prediction.kind in UNSPECIFIC_KINDS)
+        and measure_distance_m(prediction, better)
+        <= (MAX_SETTLEMENT_DUPLICATE_DISTANCE_M if are_settlements else MAX_DUPLICATE_DISTANCE_M)
     )

@@ -34,10 +34,18 @@ def search_places(
     connection.execute(PREFER_INDEX_SCANS)
     source = CandidateSource(connection, version_id, query, origin)
 
-    matches = _find_complete_matches(source, corrections={})
+    matches = _find_complete_matches(source, corrections={}) + _find_joined_word_matches(source)
     if not _is_conclusive(matches):
         corrections = find_corrections(connection, version_id, query.words)
-        matches += _find_complete_matches(source, corrections) + _find_joined_word_matches(source)
+        # Only a whole name justifies doubting words that are spelt like indexed ones.
+        has_unknown_word = any(
+            word.isalpha() and word not in corrections[word] for word in query.words
+        )
+        matches += [
+            match
+            for match in _find_complete_matches(source, corrections)
+            if has_unknown_word or match.text_match.matches_whole_name
+        ]
         matches = matches or _find_partial_matches(source, corrections)
     return rank_matches(matches, query.house_number, origin)
 
@@ -60,7 +68,7 @@ def _find_joined_word_matches(source: CandidateSource) -> list[MatchedCandidate]
     """Find "Seaview" from "sea view"."""
     words = source.query.words
     pairs = join_adjacent_words(words)
-    indexed_pairs = find_indexed_terms(source.connection, source.version_id, pairs)
+    indexed_pairs = pairs and find_indexed_terms(source.connection, source.version_id, pairs)
     matches = []
     for index, pair in enumerate(pairs):
         if pair in indexed_pairs:

@@ -9,7 +9,7 @@ import shapely
 from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 
-from app.search.extract_reader import Address, MapData, Road
+from app.search.map_data import Address, MapData, Road, get_positions
 from app.search.normalization import normalize_text
 
 # Roundabouts and pedestrian stretches interrupt a street without ending it.
@@ -30,7 +30,7 @@ class Street:
     def find_central_point(self) -> shapely.Geometry:
         """Return the point of the street that is nearest to its centre of mass."""
         parts = [road.geometry for road in self.roads] or [
-            address.geometry for address in self.addresses
+            shapely.MultiPoint(get_positions(self.addresses))
         ]
         collection = shapely.geometrycollections(parts)
         return shapely.get_point(shapely.shortest_line(collection, shapely.centroid(collection)), 0)
@@ -54,7 +54,7 @@ def get_street_key(name: str) -> str:
 
 def _split_by_proximity(roads: Sequence[Road], addresses: Sequence[Address]) -> list[Street]:
     lines = [road.geometry for road in roads]
-    points = np.array([address.geometry for address in addresses], dtype=object)
+    points = np.asarray(shapely.points(get_positions(addresses)))
     address_indexes, road_indexes = shapely.STRtree(lines).query_nearest(
         points, max_distance=MAX_STREET_GAP_M, all_matches=False
     )
@@ -68,7 +68,9 @@ def _split_by_proximity(roads: Sequence[Road], addresses: Sequence[Address]) -> 
     for address_index, road_index in zip(address_indexes, road_indexes, strict=True):
         streets[road_labels[road_index]].addresses.append(addresses[address_index])
     detached_labels = _label_clusters(list(points[is_detached]))
-    for address_index, label in zip(np.flatnonzero(is_detached), detached_labels, strict=True):
+    for address_index, label in zip(
+        np.flatnonzero(is_detached).tolist(), detached_labels, strict=True
+    ):
         streets[len(roads) + label].addresses.append(addresses[address_index])
     return list(streets.values())
 

@@ -24,14 +24,22 @@ TRUNCATED_QUALITY = 0.65
 TWO_TYPO_QUALITY = 0.5
 UNFINISHED_TYPO_QUALITY = 0.5
 
+ALIAS_WEIGHT = 0.96
 KEYWORD_WEIGHT = 0.97
+# "st" is more often the start of a name than of the keyword "station".
+PARTIAL_KEYWORD_WEIGHT = 0.85
+# For a word outside the phrase being scored: in another name or keyword, or in the context.
+DESCRIPTION_WEIGHT = 0.9
 CONTEXT_WEIGHT = 0.8
 COVERAGE_WEIGHT = 0.35
 FIRST_WORD_BONUS = 0.1
+ARTICLE_BONUS = 0.2
 HOUSE_NUMBER_BONUS = 0.25
 
 # Drivers often leave these out, and they say little when they match.
-GENERIC_WORDS = frozenset({"road", "street", "lane", "avenue", "close", "drive", "way", "st"})
+GENERIC_WORDS = frozenset(
+    {"road", "street", "st", "lane", "avenue", "close", "drive", "way", "express", "extra", "local"}
+)
 GENERIC_WORD_WEIGHT = 0.4
 
 
@@ -50,20 +58,30 @@ class TextMatcher:
 
     def match_candidate(self, candidate: Candidate) -> TextMatch | None:
         """Return the best match among the names and keywords, or None if no word is in them."""
-        keyword_words = " ".join(candidate.keywords).split()
+        description_words = " ".join(candidate.names + candidate.keywords).split()
         other_qualities = [
-            CONTEXT_WEIGHT * quality
-            for quality in self._find_best_qualities(
-                [*candidate.context.split(), *" ".join(candidate.names).split(), *keyword_words]
+            max(DESCRIPTION_WEIGHT * in_description, CONTEXT_WEIGHT * in_context)
+            for in_description, in_context in zip(
+                self._find_best_qualities(description_words),
+                self._find_best_qualities(candidate.context.split()),
+                strict=True,
             )
+        ]
+        weighted_phrases = [
+            (candidate.names[0], 1.0),
+            *((alias, ALIAS_WEIGHT) for alias in candidate.names[1:]),
+            *((keyword, self._get_keyword_weight(keyword)) for keyword in candidate.keywords),
         ]
         matches = [
             match
-            for phrases, weight in ((candidate.names, 1), (candidate.keywords, KEYWORD_WEIGHT))
-            for phrase in phrases
+            for phrase, weight in weighted_phrases
             if (match := self._match_phrase(phrase, weight, other_qualities, candidate))
         ]
         return max(matches, key=lambda match: match.score, default=None)
+
+    def _get_keyword_weight(self, keyword: str) -> float:
+        is_mostly_typed = 2 * len("".join(self._query.words)) > len(keyword)
+        return KEYWORD_WEIGHT if is_mostly_typed else PARTIAL_KEYWORD_WEIGHT
 
     def _match_phrase(
         self, phrase: str, weight: float, other_qualities: Sequence[float], candidate: Candidate
@@ -87,9 +105,10 @@ class TextMatcher:
             sum(qualities) / len(qualities)
             + COVERAGE_WEIGHT * coverage
             + FIRST_WORD_BONUS * bool(word_qualities[0] and query_qualities[0])
+            + ARTICLE_BONUS * (self._query.starts_with_article and phrase.startswith("the "))
             + HOUSE_NUMBER_BONUS * has_house_number
         )
-        return TextMatch(weight * score, all(qualities), all(word_qualities))
+        return TextMatch(weight * score, all(qualities), min(word_qualities) >= TYPO_QUALITY)
 
     def _align_words(self, words: Sequence[str]) -> tuple[list[float], list[float]]:
         """Pair query words with `words`, best first, and return the qualities on both sides."""
@@ -113,7 +132,8 @@ class TextMatcher:
         return query_qualities, word_qualities
 
     def _find_best_qualities(self, words: Sequence[str]) -> list[float]:
-        return [max(column) for column in zip(*map(self._get_qualities, words), strict=True)]
+        rows = [[0.0] * len(self._query.words), *map(self._get_qualities, words)]
+        return [max(column) for column in zip(*rows, strict=True)]
 
     def _get_qualities(self, word: str) -> list[float]:
         """Return how well each query word matches `word`."""
