@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { findLowRenderedContrast } from './renderedContrast';
 
 const MIN_TARGET_SIZE_PX = 44;
 
@@ -15,18 +16,32 @@ const CONTROL_SELECTOR = [
 /** Rules about a keyboard or a document, neither of which the phone app has. */
 const WEB_ONLY_RULES = ['scrollable-region-focusable', 'document-title'];
 
-/** Missing or invalid roles, labels and states. */
+const AXE_OPTIONS = {
+  runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+  checks: {
+    // WCAG allows large text 3:1. No text is this large, so 4.5:1 applies to all of it.
+    'color-contrast': { options: { boldTextPt: 1000, largeTextPt: 1000 } },
+  },
+};
+
+/** Missing or invalid roles, labels and states, and text with too little contrast. */
 export async function findRuleViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
+  const { violations, incomplete } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    .options(AXE_OPTIONS)
     .disableRules(WEB_ONLY_RULES)
     .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(
-      ({ html, failureSummary }) => `${id}: ${failureSummary}\n${html}`,
+  const undecidedTextSelectors = incomplete
+    .filter(({ id }) => id === 'color-contrast')
+    .flatMap(({ nodes }) => nodes.map(({ target }) => String(target)));
+  return [
+    ...violations.flatMap(({ id, nodes }) =>
+      nodes.map(
+        ({ html, failureSummary }) => `${id}: ${failureSummary}\n${html}`,
+      ),
     ),
-  );
+    ...(await findLowRenderedContrast(page, undecidedTextSelectors)),
+  ];
 }
 
 export function findSmallTargets(page: Page): Promise<string[]> {

@@ -4,7 +4,7 @@ import type { DeviceState } from '../../dev/preview/simulator/deviceState';
 import type { TestAccount } from './account';
 import { API_BASE_URL } from './server';
 
-export interface LaunchOptions extends Partial<DeviceState> {
+interface LaunchOptions extends Partial<DeviceState> {
   /** Opens the app signed in to this account. */
   account?: TestAccount;
 }
@@ -26,22 +26,36 @@ export function createAppControl(page: Page, isMapDrawn: boolean) {
   const matchApiPath = (apiPath: string) => (url: URL) =>
     url.origin === API_BASE_URL && url.pathname === apiPath;
 
+  async function preparePhone(
+    { account, ...deviceState }: LaunchOptions,
+    isSoundEnabled: boolean,
+  ) {
+    const options: Partial<PreviewOptions> = {
+      isMapDrawn,
+      isSoundEnabled,
+      initialDeviceState: { locationPermission: 'granted', ...deviceState },
+    };
+    await page.addInitScript(value => {
+      window.previewOptions = value;
+    }, options);
+    if (account) {
+      await storeSession(page, account);
+    }
+  }
+
   return {
     /** Launches the app on a new phone, parked on the island with location granted. */
-    async open({ account, ...deviceState }: LaunchOptions = {}) {
-      const options: Partial<PreviewOptions> = {
-        isMapDrawn,
-        isSoundEnabled: false,
-        initialDeviceState: { locationPermission: 'granted', ...deviceState },
-      };
-      await page.addInitScript(value => {
-        window.previewOptions = value;
-      }, options);
-      if (account) {
-        await storeSession(page, account);
-      }
+    async open(options: LaunchOptions = {}) {
+      await preparePhone(options, false);
       await page.goto('/phone.html');
       await waitForLaunch();
+    },
+    /** Like `open`, but with sound and beside the control panel. Returns the phone's frame. */
+    async openWithPanel(options: LaunchOptions = {}) {
+      await preparePhone(options, true);
+      await page.setViewportSize({ width: 1000, height: 900 });
+      await page.goto('/');
+      return page.getByTitle('Phone').contentFrame();
     },
     /** Kills the app and launches it again. Storage and the device's state are kept. */
     async restart() {
@@ -60,6 +74,11 @@ export function createAppControl(page: Page, isMapDrawn: boolean) {
               json: { code: error.code, message: 'Injected by a test.' },
             })
           : route.abort(),
+      ),
+    /** The phone is online, but the server is down. */
+    failAllRequests: () =>
+      page.route(`${API_BASE_URL}/**`, route =>
+        route.abort('connectionrefused'),
       ),
     restoreRequests: () => page.unrouteAll(),
   };

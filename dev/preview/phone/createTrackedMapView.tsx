@@ -8,7 +8,7 @@ export function createTrackedMapView(
   onRouteLineChange: (routeLine: readonly Point[] | null) => void,
 ) {
   return function TrackedMapView(props: MapViewProps) {
-    const isDriving = props.camera.mode === 'follow';
+    const isDriving = !props.isInteractive;
     const { routeLine } = props;
     useEffect(() => {
       if (isDriving && routeLine?.length) {

@@ -103,3 +103,8 @@ textarea {
   border-radius: 3px;
   background: rgb(255 255 255 / 60%);
 }
+
+/* react-native-web ignores StatusBar, which Drive sets to dark content over the day map. */
+body:has([data-map-theme='day']) .status-bar {
+  color: #0d1424;
+}
