@@ -2,7 +2,7 @@
 
 import json
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from pathlib import Path
 
 import osmium
@@ -30,6 +30,7 @@ FEATURE_KEYS = ("highway", "place", "building", *{key for key, _ in AREA_LAYERS}
 # One step is about a metre.
 COORDINATE_DECIMALS = 5
 SIMPLIFY_TOLERANCE_DEG = 0.000008
+TILE_SIZE_DEG = 0.005
 INLAND_MARGIN_DEG = 0.05
 
 
@@ -57,13 +58,14 @@ def write_map_features(extract_paths: Sequence[Path], output_path: Path) -> None
 def _read_features(extract_path: Path) -> Iterator[Feature]:
     factory = osmium.geom.WKBFactory()
     road_lines: dict[tuple[str, str, str], list[shapely.Geometry]] = defaultdict(list)
+    areas: dict[str, list[bytes]] = defaultdict(list)
     coastlines = []
     key_filter = osmium.filter.KeyFilter(*FEATURE_KEYS)
     for entity in osmium.FileProcessor(extract_path).with_areas(key_filter).with_filter(key_filter):
         tags = entity.tags
         try:
             if isinstance(entity, Area) and (layer := _get_area_layer(tags)):
-                yield {"layer": layer}, shapely.from_wkb(factory.create_multipolygon(entity))
+                areas[layer].append(bytes.fromhex(factory.create_multipolygon(entity)))
             elif isinstance(entity, Way) and (road_class := _get_road_class(tags)):
                 line = shapely.from_wkb(factory.create_linestring(entity))
                 road_lines[road_class, tags.get("name") or "", tags.get("ref") or ""].append(line)
@@ -80,6 +82,10 @@ def _read_features(extract_path: Path) -> Iterator[Feature]:
             # Clipping an extract leaves some ways and areas without a valid geometry.
             continue
 
+    for layer, wkbs in areas.items():
+        for multipolygon in _group_by_tile(shapely.get_parts(shapely.from_wkb(wkbs))):
+            yield {"layer": layer}, multipolygon
+
     for (road_class, name, ref), lines in road_lines.items():
         properties = {"layer": "road", "road_class": road_class, "name": name, "ref": ref}
         # Merged lines are long enough to carry a label.
@@ -89,6 +95,15 @@ def _read_features(extract_path: Path) -> Iterator[Feature]:
     all_road_lines = [line for lines in road_lines.values() for line in lines]
     for polygon in _build_land_polygons(coastlines, all_road_lines):
         yield {"layer": "land"}, polygon
+
+
+def _group_by_tile(polygons: Iterable[shapely.Polygon]) -> list[shapely.MultiPolygon]:
+    """One feature for each tile is far smaller and quicker to load than one for each house."""
+    tiles = defaultdict(list)
+    for polygon in polygons:
+        west, south, _, _ = polygon.bounds
+        tiles[west // TILE_SIZE_DEG, south // TILE_SIZE_DEG].append(polygon)
+    return [shapely.MultiPolygon(members) for members in tiles.values()]
 
 
 def _get_road_class(tags: TagList) -> str | None:
