@@ -13,13 +13,13 @@ from scipy.interpolate import CubicSpline
 from shapely import LineString, Polygon
 
 from app.geo import Point
+from app.road_data.geometry import METERS_PER_DEGREE
 
 type Position = tuple[float, float]
 """Metres east and north of the network's origin."""
 
 type Tags = Mapping[str, str]
 
-METRES_PER_DEGREE = 111_320
 VERTEX_SPACING_M = 30
 RING_VERTEX_COUNT = 24
 MIN_RING_VERTEX_GAP_M = 2.5
@@ -109,9 +109,9 @@ class NetworkBuilder:
 
 
 def convert_to_point(origin: Point, position: Position) -> Point:
-    east_scale = METRES_PER_DEGREE * math.cos(math.radians(origin.lat))
+    east_scale = METERS_PER_DEGREE * math.cos(math.radians(origin.lat))
     return Point(
-        lat=round(origin.lat + position[1] / METRES_PER_DEGREE, 7),
+        lat=round(origin.lat + position[1] / METERS_PER_DEGREE, 7),
         lng=round(origin.lng + position[0] / east_scale, 7),
     )
 

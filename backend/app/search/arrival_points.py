@@ -26,14 +26,13 @@ class RoadSnapper:
     def snap_points(self, points: Sequence[shapely.Geometry]) -> Coordinates:
         """Return the nearest position on a line for each point, or NaN where none is in range."""
         point_array = np.array(points, dtype=object)
-        point_indexes, line_indexes = self._tree.query_nearest(
-            point_array, max_distance=self._max_distance_m, all_matches=False
-        )
+        point_indexes, line_indexes = self._tree.query_nearest(point_array, all_matches=False)
         links = shapely.shortest_line(
             self._tree.geometries[line_indexes], point_array[point_indexes]
         )
+        is_in_range = shapely.length(links) <= self._max_distance_m
         positions = np.full((len(points), 2), np.nan)
-        positions[point_indexes] = shapely.get_coordinates(links)[::2]
+        positions[point_indexes[is_in_range]] = shapely.get_coordinates(links[is_in_range])[::2]
         return positions
 
 

@@ -13,7 +13,7 @@ from osmium.osm import AREA, NODE, WAY, Area, Node, TagList, Way
 from app.search.categories import NAMED_BUILDING, NAMED_HOUSE, find_category
 from app.search.map_data import Address, CarPark, MapData, Place, Road
 from app.search.normalization import format_postcode
-from app.search.projection import project_to_metres
+from app.search.projection import project_to_meters
 
 DRIVABLE_HIGHWAYS = frozenset(
     {"trunk", "primary", "secondary", "tertiary", "unclassified", "residential", "living_street",
@@ -67,7 +67,7 @@ class _ExtractReader:
     def _assign_geometries(self) -> None:
         """Shapely is several times faster on a batch than on single geometries."""
         wkbs = np.array([wkb for _, wkb in self._pending_records], dtype=object)
-        geometries = shapely.transform(shapely.from_wkb(wkbs), project_to_metres)
+        geometries = shapely.transform(shapely.from_wkb(wkbs), project_to_meters)
         centroids = shapely.centroid(geometries)
         positions = zip(
             shapely.get_x(centroids).tolist(), shapely.get_y(centroids).tolist(), strict=True

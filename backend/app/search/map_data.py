@@ -1,6 +1,6 @@
 """The roads, addresses and places that are read from the extracts.
 
-Every geometry is in the metres of `project_to_metres`.
+Every geometry is in the metres of `project_to_meters`.
 """
 
 import math

@@ -5,10 +5,10 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 
 from app.geo import Point
+from app.road_data.geometry import METERS_PER_DEGREE
 from app.search.candidates import Candidate
 from app.search.localities import join_address_parts
 from app.search.normalization import normalize_text
-from app.search.projection import METRES_PER_DEGREE
 from app.search.schemas import PlaceKind, PlacePrediction
 from app.search.text_matching import TextMatch
 
@@ -53,7 +53,7 @@ def measure_distance_m(
     first: Point | Candidate | PlacePrediction, second: Point | Candidate | PlacePrediction
 ) -> float:
     east_deg = (first.lng - second.lng) * math.cos(math.radians((first.lat + second.lat) / 2))
-    return math.hypot(east_deg, first.lat - second.lat) * METRES_PER_DEGREE
+    return math.hypot(east_deg, first.lat - second.lat) * METERS_PER_DEGREE
 
 
 def _score_match(match: MatchedCandidate, origin: Point | None) -> float:

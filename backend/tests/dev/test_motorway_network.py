@@ -2,7 +2,7 @@ import osmium
 import pytest
 import shapely
 
-from app.search.projection import project_to_metres
+from app.search.projection import project_to_meters
 
 
 @pytest.fixture(scope="module")
@@ -13,7 +13,7 @@ def ways(road_data_extract_path):
         (
             dict(way.tags),
             shapely.transform(
-                shapely.LineString([(node.lon, node.lat) for node in way.nodes]), project_to_metres
+                shapely.LineString([(node.lon, node.lat) for node in way.nodes]), project_to_meters
             ),
         )
         for way in processor.with_filter(osmium.filter.EntityFilter(osmium.osm.WAY))

@@ -42,6 +42,7 @@ def add_newport(builder):
         (-150, 15), {"shop": "clothes", "name": "Marks & Spencer", "short_name": "M&S"}
     )
     builder.add_node((-200, 15), {"amenity": "cafe", "name": "Café Môr"})
+    builder.add_node((290, 15), {"amenity": "pub", "name": "The Hop Pole"})
     builder.add_node((-250, 15), {"amenity": "fuel"})
     builder.add_node(
         (-280, 15), {"amenity": "parking", "name": "Staff Car Park", "access": "private"}

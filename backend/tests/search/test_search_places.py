@@ -42,6 +42,8 @@ def test_spellings_of_saint_find_the_same_place(find_places, query):
         ("carisb", "Carisbrooke"),
         ("ca", "Carisbrooke"),
         ("high s", "High Street"),
+        ("the ho", "The Hop Pole"),
+        ("hop pole", "The Hop Pole"),
         ("highstreet", "High Street"),
         ("sea view", "Seaview"),
         ("seaview road", "Sea View Road"),
@@ -163,5 +165,5 @@ def test_place_beside_a_motorway_is_on_the_local_road(find_places, measure_offse
     suppress_health_check=[HealthCheck.function_scoped_fixture],
 )
 @given(st.text(max_size=30))
-def test_street_is_found_before_any_punctuation_or_text(find_places, suffix):
+def test_street_is_found_whatever_text_follows_it(find_places, suffix):
     assert "Regent Street" in [place.name for place in find_places(f"regent street {suffix}")]
