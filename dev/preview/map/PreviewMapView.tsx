@@ -88,7 +88,12 @@ export function PreviewMapView({
       aria-label={accessibilityLabel}
       style={[styles.map, { backgroundColor: mapColors[theme].land }]}
     >
-      <div aria-hidden data-map-theme={theme} ref={setContainer} style={CONTAINER_STYLE} />
+      <div
+        aria-hidden
+        data-map-theme={theme}
+        ref={setContainer}
+        style={CONTAINER_STYLE}
+      />
       {map &&
         markers.map(({ id, kind, point }) => (
           <PreviewMarker key={id} map={map} kind={kind} point={point} />

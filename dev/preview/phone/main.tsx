@@ -49,7 +49,10 @@ const MapView = options.isMapDrawn
 
 const platform: PlatformServices = {
   ...fakes,
-  crashReporter: { ...fakes.crashReporter, captureError: reportError },
+  crashReporter: {
+    ...fakes.crashReporter,
+    captureError: error => reportError(error),
+  },
   documentPicker: browserDocumentPicker,
   fileExporter: browserFileExporter,
   locationProvider: simulator.locationProvider,
