@@ -22,6 +22,7 @@ export const colors = {
   danger: '#FF8A8A',
   promptCaption: '#133544',
   exposureCard: '#1A386B',
+  illustrationFoliage: '#3E9C88',
   signMotorway: '#0068B3',
   signPrimary: '#00703C',
   signPrimaryText: '#FFD200',

@@ -42,6 +42,7 @@ export type RootStackParamList = {
   Settings: undefined;
   Paywall: undefined;
   Licences: undefined;
+  LegalDocument: { document: 'terms' | 'privacy' };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

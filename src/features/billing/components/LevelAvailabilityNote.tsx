@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import exposureLevels from '../../../shared/api/generated/exposureLevels.json';
+import { IconNote } from '../../../shared/components/IconNote';
+import { useLevelsWithoutRoads } from '../../exposure/hooks/useLevelsWithoutRoads';
+
+/** Names the Premium levels that cannot be driven from here, before any purchase. */
+export function LevelAvailabilityNote() {
+  const { t } = useTranslation();
+  const levelsWithoutRoads = useLevelsWithoutRoads();
+  const levelNames = exposureLevels
+    .filter(
+      ({ level, premium }) => premium && levelsWithoutRoads.includes(level),
+    )
+    .map(({ level, name }) =>
+      t('billing.levelName', { level, name: name.toLowerCase() }),
+    );
+  if (levelNames.length === 0) {
+    return null;
+  }
+  return (
+    <IconNote
+      icon="map-marker-alert-outline"
+      color="caution"
+      text={t('billing.unavailableLevels', {
+        levels: levelNames.join(t('billing.levelSeparator')),
+      })}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BenefitList } from '../../../shared/components/BenefitList';
+import { Button } from '../../../shared/components/Button';
+import { IconBadge } from '../../../shared/components/IconBadge';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenIntro } from '../../../shared/components/ScreenIntro';
+import { spacing } from '../../../shared/constants/theme';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { LevelAvailabilityNote } from '../components/LevelAvailabilityNote';
+import { PurchaseOptions } from '../components/PurchaseOptions';
+import { useIsPremium } from '../hooks/useIsPremium';
+
+const BENEFITS = [
+  { name: 'levels', icon: 'stairs' },
+  { name: 'voices', icon: 'account-voice' },
+  { name: 'routes', icon: 'map-marker-path' },
+] as const;
+
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
+  const { t } = useTranslation();
+  const isPremium = useIsPremium();
+  return (
+    <Screen backdropTone="premium">
+      <View style={styles.pitch}>
+        <View style={styles.hero}>
+          <IconBadge icon="crown-outline" tone="premium" size={76} />
+          <ScreenIntro
+            align="center"
+            title={t(isPremium ? 'billing.activeTitle' : 'billing.title')}
+            subtitle={t(
+              isPremium ? 'billing.activeSubtitle' : 'billing.subtitle',
+            )}
+          />
+        </View>
+        <BenefitList
+          benefits={BENEFITS.map(({ name, icon }) => ({
+            icon,
+            ...t(`billing.benefits.${name}`, { returnObjects: true }),
+          }))}
+        />
+      </View>
+      {isPremium ? (
+        <Button label={t('common.continue')} onPress={navigation.goBack} />
+      ) : (
+        <>
+          <LevelAvailabilityNote />
+          <PurchaseOptions />
+        </>
+      )}
+      <View style={styles.close}>
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          onPress={navigation.goBack}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pitch: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 12,
+    paddingBottom: spacing.sm,
+  },
+  hero: { alignItems: 'center', gap: 12 },
+  close: { position: 'absolute', top: spacing.sm, right: spacing.md },
+});

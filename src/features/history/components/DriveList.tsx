@@ -1,0 +1,54 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { Banner } from '../../../shared/components/Banner';
+import { OfflineBanner } from '../../../shared/components/OfflineBanner';
+import { SectionHeader } from '../../../shared/components/SectionHeader';
+import { Skeleton } from '../../../shared/components/Skeleton';
+import { spacing } from '../../../shared/constants/theme';
+import { groupDrivesByMonth } from '../groupDrivesByMonth';
+import { useDrives } from '../hooks/useDrives';
+import { DriveRow } from './DriveRow';
+
+type Props = { onOpenDrive: (driveId: string) => void };
+
+export function DriveList({ onOpenDrive }: Props) {
+  const { t } = useTranslation();
+  const { drives, hasNextPage, nextPageError, fetchNextPage } = useDrives();
+  const sections = useMemo(() => groupDrivesByMonth(drives), [drives]);
+  const loadNextPage = () => fetchNextPage({ cancelRefetch: false });
+
+  const footer = nextPageError ? (
+    <Banner
+      icon="cloud-off-outline"
+      message={t('history.olderFailed')}
+      action={{ label: t('common.retry'), onPress: loadNextPage }}
+    />
+  ) : (
+    <Skeleton rowCount={1} />
+  );
+
+  return (
+    <SectionList
+      sections={sections}
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<OfflineBanner />}
+      ListFooterComponent={hasNextPage ? footer : null}
+      renderSectionHeader={({ section }) => (
+        <SectionHeader title={section.title} />
+      )}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          <DriveRow drive={item} onPress={() => onOpenDrive(item.id)} />
+        </View>
+      )}
+      onEndReached={hasNextPage && !nextPageError ? loadNextPage : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  item: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../shared/components/AppText';
+import { Touchable } from '../../../shared/components/Touchable';
+import { spacing } from '../../../shared/constants/theme';
+
+type Props = { preface: string };
+
+export const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
+
+export function LegalLinks({ preface }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      <AppText variant="label" color="textSecondary" align="center">
+        {preface}
+      </AppText>
+      <View style={styles.links}>
+        {LEGAL_DOCUMENTS.map(document => (
+          <Touchable
+            key={document}
+            role="link"
+            label={t(`legal.${document}.link`)}
+            onPress={() => navigation.navigate('LegalDocument', { document })}
+            style={styles.link}
+          >
+            <AppText variant="label" color="accent">
+              {t(`legal.${document}.link`)}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.sm,
+  },
+  links: { flexDirection: 'row', gap: spacing.sm },
+  link: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActionRow } from './ActionRow';
+import { SettingsCard } from './SettingsCard';
+
+export function AboutSettings() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <SettingsCard hasRowPadding={false}>
+      <ActionRow
+        icon="shield-lock-outline"
+        title={t('legal.privacy.title')}
+        onPress={() =>
+          navigation.navigate('LegalDocument', { document: 'privacy' })
+        }
+      />
+      <ActionRow
+        icon="file-document-outline"
+        title={t('legal.terms.title')}
+        onPress={() =>
+          navigation.navigate('LegalDocument', { document: 'terms' })
+        }
+      />
+      <ActionRow
+        icon="map-outline"
+        title={t('legal.licences.title')}
+        onPress={() => navigation.navigate('Licences')}
+      />
+    </SettingsCard>
+  );
+}

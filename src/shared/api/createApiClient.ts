@@ -1,0 +1,85 @@
+import createClient, { type Client } from 'openapi-fetch';
+import type { PlatformServices } from '../../platform/PlatformServices';
+import { ApiError } from './ApiError';
+import type { paths } from './generated/schema';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+export type ApiClient = Client<paths>;
+
+type ApiPlatform = Pick<
+  PlatformServices,
+  'apiBaseUrl' | 'fetch' | 'crashReporter'
+>;
+
+interface Authorization {
+  token: string;
+  onUnauthorized?: () => void;
+}
+
+async function fetchWithTimeout(
+  platform: ApiPlatform,
+  request: Request,
+): Promise<Response> {
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  request.signal.addEventListener('abort', abortRequest);
+  try {
+    return await platform.fetch(
+      new Request(request, { signal: controller.signal }),
+    );
+  } catch {
+    if (request.signal.aborted) {
+      throw new ApiError('cancelled');
+    }
+    throw new ApiError(controller.signal.aborted ? 'timeout' : 'network_error');
+  } finally {
+    clearTimeout(timer);
+    request.signal.removeEventListener('abort', abortRequest);
+  }
+}
+
+/** A client is bound to one token, so its requests cannot reach another account. */
+export function createApiClient(
+  platform: ApiPlatform,
+  authorization?: Authorization,
+): ApiClient {
+  const client = createClient<paths>({
+    baseUrl: platform.apiBaseUrl,
+    headers: authorization && {
+      Authorization: `Bearer ${authorization.token}`,
+    },
+    fetch: request => fetchWithTimeout(platform, request),
+  });
+
+  function addFailureBreadcrumb(
+    { method }: Request,
+    schemaPath: string,
+    statusCode: number | null,
+  ) {
+    platform.crashReporter.addBreadcrumb({
+      category: 'request',
+      method,
+      schemaPath,
+      statusCode,
+    });
+  }
+
+  client.use({
+    onResponse({ request, response, schemaPath }) {
+      if (!response.ok) {
+        addFailureBreadcrumb(request, schemaPath, response.status);
+      }
+      if (response.status === 401) {
+        authorization?.onUnauthorized?.();
+      }
+    },
+    onError({ request, schemaPath }) {
+      if (!request.signal.aborted) {
+        addFailureBreadcrumb(request, schemaPath, null);
+      }
+    },
+  });
+  return client;
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { i18n } from '../../i18n';
+
+export const MAX_LABEL_LENGTH = 40;
+export const MAX_NOTE_LENGTH = 500;
+
+function normalizeText(text: string): string {
+  return text.trim().normalize('NFC');
+}
+
+/** Counts Unicode code points after trimming and NFC, as the server does. */
+export function countCharacters(text: string): number {
+  return Array.from(normalizeText(text)).length;
+}
+
+export function truncateText(text: string, maxLength: number): string {
+  return Array.from(normalizeText(text)).slice(0, maxLength).join('').trimEnd();
+}
+
+function createTextSchema(maxLength: number) {
+  return z
+    .string()
+    .overwrite(normalizeText)
+    .refine(
+      text => countCharacters(text) <= maxLength,
+      i18n.t('errors.text_too_long', { maxLength }),
+    );
+}
+
+export const placeLabelSchema = createTextSchema(MAX_LABEL_LENGTH).min(
+  1,
+  i18n.t('errors.label_required'),
+);
+
+export const driveNoteSchema = createTextSchema(MAX_NOTE_LENGTH);

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/theme';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+
+type Props = {
+  benefits: readonly { icon: IconName; title: string; detail: string }[];
+};
+
+export function BenefitList({ benefits }: Props) {
+  return (
+    <View style={styles.list}>
+      {benefits.map(({ icon, title, detail }) => (
+        <View key={title} accessible style={styles.row}>
+          <IconBadge icon={icon} tone="success" />
+          <View style={styles.text}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {detail}
+            </AppText>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 14, paddingHorizontal: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  text: { flex: 1 },
+});
