@@ -21,6 +21,8 @@ from app.search.models import House
 from app.search.query import ParsedQuery
 from app.search.schemas import PlaceKind
 
+# Further words slow a lookup more than they narrow it. Ranking still compares them.
+MAX_LOOKUP_WORD_COUNT = 5
 MAX_SCANNED_ROW_COUNT = 1000
 MAX_CANDIDATES_PER_LOOKUP = 30
 
@@ -37,7 +39,8 @@ FETCH_CANDIDATES = text("""
         ) AS scanned
         ORDER BY
             0.35 * importance
-            + 0.3 * CAST(CAST(:name AS text) = ANY(names) AS integer)
+            + 0.2 * CAST(CAST(:name AS text) = ANY(names) AS integer)
+            + 0.15 * CAST(starts_with(names[1], :name) AS integer)
             + 0.15 * CAST(starts_with(names[1], :first_word) AS integer)
             - 0.004 * length(name)
             - coalesce(0.1 * ln(1 + 55 * (point(lng * 0.6, lat) <-> point(:lng * 0.6, :lat))), 0)
@@ -73,7 +76,8 @@ class CandidateSource:
     def fetch_candidates(
         self, words: Sequence[str], corrections: Mapping[str, Sequence[str]]
     ) -> list[Candidate]:
-        """Return entries that have each of `words`, or one of its `corrections`."""
+        """Return entries that have the leading `words`, each as typed or in `corrections`."""
+        words = words[:MAX_LOOKUP_WORD_COUNT]
         if len(words) > 1 and len(words[-1]) < MIN_KEY_LENGTH and words[-1].isalpha():
             words = words[:-1]
         conditions = _build_text_conditions([[word, *corrections.get(word, ())] for word in words])

@@ -60,7 +60,7 @@ CATEGORIES: Mapping[str, Mapping[str, Category | None]] = {
         "school": Category(PlaceKind.EDUCATION, 0.35, "school"),
         "kindergarten": Category(PlaceKind.EDUCATION, 0.2, "nursery"),
         "library": Category(PlaceKind.EDUCATION, 0.3, "library"),
-        "fuel": Category(PlaceKind.FUEL, 0.35, "petrol, petrol station, fuel", "Petrol station"),
+        "fuel": Category(PlaceKind.FUEL, 0.25, "petrol, petrol station, fuel", "Petrol station"),
         "charging_station": Category(PlaceKind.FUEL, 0.1, "ev charging, charger", "Charging point"),
         "parking": Category(PlaceKind.PARKING, 0.25, "car park, parking", "Car park"),
         "ferry_terminal": Category(PlaceKind.TRANSPORT, 0.55, "ferry, ferry terminal"),

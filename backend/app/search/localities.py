@@ -46,7 +46,7 @@ class Locality:
 
 
 def join_address_parts(*parts: str) -> str:
-    return ", ".join(dict.fromkeys(part for part in parts if part))
+    return ", ".join(dict.fromkeys(filter(None, ", ".join(parts).split(", "))))
 
 
 class LocalityFinder:

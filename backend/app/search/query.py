@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass
 
+from app.search.index_keys import MIN_KEY_LENGTH
 from app.search.normalization import STOP_WORDS, normalize_text
 
 MAX_WORD_COUNT = 12
@@ -27,7 +28,10 @@ def parse_query(query_text: str) -> ParsedQuery:
     house_number = ""
     if match := _LEADING_HOUSE_NUMBER_PATTERN.match(text):
         house_number, text = match[1], text[match.end() :]
-    words = text.split()
+    typed_words = text.split()
     # The last word is kept even as a stop word: "the" may be the start of "theatre".
-    words = [word for word in words[:-1] if word not in STOP_WORDS] + words[-1:]
+    words = [word for word in typed_words[:-1] if word not in STOP_WORDS] + typed_words[-1:]
+    # In "the a", only the stop word is long enough to look up.
+    if len("".join(words)) < MIN_KEY_LENGTH:
+        return ParsedQuery(tuple(typed_words[-2:]), house_number)
     return ParsedQuery(tuple(words[:MAX_WORD_COUNT]), house_number, text.startswith("the "))

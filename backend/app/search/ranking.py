@@ -21,7 +21,7 @@ IMPORTANCE_DISTANCE_DISCOUNT = 0.6
 MAX_TEXT_SCORE_GAP = 0.4
 # One place is often mapped as a point, a building, its grounds and the road through them.
 MAX_DUPLICATE_DISTANCE_M = 200
-MAX_SETTLEMENT_DUPLICATE_DISTANCE_M = 2000
+MAX_SETTLEMENT_DUPLICATE_DISTANCE_M = 4000
 UNSPECIFIC_KINDS = frozenset({PlaceKind.OTHER, PlaceKind.ADDRESS, PlaceKind.STREET})
 
 

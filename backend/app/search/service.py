@@ -7,7 +7,7 @@ from sqlalchemy import text
 from sqlmodel import Session
 
 from app.geo import Point
-from app.search.candidates import Candidate, CandidateSource
+from app.search.candidates import MAX_LOOKUP_WORD_COUNT, Candidate, CandidateSource
 from app.search.index_keys import MIN_KEY_LENGTH
 from app.search.normalization import join_adjacent_words
 from app.search.query import ParsedQuery, parse_query
@@ -37,23 +37,26 @@ def search_places(
     matches = _find_complete_matches(source, corrections={}) + _find_joined_word_matches(source)
     if not _is_conclusive(matches):
         corrections = find_corrections(connection, version_id, query.words)
-        # Only a whole name justifies doubting words that are spelt like indexed ones.
-        has_unknown_word = any(
-            word.isalpha() and word not in corrections[word] for word in query.words
-        )
-        matches += [
-            match
-            for match in _find_complete_matches(source, corrections)
-            if has_unknown_word or match.text_match.matches_whole_name
-        ]
-        matches = matches or _find_partial_matches(source, corrections)
+        required_corrections = {
+            word: terms
+            for word, terms in corrections.items()
+            if word.isalpha() and word not in terms
+        }
+        if required_corrections:
+            matches += _find_complete_matches(source, required_corrections)
+        else:
+            # A typo can spell another indexed word, but only a whole name is evidence of that.
+            matches += _select_whole_names(_find_complete_matches(source, corrections))
+        matches = matches or _find_partial_matches(source, required_corrections)
     return rank_matches(matches, query.house_number, origin)
 
 
 def _is_conclusive(matches: Sequence[MatchedCandidate]) -> bool:
-    return len(matches) >= MAX_RESULT_COUNT or any(
-        match.text_match.matches_whole_name for match in matches
-    )
+    return len(matches) >= MAX_RESULT_COUNT or bool(_select_whole_names(matches))
+
+
+def _select_whole_names(matches: Iterable[MatchedCandidate]) -> list[MatchedCandidate]:
+    return [match for match in matches if match.text_match.matches_whole_name]
 
 
 def _find_complete_matches(
@@ -82,12 +85,13 @@ def _find_partial_matches(
 ) -> list[MatchedCandidate]:
     """Find a whole name among words that the index lacks, such as a county or a new postcode."""
     words = source.query.words
-    for dropped_count in range(1, len(words)):
-        candidates = source.fetch_candidates(words[:-dropped_count], corrections)
-        if dropped_count <= MAX_DROPPED_LEADING_WORD_COUNT:
-            candidates += source.fetch_candidates(words[dropped_count:], corrections)
+    longest_run = min(len(words) - 1, MAX_LOOKUP_WORD_COUNT)
+    for offset, run_length in enumerate(range(longest_run, 0, -1), 1):
+        candidates = source.fetch_candidates(words[:run_length], corrections)
+        if offset <= MAX_DROPPED_LEADING_WORD_COUNT:
+            candidates += source.fetch_candidates(words[offset:], corrections)
         matches = _match_candidates(candidates, source.query, allows_typos=True)
-        if matches := [match for match in matches if match.text_match.matches_whole_name]:
+        if matches := _select_whole_names(matches):
             return matches
     return []
 

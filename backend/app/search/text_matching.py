@@ -36,11 +36,11 @@ FIRST_WORD_BONUS = 0.1
 ARTICLE_BONUS = 0.2
 HOUSE_NUMBER_BONUS = 0.25
 
-# Drivers often leave these out, and they say little when they match.
-GENERIC_WORDS = frozenset(
-    {"road", "street", "st", "lane", "avenue", "close", "drive", "way", "express", "extra", "local"}
-)
-GENERIC_WORD_WEIGHT = 0.4
+# Drivers often leave out the type of a street or of a chain's branch, so these count for less.
+WORD_WEIGHTS = {
+    **dict.fromkeys(("road", "street", "st", "lane", "avenue", "close", "drive", "way"), 0.4),
+    **dict.fromkeys(("express", "extra", "local", "metro", "superstore"), 0.05),
+}
 
 
 @dataclass(frozen=True, slots=True)
@@ -80,7 +80,8 @@ class TextMatcher:
         return max(matches, key=lambda match: match.score, default=None)
 
     def _get_keyword_weight(self, keyword: str) -> float:
-        is_mostly_typed = 2 * len("".join(self._query.words)) > len(keyword)
+        keyword_length = len("".join(get_significant_words(keyword)))
+        is_mostly_typed = 2 * len("".join(self._query.words)) > keyword_length
         return KEYWORD_WEIGHT if is_mostly_typed else PARTIAL_KEYWORD_WEIGHT
 
     def _match_phrase(
@@ -96,7 +97,7 @@ class TextMatcher:
         has_house_number = candidate.house is not None or house_number in words
 
         qualities = list(map(max, query_qualities, other_qualities))
-        word_weights = [GENERIC_WORD_WEIGHT if word in GENERIC_WORDS else 1 for word in words]
+        word_weights = [WORD_WEIGHTS.get(word, 1) for word in words]
         coverage = sum(
             quality * word_weight
             for quality, word_weight in zip(word_qualities, word_weights, strict=True)

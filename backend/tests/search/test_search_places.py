@@ -42,6 +42,7 @@ def test_spellings_of_saint_find_the_same_place(find_places, query):
         ("carisb", "Carisbrooke"),
         ("ca", "Carisbrooke"),
         ("high s", "High Street"),
+        ("the h", "The Hop Pole"),
         ("the ho", "The Hop Pole"),
         ("hop pole", "The Hop Pole"),
         ("highstreet", "High Street"),
@@ -62,6 +63,7 @@ def test_ordinary_variation_finds_the_place(find_places, query, expected_name):
     ("query", "expected_name"),
     [
         ("hihg street", "High Street"),
+        ("back line", "Back Lane"),
         ("high stret", "High Street"),
         ("nweport", "Newport"),
         ("carsibr", "Carisbrooke"),
