@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
+import { Dialog } from '../../../shared/components/Dialog';
+import { ListRow } from '../../../shared/components/ListRow';
+import { LocationPermissionBanner } from '../../../shared/components/LocationPermissionBanner';
+import type { NamedPoint } from '../../../shared/types/navigation';
+import { useCurrentPosition } from '../../location/hooks/useCurrentPosition';
+import { getPlaceIcon } from '../../places/getPlaceIcon';
+import { useSavedPlaces } from '../../places/hooks/useSavedPlaces';
+
+type Props = {
+  onSelect: (origin: NamedPoint) => void;
+  onCancel: () => void;
+};
+
+export function StartPointDialog({ onSelect, onCancel }: Props) {
+  const { t } = useTranslation();
+  const { position } = useCurrentPosition();
+  const { places } = useSavedPlaces();
+  // A position taken from a saved place is already in the list below.
+  const ownPosition =
+    position && position.source !== 'saved_place'
+      ? {
+          point: position.point,
+          label: position.name ?? t(`exposure.startPoint.${position.source}`),
+        }
+      : null;
+
+  return (
+    <Dialog
+      isVisible
+      title={t('exposure.startPoint.title')}
+      message={t('exposure.startPoint.message')}
+      onDismiss={onCancel}
+    >
+      <LocationPermissionBanner />
+      {ownPosition && (
+        <Card hasPadding={false}>
+          <ListRow
+            icon="crosshairs-gps"
+            title={ownPosition.label}
+            onPress={() => onSelect(ownPosition)}
+          />
+        </Card>
+      )}
+      {places.map(({ id, label, address, lat, lng }) => (
+        <Card key={id} hasPadding={false}>
+          <ListRow
+            icon={getPlaceIcon(label)}
+            title={label}
+            subtitle={address}
+            onPress={() => onSelect({ label, point: { lat, lng } })}
+          />
+        </Card>
+      ))}
+      <Button
+        label={t('common.cancel')}
+        variant="secondary"
+        onPress={onCancel}
+      />
+    </Dialog>
+  );
+}

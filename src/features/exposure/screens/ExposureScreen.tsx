@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../shared/components/AppText';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { spacing } from '../../../shared/constants/theme';
+import type { NamedPoint, ScreenProps } from '../../../shared/types/navigation';
+import { GpxImportCard } from '../components/GpxImportCard';
+import { LevelCard } from '../components/LevelCard';
+import { LevelProgressGate } from '../components/LevelProgressGate';
+import { StartPointDialog } from '../components/StartPointDialog';
+import { useLevelProgress } from '../hooks/useLevelProgress';
+import { useLevelsWithoutRoads } from '../hooks/useLevelsWithoutRoads';
+
+export function ExposureScreen({ navigation }: ScreenProps<'Exposure'>) {
+  const { t } = useTranslation();
+  const { levels, currentLevel } = useLevelProgress();
+  const levelsWithoutRoads = useLevelsWithoutRoads();
+  const [selectedLevel, setSelectedLevel] = useState<number | null>(null);
+  const [isChoosingStart, setIsChoosingStart] = useState(false);
+  const expandedLevel =
+    levels.find(
+      level => level.definition.level === selectedLevel && !level.needsPremium,
+    ) ?? currentLevel;
+
+  function openRoutePreview(origin: NamedPoint) {
+    setIsChoosingStart(false);
+    navigation.navigate('RoutePreview', {
+      kind: 'practice',
+      level: expandedLevel.definition.level,
+      origin,
+    });
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('exposure.title')}
+          onBack={navigation.goBack}
+          action={
+            <IconButton
+              icon="chart-timeline-variant"
+              label={t('exposure.progress.title')}
+              onPress={() => navigation.navigate('ExposureProgress')}
+            />
+          }
+        />
+      }
+    >
+      <View style={styles.introduction}>
+        <AppText variant="largeTitle">{t('exposure.heading')}</AppText>
+        <AppText color="textSecondary">{t('exposure.subtitle')}</AppText>
+      </View>
+      <LevelProgressGate>
+        {levels.map(progress => {
+          const { level } = progress.definition;
+          return (
+            <LevelCard
+              key={level}
+              progress={progress}
+              isExpanded={progress === expandedLevel}
+              hasRoadsNearby={!levelsWithoutRoads.includes(level)}
+              onPress={() => {
+                // Selected even when locked, so that it is open after a purchase.
+                setSelectedLevel(level);
+                if (progress.needsPremium) {
+                  navigation.navigate('Paywall');
+                }
+              }}
+              onBuildRoute={() => setIsChoosingStart(true)}
+            />
+          );
+        })}
+        <GpxImportCard />
+      </LevelProgressGate>
+      {isChoosingStart && (
+        <StartPointDialog
+          onSelect={openRoutePreview}
+          onCancel={() => setIsChoosingStart(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.xs, marginBottom: spacing.xs },
+});
