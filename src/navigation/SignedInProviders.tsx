@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ProfileGate } from '../features/auth/components/ProfileGate';
 import { PurchaseSync } from '../features/billing/components/PurchaseSync';
+import { DriveControllerProvider } from '../features/drive/DriveControllerProvider';
 import type { Account } from '../shared/account/Account';
 import { AccountProvider } from '../shared/account/AccountContext';
 import { RejectedWritesDialog } from '../shared/writeQueue/RejectedWritesDialog';
@@ -13,7 +14,9 @@ export function SignedInProviders({ account, children }: Props) {
     <AccountProvider value={account}>
       <QueryClientProvider client={account.queryClient}>
         <PurchaseSync />
-        <ProfileGate>{children}</ProfileGate>
+        <ProfileGate>
+          <DriveControllerProvider>{children}</DriveControllerProvider>
+        </ProfileGate>
         <RejectedWritesDialog />
       </QueryClientProvider>
     </AccountProvider>
