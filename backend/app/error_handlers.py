@@ -42,6 +42,12 @@ def describe_validation_error(error: RequestValidationError) -> str:
     )
 
 
+def list_documented_methods(request: Request) -> list[str]:
+    """Starlette's own `Allow` header covers only the first route that has the path."""
+    path = getattr(request.scope.get("route"), "path_format", None)
+    return [method.upper() for method in request.app.openapi()["paths"].get(path, ())]
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
@@ -54,9 +60,12 @@ def register_error_handlers(app: FastAPI) -> None:
         return create_error_response(422, "invalid_request", describe_validation_error(error))
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
         code = HTTP_ERROR_CODES.get(error.status_code, "http_error")
-        return create_error_response(error.status_code, code, error.detail, error.headers)
+        headers = dict(error.headers or {})
+        if error.status_code == 405 and (methods := list_documented_methods(request)):
+            headers["Allow"] = ", ".join(methods)
+        return create_error_response(error.status_code, code, error.detail, headers)
 
     @app.exception_handler(database_errors.OperationalError)
     @app.exception_handler(database_errors.TimeoutError)

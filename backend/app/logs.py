@@ -16,6 +16,9 @@ access_logger = logging.getLogger("app.access")
 
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s %(message)s"
 QUERY_STRING_PATTERN = re.compile(r"\?[^\s\"]+")
+REDACTED = "[redacted]"
+# These log the whole body of a task message that they cannot handle.
+QUEUE_LOGGER_NAMES = ("celery", "kombu")
 # Celery passes these to its log calls already converted to text.
 CELERY_PRIVATE_FIELDS = frozenset({"args", "kwargs", "exc", "traceback", "return_value"})
 
@@ -50,15 +53,23 @@ def redact_argument(argument: object) -> object:
     return describe_exception(argument) if isinstance(argument, BaseException) else argument
 
 
+def redact_queue_argument(argument: object) -> object:
+    return (
+        redact_argument(argument) if isinstance(argument, BaseException | int | float) else REDACTED
+    )
+
+
 class RedactingFormatter(logging.Formatter):
     def format(self, record: logging.LogRecord) -> str:
         record = copy.copy(record)
         record.msg = redact_argument(record.msg)
         if isinstance(record.args, Mapping):
             record.args = {
-                name: "[redacted]" if name in CELERY_PRIVATE_FIELDS else redact_argument(value)
+                name: REDACTED if name in CELERY_PRIVATE_FIELDS else redact_argument(value)
                 for name, value in record.args.items()
             }
+        elif record.args and record.name.startswith(QUEUE_LOGGER_NAMES):
+            record.args = tuple(map(redact_queue_argument, record.args))
         elif record.args:
             record.args = tuple(map(redact_argument, record.args))
         error = record.exc_info[1] if record.exc_info else None
@@ -106,7 +117,7 @@ class AccessLogMiddleware:
         try:
             await self.app(scope, receive, send_and_record_status)
         finally:
-            route_template = getattr(scope.get("route"), "path", "-")
+            route_template = getattr(scope.get("route"), "path_format", "-")
             duration_ms = (time.perf_counter() - start_time) * 1000
             access_logger.info(
                 "%s %s %d %.1f ms", scope["method"], route_template, status_code, duration_ms

@@ -40,6 +40,11 @@ class Purchase(BaseModel):
         return Status.ACTIVE if self.expires_at > get_current_time() else Status.EXPIRED
 
 
+def create_api_exception(status_code: int, api_error: APIError) -> APIException:
+    # mypy derives the signature from the attrs fields, not from the class's own initialiser.
+    return APIException(status_code, api_error.value)  # type: ignore[call-arg, arg-type]
+
+
 class AppStoreStandIn(AppStoreServerAPIClient):
     """Replaces only the API client. Its proofs go through Apple's real verifier."""
 
@@ -90,10 +95,10 @@ class AppStoreStandIn(AppStoreServerAPIClient):
         self, any_transaction_id: str, status: list[Status] | None = None
     ) -> StatusResponse:
         if not self.is_available:
-            raise APIException(500, APIError.GENERAL_INTERNAL_RETRYABLE.value)
+            raise create_api_exception(500, APIError.GENERAL_INTERNAL_RETRYABLE)
         purchase_json = self._redis.hget(self._purchases_key, any_transaction_id)
         if purchase_json is None:
-            raise APIException(404, APIError.TRANSACTION_ID_NOT_FOUND.value)
+            raise create_api_exception(404, APIError.TRANSACTION_ID_NOT_FOUND)
         purchase = Purchase.model_validate_json(purchase_json)
         item = LastTransactionsItem(
             status=purchase.status,

@@ -1,6 +1,8 @@
 """The production tasks and their schedule in one process, against the stand-ins."""
 
-from celery.beat import EmbeddedService, Scheduler
+from threading import Thread
+
+from celery.beat import Scheduler, Service
 from celery.signals import setup_logging
 
 from app.logs import configure_logging
@@ -18,6 +20,6 @@ def run_worker(settings: DevSettings) -> None:
         AppleIdStandIn(settings.app_bundle_id), AppStoreStandIn(settings)
     )
     celery = create_worker(create_services(settings, integrations))
-    EmbeddedService(celery, thread=True, scheduler_cls=Scheduler).start()
+    Thread(target=Service(celery, scheduler_cls=Scheduler).start, daemon=True).start()
     # The solo pool does not fork, which is unsafe on macOS.
     celery.Worker(pool="solo", quiet=True, without_heartbeat=True).start()

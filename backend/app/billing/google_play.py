@@ -118,11 +118,11 @@ class GooglePlayGateway:
 def create_google_play_gateway(settings: Settings) -> GooglePlayGateway | None:
     if settings.google_play_service_account_file is None:
         return None
-    credentials = Credentials.from_service_account_file(
+    credentials = Credentials.from_service_account_file(  # type: ignore[no-untyped-call]
         settings.google_play_service_account_file, scopes=[API_SCOPE]
     )
     return GooglePlayGateway(
-        http_session=AuthorizedSession(credentials),
+        http_session=AuthorizedSession(credentials),  # type: ignore[no-untyped-call]
         package_name=settings.app_bundle_id,
         accept_test_purchases=settings.accept_sandbox_purchases,
     )

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlmodel import Field, SQLModel
 
 from app.billing.gateway import ProductId, Store
+from app.clock import get_current_time
 from app.columns import create_enum_type
 
 
@@ -14,7 +15,7 @@ class Subscription(SQLModel, table=True):
     reference: str = Field(primary_key=True)
     user_id: UUID = Field(foreign_key="profile.id", ondelete="CASCADE", index=True)
     product_id: ProductId = Field(sa_type=create_enum_type(ProductId))
-    is_active: bool
-    expires_at: datetime | None
-    verified_at: datetime
-    next_check_at: datetime | None = Field(index=True)
+    is_active: bool = False
+    expires_at: datetime | None = None
+    verified_at: datetime = Field(default_factory=get_current_time)
+    next_check_at: datetime | None = Field(default=None, index=True)

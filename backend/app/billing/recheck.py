@@ -51,4 +51,4 @@ def recheck_due_subscriptions(services: Services) -> None:
     with open_session(services.engine) as session:
         due_keys = session.exec(statement).all()
     for store, reference in due_keys:
-        recheck_subscription(services, store, reference)
+        recheck_subscription(services, Store(store), reference)

@@ -113,7 +113,9 @@ def bind_subscription(
     subscription = lock_subscription(session, store, reference)
     if find_owner_id(session, status, subscription) not in (None, user_id):
         raise PurchaseOwnedByAnotherAccountError("The subscription belongs to another account.")
-    subscription = subscription or Subscription(store=store, reference=reference, user_id=user_id)
+    subscription = subscription or Subscription(
+        store=store, reference=reference, user_id=user_id, product_id=status.product_id
+    )
     # The owners differ when the same store customer has subscribed again from a new account.
     affected_user_ids = {subscription.user_id, user_id}
     subscription.user_id = user_id

@@ -46,12 +46,12 @@ def upsert_drive(fields: DriveUpsert, write: AccountWriteDep) -> DrivePublic:
     return DrivePublic.model_validate(drive)
 
 
-@router.get("/drives/{id}")
+@router.get("/drives/{id:uuid}")
 def get_drive(drive_id: DriveId, profile: CurrentProfileDep, session: SessionDep) -> DrivePublic:
     return DrivePublic.model_validate(service.get_drive(session, profile.id, drive_id))
 
 
-@router.delete("/drives/{id}", status_code=204)
+@router.delete("/drives/{id:uuid}", status_code=204)
 def delete_drive(drive_id: DriveId, write: AccountWriteDep) -> None:
     write.lock_profile()
     write.delete_row(Drive, drive_id)

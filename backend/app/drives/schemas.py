@@ -2,14 +2,30 @@ from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    Strict,
+    StrictBool,
+    StrictInt,
+)
 
-from app.geo import Latitude, Longitude
+from app.geo import StrictLatitude, StrictLongitude
 from app.practice.schemas import EncodedPolyline, LevelNumber
 from app.text import NormalizedText
 
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(2200, 1, 1, tzinfo=UTC)
+
+
+def reject_unix_time(value: object) -> object:
+    if isinstance(value, datetime) or (isinstance(value, str) and ":" in value):
+        return value
+    raise ValueError("value must be an RFC 3339 date and time")
 
 
 def convert_to_utc(value: datetime) -> datetime:
@@ -18,9 +34,11 @@ def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
-Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
-Quantity = Annotated[int, Field(ge=0, le=100_000_000)]
-CalmRating = Annotated[int, Field(ge=1, le=5)]
+Timestamp = Annotated[
+    AwareDatetime, BeforeValidator(reject_unix_time), AfterValidator(convert_to_utc)
+]
+Quantity = Annotated[StrictInt, Field(ge=0, le=100_000_000)]
+CalmRating = Annotated[StrictInt, Field(ge=1, le=5)]
 Note = Annotated[
     Annotated[str, Field(max_length=500), NormalizedText] | None,
     AfterValidator(lambda note: note or None),
@@ -32,10 +50,10 @@ class DriveUpsert(BaseModel):
     # The order of the two is not checked: the phone's clock can change during a drive.
     started_at: Timestamp
     ended_at: Timestamp
-    origin_lat: Latitude
-    origin_lng: Longitude
-    dest_lat: Latitude
-    dest_lng: Longitude
+    origin_lat: StrictLatitude
+    origin_lng: StrictLongitude
+    dest_lat: StrictLatitude
+    dest_lng: StrictLongitude
     dest_label: Annotated[str, Field(max_length=500), NormalizedText]
     distance_m: Quantity
     duration_s: Quantity
@@ -44,13 +62,13 @@ class DriveUpsert(BaseModel):
     planned_distance_m: Quantity = 0
     reroutes: Quantity
     prompts_played: Quantity
-    exposure_level: LevelNumber | None = None
-    completed: bool = Field(description="Whether the drive reached its end point.")
+    exposure_level: Annotated[LevelNumber, Strict()] | None = None
+    completed: StrictBool = Field(description="Whether the drive reached its end point.")
     calm_rating_before: CalmRating | None = None
     calm_rating: CalmRating | None = None
     note: Note = None
-    avoid_motorways: bool
-    avoid_traffic: bool
+    avoid_motorways: StrictBool
+    avoid_traffic: StrictBool
     practice_polyline: Annotated[EncodedPolyline, Field(pattern=r"^[?-~]+$")] | None = None
 
 

@@ -32,7 +32,7 @@ def create_place(fields: SavedPlaceCreate, write: AccountWriteDep) -> SavedPlace
     return SavedPlacePublic.model_validate(place)
 
 
-@router.patch("/{id}")
+@router.patch("/{id:uuid}")
 def update_place(
     saved_place_id: SavedPlaceId, update: SavedPlaceUpdate, write: AccountWriteDep
 ) -> SavedPlacePublic:
@@ -44,7 +44,7 @@ def update_place(
     return SavedPlacePublic.model_validate(place)
 
 
-@router.delete("/{id}", status_code=204)
+@router.delete("/{id:uuid}", status_code=204)
 def delete_place(saved_place_id: SavedPlaceId, write: AccountWriteDep) -> None:
     write.lock_profile()
     write.delete_row(SavedPlace, saved_place_id)

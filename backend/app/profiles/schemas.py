@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import BaseModel, ConfigDict, Field
+from pydantic import BaseModel, ConfigDict, Field, StrictBool
 
 
 class VoiceId(StrEnum):
@@ -48,7 +48,7 @@ class ProfileUpdate(BaseModel):
 
     voice_id: VoiceId | None = None
     prompt_frequency: PromptFrequency | None = None
-    avoid_motorways: bool | None = None
-    avoid_traffic: bool | None = None
+    avoid_motorways: StrictBool | None = None
+    avoid_traffic: StrictBool | None = None
     licence_type: LicenceType | None = None
-    onboarding_done: bool | None = None
+    onboarding_done: StrictBool | None = None

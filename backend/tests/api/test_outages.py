@@ -1,3 +1,6 @@
+import pytest
+
+from dev.motorway_network import BRACKENFORD_POINT, START_POINT
 from tests.api_helpers import build_place, get_error
 
 UNAVAILABLE = (503, "service_unavailable")
@@ -50,3 +53,31 @@ def test_first_code_request_after_redis_restart_succeeds(redis_proxy, client):
     response = client.post("/auth/email/request", json={"email": "driver@example.com"})
 
     assert response.status_code == 202
+
+
+@pytest.mark.usefixtures("redis_proxy", "served_road_data")
+def test_route_succeeds_during_redis_outage(redis_proxy, signed_in_client):
+    body = {
+        "origin": START_POINT.model_dump(),
+        "destination": BRACKENFORD_POINT.model_dump(),
+        "avoid_motorways": False,
+        "avoid_traffic": False,
+    }
+
+    with redis_proxy.simulate_outage():
+        assert signed_in_client.post("/route", json=body).status_code == 200
+
+
+@pytest.mark.usefixtures("served_road_data")
+def test_health_succeeds_when_dependencies_are_ready(client):
+    assert client.get("/health").json() == {"status": "ok"}
+
+
+def test_health_fails_without_road_data(client):
+    assert client.get("/health").status_code == 503
+
+
+@pytest.mark.usefixtures("redis_proxy", "served_road_data")
+def test_health_fails_during_redis_outage(redis_proxy, client):
+    with redis_proxy.simulate_outage():
+        assert get_error(client.get("/health")) == UNAVAILABLE
