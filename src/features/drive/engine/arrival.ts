@@ -1,0 +1,55 @@
+import { getDistanceM } from '../../../shared/utils/geo';
+import { queuePrompt } from './promptQueue';
+import type { DriveState } from './types';
+
+const ARRIVAL_DISTANCE_M = 20;
+/** Limits the rules below to the end of the route, so that a loop does not arrive at its start. */
+const FINAL_APPROACH_M = 150;
+const PARKING_AREA_RADIUS_M = 75;
+const PARKED_RADIUS_M = 35;
+const PARKED_DURATION_MS = 15_000;
+
+export function getRemainingDistanceM({ route, tracking }: DriveState): number {
+  return route.line.lengthM - tracking.progressM;
+}
+
+function isNearDestination(state: DriveState, radiusM: number): boolean {
+  return (
+    state.motion !== null &&
+    getRemainingDistanceM(state) <= FINAL_APPROACH_M &&
+    getDistanceM(state.motion.fix.point, state.destination) <= radiusM
+  );
+}
+
+/** Leaving the line here is a search for a parking space, not a wrong turn. */
+export function isInParkingArea(state: DriveState): boolean {
+  return isNearDestination(state, PARKING_AREA_RADIUS_M);
+}
+
+function hasReachedDestination(state: DriveState): boolean {
+  const stationarySinceMs = state.motion?.stationarySinceMs ?? state.timeMs;
+  const isParked = state.timeMs - stationarySinceMs >= PARKED_DURATION_MS;
+  const radiusM = isParked ? PARKED_RADIUS_M : ARRIVAL_DISTANCE_M;
+  const isOnLastStep =
+    state.approach.maneuverIndex === state.route.maneuvers.length - 1;
+  return (
+    (state.tracking.hasJoined &&
+      isOnLastStep &&
+      getRemainingDistanceM(state) <= radiusM) ||
+    (isParked && isNearDestination(state, PARKED_RADIUS_M))
+  );
+}
+
+export function detectArrival(state: DriveState): DriveState {
+  if (!hasReachedDestination(state)) {
+    return state;
+  }
+  const arrived: DriveState = {
+    ...state,
+    hasArrived: true,
+    pendingDirection: { kind: 'arrival' },
+    rerouting: { ...state.rerouting, request: null, hasFailed: false },
+    coaching: { ...state.coaching, queuedPrompts: [] },
+  };
+  return queuePrompt(arrived, 'arrival');
+}

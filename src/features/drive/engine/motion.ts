@@ -1,0 +1,125 @@
+import type { LocationFix } from '../../../platform/location/LocationProvider';
+import { getBearingDeg, getDistanceM } from '../../../shared/utils/geo';
+import type { DriveState, Motion } from './types';
+
+const MIN_MOVING_SPEED_MPS = 1;
+const MAX_PLAUSIBLE_SPEED_MPS = 90;
+const JUMP_TOLERANCE_M = 100;
+/** A vaguer fix comes from a mast or Wi-Fi, and counts as no signal. */
+const MAX_USABLE_ACCURACY_M = 100;
+const OUTLIER_CONFIRMATION_COUNT = 3;
+const DERIVED_VELOCITY_INTERVAL_S = 3;
+const RECENT_SPEED_TIME_CONSTANT_S = 15;
+/** A fix that is older than its predecessor by more than this shows that the clock was changed. */
+const MAX_REORDERING_S = 5;
+
+export function isMoving(motion: Motion | null): boolean {
+  return motion !== null && motion.stationarySinceMs === null;
+}
+
+export function getElapsedS(from: LocationFix, to: LocationFix): number {
+  return (to.timestampMs - from.timestampMs) / 1000;
+}
+
+function isReachable(from: LocationFix, to: LocationFix): boolean {
+  const rangeM =
+    MAX_PLAUSIBLE_SPEED_MPS * getElapsedS(from, to) + JUMP_TOLERANCE_M;
+  return getDistanceM(from.point, to.point) <= rangeM;
+}
+
+function isUsable({ point, accuracyM }: LocationFix): boolean {
+  return (
+    Number.isFinite(point.lat + point.lng) && accuracyM <= MAX_USABLE_ACCURACY_M
+  );
+}
+
+function deriveVelocity(
+  previous: Motion['derived'] | undefined,
+  fix: LocationFix,
+): Motion['derived'] {
+  const stationary = { anchor: fix, speedMps: 0, headingDeg: null };
+  if (!previous) {
+    return stationary;
+  }
+  const { anchor } = previous;
+  const elapsedS = getElapsedS(anchor, fix);
+  if (elapsedS < DERIVED_VELOCITY_INTERVAL_S) {
+    return previous;
+  }
+  const distanceM = getDistanceM(anchor.point, fix.point);
+  if (distanceM <= anchor.accuracyM + fix.accuracyM) {
+    return stationary;
+  }
+  return {
+    anchor: fix,
+    speedMps: distanceM / elapsedS,
+    headingDeg: getBearingDeg(anchor.point, fix.point),
+  };
+}
+
+function getRecentSpeedMps(
+  previous: Motion,
+  fix: LocationFix,
+  speedMps: number,
+): number {
+  const weight = Math.min(
+    1,
+    getElapsedS(previous.fix, fix) / RECENT_SPEED_TIME_CONSTANT_S,
+  );
+  return previous.recentSpeedMps * (1 - weight) + speedMps * weight;
+}
+
+function createMotion(
+  previous: Motion | null,
+  fix: LocationFix,
+  timeMs: number,
+): Motion {
+  const derived = deriveVelocity(previous?.derived, fix);
+  const speedMps = fix.speedMps ?? derived.speedMps;
+  const isStationary = speedMps < MIN_MOVING_SPEED_MPS;
+  return {
+    fix,
+    receivedAtMs: timeMs,
+    speedMps,
+    recentSpeedMps: previous
+      ? getRecentSpeedMps(previous, fix, speedMps)
+      : speedMps,
+    headingDeg: isStationary ? null : (fix.headingDeg ?? derived.headingDeg),
+    stationarySinceMs: isStationary
+      ? (previous?.stationarySinceMs ?? timeMs)
+      : null,
+    derived,
+  };
+}
+
+export type FixVerdict =
+  | { isAccepted: false; outliers: DriveState['outliers'] }
+  /** `previous` is null when the fix does not continue from an earlier one. */
+  | { isAccepted: true; motion: Motion; previous: Motion | null };
+
+/** Rejects repeated, vague and impossible fixes. A run of outliers that agree replaces the track. */
+export function filterFix(state: DriveState, fix: LocationFix): FixVerdict {
+  const { motion, outliers, timeMs } = state;
+  const accept = (previous: Motion | null): FixVerdict => ({
+    isAccepted: true,
+    motion: createMotion(previous, fix, timeMs),
+    previous,
+  });
+  if (!isUsable(fix)) {
+    return { isAccepted: false, outliers };
+  }
+  if (!motion || getElapsedS(motion.fix, fix) < -MAX_REORDERING_S) {
+    return accept(null);
+  }
+  if (getElapsedS(motion.fix, fix) <= 0) {
+    return { isAccepted: false, outliers };
+  }
+  if (isReachable(motion.fix, fix)) {
+    return accept(motion);
+  }
+  const count =
+    outliers && isReachable(outliers.fix, fix) ? outliers.count + 1 : 1;
+  return count >= OUTLIER_CONFIRMATION_COUNT
+    ? accept(null)
+    : { isAccepted: false, outliers: { fix, count } };
+}

@@ -1,0 +1,176 @@
+import type { VehiclePose } from '../../../platform/map/MapView';
+import { getDistanceM } from '../../../shared/utils/geo';
+import { classifyDeviation, isAligned } from './classifyDeviation';
+import { getElapsedS, isMoving } from './motion';
+import { projectOntoRoute, type Projection } from './projectOntoRoute';
+import {
+  getHeadingAtOffset,
+  getPointAtOffset,
+  type RouteLine,
+} from './routeLine';
+import type { DriveState, Motion, Tracking } from './types';
+
+const WINDOW_BEHIND_M = 30;
+const MIN_WINDOW_AHEAD_M = 60;
+/** How much longer than a straight line the road between two fixes may be. */
+const MAX_DETOUR_RATIO = 2;
+/** The weight of a matched position against the one predicted from speed, per second. */
+const MATCH_GAIN_PER_S = 0.35;
+/** A larger disagreement with the prediction is not noise, so the match is taken as it is. */
+const MAX_SMOOTHED_ERROR_M = 30;
+/** Keeps a missed turn from counting as passed. */
+const MAX_LEAD_OVER_MATCH_M = 8;
+const MAX_STATIONARY_DRIFT_M = 50;
+/** Below this, a phone's reported heading is unreliable. */
+const MIN_HEADING_SPEED_MPS = 2;
+
+export function createTracking(progressM: number): Tracking {
+  return {
+    progressM,
+    hasJoined: false,
+    departure: null,
+    isDiverging: false,
+    offRouteFixCount: 0,
+    pose: null,
+  };
+}
+
+/** The distance since `previous`, by the speeds at both ends. */
+export function estimateTravelM(
+  previous: Motion | null,
+  motion: Motion,
+): number {
+  return previous
+    ? ((previous.speedMps + motion.speedMps) / 2) *
+        getElapsedS(previous.fix, motion.fix)
+    : 0;
+}
+
+export function matchFix(
+  line: RouteLine,
+  motion: Motion,
+  search: { progressM: number; travelM: number; isWholeRoute: boolean },
+): Projection {
+  const { point, headingDeg } = motion.fix;
+  const { progressM, travelM, isWholeRoute } = search;
+  const straightLineM = getDistanceM(getPointAtOffset(line, progressM), point);
+  const aheadM =
+    MIN_WINDOW_AHEAD_M + MAX_DETOUR_RATIO * Math.max(travelM, straightLineM);
+  return projectOntoRoute(line, {
+    point,
+    headingDeg: motion.speedMps >= MIN_HEADING_SPEED_MPS ? headingDeg : null,
+    window: isWholeRoute
+      ? { startOffsetM: 0, endOffsetM: line.lengthM }
+      : {
+          startOffsetM: progressM - WINDOW_BEHIND_M,
+          endOffsetM: progressM + aheadM,
+        },
+    expectedOffsetM: progressM + travelM,
+  });
+}
+
+function smoothProgressM(
+  progressM: number,
+  matchedM: number,
+  previous: Motion,
+  motion: Motion,
+): number {
+  if (!isMoving(motion) && !isMoving(previous)) {
+    return matchedM - progressM > MAX_STATIONARY_DRIFT_M ? matchedM : progressM;
+  }
+  const predictedM = progressM + estimateTravelM(previous, motion);
+  const errorM = matchedM - predictedM;
+  const gain =
+    Math.abs(errorM) > MAX_SMOOTHED_ERROR_M
+      ? 1
+      : Math.min(1, MATCH_GAIN_PER_S * getElapsedS(previous.fix, motion.fix));
+  return Math.min(predictedM + gain * errorM, matchedM + MAX_LEAD_OVER_MATCH_M);
+}
+
+function moveToOffset(
+  line: RouteLine,
+  tracking: Tracking,
+  offsetM: number,
+): Tracking {
+  const progressM = Math.min(offsetM, line.lengthM);
+  const isUnmoved = tracking.hasJoined && progressM === tracking.progressM;
+  return {
+    ...tracking,
+    progressM,
+    hasJoined: true,
+    isDiverging: false,
+    offRouteFixCount: 0,
+    pose: isUnmoved
+      ? tracking.pose
+      : {
+          point: getPointAtOffset(line, progressM),
+          headingDeg: getHeadingAtOffset(line, progressM),
+        },
+  };
+}
+
+/** A stationary vehicle keeps its pose, so that drift does not move or turn the map. */
+function getUnmatchedPose(
+  pose: VehiclePose | null,
+  motion: Motion,
+): VehiclePose {
+  if (pose && !isMoving(motion)) {
+    return pose;
+  }
+  return {
+    point: motion.fix.point,
+    headingDeg: motion.headingDeg ?? pose?.headingDeg ?? 0,
+  };
+}
+
+/** Advances the progress, which never decreases unless the vehicle rejoins after leaving the route. */
+export function trackFix(
+  state: DriveState,
+  previous: Motion | null,
+  motion: Motion,
+): Tracking {
+  const { line } = state.route;
+  const { progressM, hasJoined, offRouteFixCount } = state.tracking;
+  const projection = matchFix(line, motion, {
+    progressM,
+    travelM: estimateTravelM(previous, motion),
+    // With no new route to be had, any part of the old one will do.
+    isWholeRoute: state.rerouting.hasFailed,
+  });
+  const tracking = {
+    ...state.tracking,
+    departure: state.tracking.departure ?? {
+      point: motion.fix.point,
+      gapM: projection.distanceM,
+    },
+  };
+  const unmatchedPose = getUnmatchedPose(tracking.pose, motion);
+
+  if (state.rerouting.request) {
+    return isMoving(motion) && isAligned(projection)
+      ? moveToOffset(line, tracking, projection.offsetM)
+      : { ...tracking, pose: unmatchedPose };
+  }
+
+  switch (classifyDeviation(tracking, motion, projection)) {
+    case 'on_route': {
+      const offsetM =
+        previous && hasJoined
+          ? smoothProgressM(progressM, projection.offsetM, previous, motion)
+          : projection.offsetM;
+      return moveToOffset(line, tracking, Math.max(progressM, offsetM));
+    }
+    case 'diverging':
+      return { ...tracking, isDiverging: true, offRouteFixCount: 0 };
+    case 'off_route':
+      return {
+        ...tracking,
+        isDiverging: true,
+        offRouteFixCount: offRouteFixCount + 1,
+        // One stray fix does not move the vehicle off the road.
+        pose: offRouteFixCount > 0 ? unmatchedPose : tracking.pose,
+      };
+    case 'inconclusive':
+      return { ...tracking, isDiverging: true, pose: unmatchedPose };
+  }
+}
