@@ -1,5 +1,5 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, spacing, type ColorName } from '../constants/theme';
+import { colors, radii } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -8,8 +8,7 @@ type Props = {
   icon: IconName;
   label: string;
   onPress: () => void;
-  iconColor?: ColorName;
-  isDisabled?: boolean;
+
   style?: StyleProp<ViewStyle>;
 };
 
@@ -18,18 +17,17 @@ export function Chip({
   icon,
   label,
   onPress,
-  iconColor = 'accent',
-  isDisabled,
+
   style,
 }: Props) {
   return (
     <Touchable
       label={label}
-      disabled={isDisabled}
+
       onPress={onPress}
       style={[styles.chip, style]}
     >
-      <Icon name={icon} size={20} color={iconColor} />
+      <Icon name={icon} size={20} color="accent" />
       <AppText variant="bodyStrong" numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
@@ -42,8 +40,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: 14,
+    gap: 6,
+    paddingHorizontal: 12,
     borderRadius: radii.full,
     backgroundColor: colors.surface,
   },

@@ -71,6 +71,12 @@ export function DriveNotices() {
   const hasNextStep = useDriveStore(view => view.nextStep !== null);
   const aheadChips = useDriveStore(view => view.aheadChips);
 
+  const hasExtraRow = useDriveStore(
+    view => view.thenStep !== null || view.lanes.length > 0,
+  );
+  // On a short screen, a taller manoeuvre panel and a chip together would hide the road ahead.
+  const visibleChips = isCompact && hasExtraRow ? [] : aheadChips;
+
   const offlineNotice: Notice = {
     icon: 'cloud-off-outline',
     iconColor: 'textSecondary',
@@ -79,7 +85,7 @@ export function DriveNotices() {
   const notices = [
     describeStatus(status, hasNextStep),
     isOnline ? null : offlineNotice,
-    ...aheadChips.map(describeAheadChip),
+    ...visibleChips.map(describeAheadChip),
   ]
     .filter(notice => notice !== null)
     .slice(0, isCompact ? 1 : 2);

@@ -33,7 +33,7 @@ export function RouteTimeline() {
           >
             <ManeuverIcon
               step={step}
-              size={16}
+              size={18}
               color={hasStressEvent ? 'caution' : 'text'}
             />
           </View>

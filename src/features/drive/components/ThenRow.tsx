@@ -11,10 +11,11 @@ type Props = { step: Step };
 export function ThenRow({ step }: Props) {
   const { t } = useTranslation();
   const instruction = formatInstruction(step);
+  // A plain turn is clear from its arrow, so the road's name is the more useful text.
   const road =
-    step.maneuver === 'arrive'
-      ? null
-      : (formatRoadLabel(step) ?? step.road_ref);
+    step.maneuver === 'turn' || step.maneuver === 'end_of_road'
+      ? (formatRoadLabel(step) ?? step.road_ref)
+      : null;
   return (
     <View
       accessible
@@ -25,7 +26,7 @@ export function ThenRow({ step }: Props) {
       style={styles.row}
     >
       <DriveText color="textSecondary">{t('drive.then')}</DriveText>
-      <ManeuverIcon step={step} size={24} />
+      <ManeuverIcon step={step} size={26} />
       <DriveText numberOfLines={1} style={styles.road}>
         {road ?? instruction}
       </DriveText>

@@ -2,8 +2,8 @@ import { getPosition } from 'suncalc';
 import type { Point } from '../../../shared/api/types';
 import type { MapTheme } from '../../../shared/constants/theme';
 
-const STANDSTILL_ZOOM = 17.75;
-const MOTORWAY_ZOOM = 15.25;
+const STANDSTILL_ZOOM = 18.25;
+const MOTORWAY_ZOOM = 15.5;
 const MOTORWAY_SPEED_MPH = 70;
 /** Coarse enough that the map does not pulse with every mile per hour. */
 const ZOOM_INCREMENT = 0.25;

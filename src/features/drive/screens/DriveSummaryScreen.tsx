@@ -7,7 +7,6 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { IconNote } from '../../../shared/components/IconNote';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
-import { Skeleton } from '../../../shared/components/Skeleton';
 import { StatusMessage } from '../../../shared/components/StatusMessage';
 import { TextField } from '../../../shared/components/TextField';
 import type { Drive } from '../../../shared/api/types';
@@ -67,7 +66,7 @@ export function DriveSummaryScreen({
   }
 
   function getSaveLabel() {
-    if (!isFromHistory) {
+    if (drive && !isFromHistory) {
       return t('summary.save');
     }
     return t(isDirty ? 'summary.saveChanges' : 'common.done');
@@ -146,16 +145,13 @@ export function DriveSummaryScreen({
           onPress={() => saveReview(() => openRoutePreview(repeatParams))}
         />
       )}
-      {!drive &&
-        (isFromHistory ? (
-          <StatusMessage
-            icon="map-marker-path"
-            tone="textSecondary"
-            title={t('summary.missing')}
-          />
-        ) : (
-          <Skeleton />
-        ))}
+      {!drive && (
+        <StatusMessage
+          icon="map-marker-path"
+          tone="textSecondary"
+          title={t('summary.missing')}
+        />
+      )}
       <DeleteDriveDialog
         driveId={isDeleteDialogVisible ? params.driveId : null}
         onDeleted={closeScreen}

@@ -26,6 +26,7 @@ export function HomeSearchBar() {
           variant="heading"
           color="textSecondary"
           numberOfLines={1}
+          maxFontSizeMultiplier={1.6}
           style={styles.label}
         >
           {t('home.search')}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { useLocationPermission } from '../../../shared/hooks/useLocationPermission';
@@ -8,7 +7,6 @@ import { useDriveStore } from '../../drive/hooks/useDriveStore';
 
 export function ResumeDriveDialog() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { status } = useLocationPermission();
   const { resumeDrive, dismissResumableDrive } = useDriveController();
   const resumableDrive = useDriveStore(view => view.resumableDrive);
@@ -19,9 +17,7 @@ export function ResumeDriveDialog() {
   }
 
   function confirmResume() {
-    if (resumeDrive()) {
-      navigation.navigate('Drive');
-    } else {
+    if (!resumeDrive()) {
       showToast(t('home.resume.expired'));
     }
   }

@@ -13,8 +13,10 @@ import { HomeSearchBar } from '../components/HomeSearchBar';
 import { RecentDrivesSection } from '../components/RecentDrivesSection';
 import { ResumeDriveDialog } from '../components/ResumeDriveDialog';
 import { SavedPlacesSection } from '../components/SavedPlacesSection';
+import { useActiveDriveRedirect } from '../hooks/useActiveDriveRedirect';
 
 export function HomeScreen() {
+  useActiveDriveRedirect();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [isExpanded, setIsExpanded] = useState(true);

@@ -31,7 +31,7 @@ export function RouteCard({ label, route, selection }: Props) {
       <AppText variant="title">{duration}</AppText>
       <AppText variant="caption" color="textSecondary">
         {details
-          .map(detail => detail.replace(/(\d) /, `$1${NO_BREAK_SPACE}`))
+          .map(detail => detail.replaceAll(' ', NO_BREAK_SPACE))
           .join(' · ')}
       </AppText>
     </Card>
@@ -53,6 +53,6 @@ export function RouteCard({ label, route, selection }: Props) {
 }
 
 const styles = StyleSheet.create({
-  option: { flex: 1 },
+  option: { flexGrow: 1, flexShrink: 1, width: '100%' },
   card: { flexGrow: 1, paddingLeft: 14, paddingRight: 6, paddingVertical: 10 },
 });

@@ -41,7 +41,7 @@ export function RouteMap({
     [alternativeRoute],
   );
   const padding = useMemo(
-    () => ({ ...insets, bottom: sheetHeight }),
+    () => ({ ...insets, top: insets.top + spacing.lg, bottom: sheetHeight }),
     [insets, sheetHeight],
   );
 

@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Point, Route } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
-import { Chip } from '../../../shared/components/Chip';
+import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
 import { MapSheet } from '../../../shared/components/MapSheet';
 import { colors, spacing } from '../../../shared/constants/theme';
+import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { useLayoutHeight } from '../../../shared/hooks/useLayoutHeight';
 import type { DrivePlan } from '../../drive/types';
-import { ExpectedRatingChip } from './ExpectedRatingChip';
+import { ExpectedRatingButton } from './ExpectedRatingButton';
 import { RouteMap } from './RouteMap';
 import { StartActions } from './StartActions';
 import { StepList } from './StepList';
@@ -36,6 +37,7 @@ export function RoutePreviewLayout({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const [sheetHeight, handleSheetLayout] = useLayoutHeight();
   const [isExpanded, setIsExpanded] = useState(false);
   const [focusedPoint, setFocusedPoint] = useState<Point | null>(null);
@@ -75,7 +77,7 @@ export function RoutePreviewLayout({
         isExpanded={isStepListVisible}
         onExpandedChange={setStepListVisible}
         handleLabel={t('routePreview.steps.sheet')}
-        maxHeight="68%"
+        maxHeight={isLargeText ? '78%' : '68%'}
         onLayout={handleSheetLayout}
         header={
           isStepListVisible && (
@@ -100,26 +102,34 @@ export function RoutePreviewLayout({
         {isStepListVisible ? (
           <StepList route={route} onSelect={setFocusedPoint} />
         ) : (
-          <View style={styles.summary}>
-            <AppText role="heading" variant="title" numberOfLines={2}>
-              {destination.label}
-            </AppText>
-            {children}
-            <View style={styles.row}>
-              <Chip
+          <>
+            <View style={styles.summary}>
+              <AppText
+                role="heading"
+                variant="title"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+              >
+                {destination.label}
+              </AppText>
+              {children}
+            </View>
+            <View style={styles.links}>
+              <Button
+                variant="text"
                 icon="format-list-numbered"
                 label={t('routePreview.steps.title')}
                 isDisabled={!route}
                 onPress={() => setStepListVisible(true)}
-                style={styles.chip}
+                style={styles.link}
               />
-              <ExpectedRatingChip
+              <ExpectedRatingButton
                 value={calmRatingBefore}
                 onChange={setCalmRatingBefore}
-                style={styles.chip}
+                style={styles.link}
               />
             </View>
-          </View>
+          </>
         )}
       </MapSheet>
     </View>
@@ -137,13 +147,18 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  summary: { gap: 12, paddingTop: spacing.sm },
+  summary: { gap: 12, paddingTop: spacing.sm, paddingBottom: 2 },
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
   },
   fill: { flex: 1 },
-  chip: { flexGrow: 1, minWidth: '45%' },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  link: { paddingHorizontal: 0 },
 });

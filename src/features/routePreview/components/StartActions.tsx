@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { LocationPermissionBanner } from '../../../shared/components/LocationPermissionBanner';
 import { spacing } from '../../../shared/constants/theme';
+import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import type { DrivePlan } from '../../drive/types';
 import { useDriveStart } from '../hooks/useDriveStart';
 
@@ -10,6 +11,7 @@ type Props = { plan: DrivePlan | undefined };
 
 export function StartActions({ plan }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { wasStartBlocked, startDrive, startRouteSimulation } = useDriveStart();
   return (
     <>
@@ -17,14 +19,14 @@ export function StartActions({ plan }: Props) {
       <View style={styles.row}>
         <Button
           variant="secondary"
-          icon="play-circle-outline"
+          icon={isLargeText ? undefined : 'play-circle-outline'}
           label={t('routePreview.rehearse')}
           isDisabled={!plan}
           onPress={() => plan && startRouteSimulation(plan)}
           style={styles.secondary}
         />
         <Button
-          icon="navigation"
+          icon={isLargeText ? undefined : 'navigation'}
           label={t('routePreview.start')}
           isDisabled={!plan}
           onPress={() => plan && startDrive(plan)}

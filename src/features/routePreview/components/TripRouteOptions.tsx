@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RoutePreference } from '../../../shared/api/types';
 import { IconNote } from '../../../shared/components/IconNote';
 import { spacing } from '../../../shared/constants/theme';
+import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { areRoutesIdentical, describeRouteDifference } from '../describeRoutes';
 import type { TripRoutes } from '../types';
 import { RouteCard } from './RouteCard';
@@ -18,6 +19,7 @@ const PREFERENCES = ['low_stress', 'fastest'] as const;
 
 export function TripRouteOptions({ routes, selected, onSelect }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isIdentical = areRoutesIdentical(routes);
   const isLowStress = isIdentical || selected === 'low_stress';
   return (
@@ -31,7 +33,7 @@ export function TripRouteOptions({ routes, selected, onSelect }: Props) {
         <View
           role="radiogroup"
           aria-label={t('routePreview.routeOptions')}
-          style={styles.cards}
+          style={[styles.cards, !isLargeText && styles.row]}
         >
           {PREFERENCES.map(preference => (
             <RouteCard
@@ -57,5 +59,6 @@ export function TripRouteOptions({ routes, selected, onSelect }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', gap: spacing.sm },
+  cards: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
 });

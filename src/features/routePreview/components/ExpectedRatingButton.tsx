@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { CalmRatingPicker } from '../../../shared/components/CalmRatingPicker';
-import { Chip } from '../../../shared/components/Chip';
 import { Dialog } from '../../../shared/components/Dialog';
 import { CALM_RATINGS } from '../../../shared/constants/calmRatings';
 
@@ -13,7 +12,7 @@ type Props = {
   style: StyleProp<ViewStyle>;
 };
 
-export function ExpectedRatingChip({ value, onChange, style }: Props) {
+export function ExpectedRatingButton({ value, onChange, style }: Props) {
   const { t } = useTranslation();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const selected = CALM_RATINGS.find(({ rating }) => rating === value);
@@ -21,9 +20,10 @@ export function ExpectedRatingChip({ value, onChange, style }: Props) {
 
   return (
     <>
-      <Chip
+      <Button
+        variant="text"
         icon={selected?.icon ?? 'emoticon-outline'}
-        iconColor={selected ? 'success' : 'accent'}
+
         label={
           selected
             ? t(`common.calmRating.${selected.rating}`)

@@ -1,0 +1,153 @@
+import type { Page } from '@playwright/test';
+import { expect, type Fixtures } from '../support/fixtures';
+import type { ScreenState } from '../support/screenStates';
+import {
+  BEYOND_BYPASS,
+  BEYOND_MOTORWAY,
+  driveUntilVisible,
+  getButton,
+  getMotorwayNetworkStart,
+  getVisibleText,
+  ISLAND_HOSPITAL,
+  openRoutePreview,
+  selectFastestRoute,
+  startFastestDrive,
+} from '../support/trips';
+
+type Context = Fixtures & { page: Page };
+
+const NOON_HOUR = 12;
+const NIGHT_HOUR = 23;
+
+/** Tomorrow, because the simulated clock never runs behind the real one. */
+function getTimeMsAtHour(hour: number): number {
+  return new Date().setUTCHours(24 + hour, 0, 0, 0);
+}
+
+async function startIslandDrive(
+  { account, app, page }: Context,
+  hour = NIGHT_HOUR,
+) {
+  await app.open({ account, speedMph: 24, timeMs: getTimeMsAtHour(hour) });
+  await startFastestDrive(page, ISLAND_HOSPITAL);
+}
+
+async function startMotorwayNetworkDrive(
+  { account, app, page }: Context,
+  placeName: string,
+) {
+  await app.open({
+    account,
+    speedMph: 60,
+    point: await getMotorwayNetworkStart(),
+    timeMs: getTimeMsAtHour(NIGHT_HOUR),
+  });
+  await startFastestDrive(page, placeName);
+}
+
+const driveStates: ScreenState[] = [
+  {
+    name: 'night-prompt',
+    async arrange(context) {
+      await startIslandDrive(context);
+      await context.simulator.driveUntil({ routeDistanceM: 1500 });
+      await context.simulator.advanceUntil({ audioStarts: 'junction' });
+    },
+  },
+  {
+    name: 'day',
+    async arrange(context) {
+      await startIslandDrive(context, NOON_HOUR);
+      await context.simulator.driveUntil({ routeDistanceM: 800 });
+      await context.page.getByRole('switch', { name: 'Mute prompts' }).click();
+    },
+  },
+  {
+    name: 'motorway-exit',
+    async arrange(context) {
+      await startMotorwayNetworkDrive(context, BEYOND_MOTORWAY);
+      await context.simulator.driveUntil({ audioStarts: 'motorway_exit' });
+    },
+  },
+  {
+    name: 'lanes',
+    async arrange(context) {
+      await startMotorwayNetworkDrive(context, BEYOND_BYPASS);
+      await driveUntilVisible(
+        context.simulator,
+        context.page.getByRole('img', { name: /^Use lane/ }),
+      );
+    },
+  },
+  {
+    name: 'weak-gps',
+    async arrange(context) {
+      const { page, simulator } = context;
+      await startIslandDrive(context);
+      await simulator.driveUntil({ routeDistanceM: 800 });
+      await simulator.updateSettings({ isGpsEnabled: false });
+      await simulator.advanceClock(20_000);
+      await expect(getVisibleText(page, 'GPS signal weak')).toBeVisible();
+    },
+  },
+  {
+    name: 'rerouting',
+    async arrange(context) {
+      const { app, page, simulator } = context;
+      await startIslandDrive(context);
+      await simulator.driveUntil({ routeDistanceM: 800 });
+      await app.stallRequests('/route');
+      await simulator.deviate(80);
+      await simulator.updateSettings({ timeScale: 1 });
+      await expect(getVisibleText(page, 'Finding a new way')).toBeVisible();
+      await simulator.updateSettings({ timeScale: 0 });
+    },
+  },
+  {
+    name: 'offline-off-route',
+    async arrange(context) {
+      const { simulator } = context;
+      await startIslandDrive(context);
+      await simulator.driveUntil({ routeDistanceM: 800 });
+      await simulator.updateSettings({ isOnline: false });
+      await simulator.deviate(80);
+      await simulator.advanceUntil({ audioStarts: 'offline' });
+    },
+  },
+  {
+    name: 'locked-end',
+    async arrange(context) {
+      const { page, simulator } = context;
+      await startIslandDrive(context);
+      await simulator.driveUntil({ routeDistanceM: 400 });
+      await getButton(page, 'End drive').click();
+      await expect(getVisibleText(page, 'Tap again')).toBeVisible();
+    },
+  },
+  {
+    name: 'arriving',
+    async arrange(context) {
+      await startIslandDrive(context);
+      await driveUntilVisible(
+        context.simulator,
+        getVisibleText(context.page, 'Nearly there'),
+      );
+    },
+  },
+  {
+    name: 'rehearsal',
+    async arrange({ account, app, page, simulator }) {
+      await app.open({ account, timeMs: getTimeMsAtHour(NIGHT_HOUR) });
+      await openRoutePreview(page, ISLAND_HOSPITAL);
+      await selectFastestRoute(page);
+      await getButton(page, 'Rehearse').click();
+      await getButton(page, 'Next tricky spot').click();
+      await simulator.advanceClock(10_000);
+    },
+  },
+];
+
+export const states = driveStates.map(state => ({
+  ...state,
+  hasLandscape: true,
+}));

@@ -1,0 +1,77 @@
+import { expect } from '../support/fixtures';
+import type { ScreenState } from '../support/screenStates';
+import {
+  getButton,
+  getVisibleText,
+  ISLAND_HOSPITAL,
+  searchFromHome,
+  selectPrediction,
+} from '../support/trips';
+
+function createQueryState(
+  name: string,
+  query: string,
+  expectedText: string | RegExp,
+): ScreenState {
+  return {
+    name,
+    async arrange({ account, app, page }) {
+      await account.addPlace({ label: 'Work' });
+      await app.open({ account });
+      await searchFromHome(page, query);
+      await expect(getVisibleText(page, expectedText)).toBeVisible();
+    },
+  };
+}
+
+export const states: ScreenState[] = [
+  {
+    name: 'empty',
+    async arrange({ account, app, page }) {
+      await app.open({ account });
+      await searchFromHome(page, '');
+      await expect(getVisibleText(page, 'Find a place')).toBeVisible();
+    },
+  },
+  createQueryState('predictions', 'park', /^Places$/),
+  createQueryState('no-match', 'qqqqzzzz', 'Nothing found'),
+  {
+    name: 'loading',
+    async arrange({ account, app, page }) {
+      await app.stallRequests('/places/search');
+      await app.open({ account, timeScale: 0 });
+      await searchFromHome(page, 'newport');
+      await expect(page.getByRole('progressbar')).toBeVisible();
+    },
+  },
+  {
+    name: 'error',
+    async arrange({ account, app, page }) {
+      await app.failRequests('/places/search');
+      await app.open({ account });
+      await searchFromHome(page, 'newport');
+      await expect(getButton(page, 'Try again')).toBeVisible();
+    },
+  },
+  {
+    name: 'offline',
+    async arrange({ account, app, page, simulator }) {
+      await account.addPlace({ label: 'Work' });
+      await app.open({ account });
+      await expect(getButton(page, 'Work')).toBeVisible();
+      await simulator.updateSettings({ isOnline: false });
+      await searchFromHome(page, '');
+      await expect(getVisibleText(page, 'only saved places')).toBeVisible();
+    },
+  },
+  {
+    name: 'save-place',
+    async arrange({ account, app, page }) {
+      await app.open({ account });
+      await getButton(page, /^No saved places yet/).click();
+      await page.getByRole('searchbox').fill(ISLAND_HOSPITAL);
+      await selectPrediction(page, ISLAND_HOSPITAL);
+      await expect(getVisibleText(page, 'Name this place')).toBeVisible();
+    },
+  },
+];

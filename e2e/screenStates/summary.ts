@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+import type { Drive } from '../../src/shared/api/types';
+import { expect, type Fixtures } from '../support/fixtures';
+import type { ScreenState } from '../support/screenStates';
+import {
+  getButton,
+  getVisibleText,
+  ISLAND_HOSPITAL,
+  openRoutePreview,
+  startDrive,
+} from '../support/trips';
+
+async function openRecentDrive(
+  { account, app, page }: Fixtures & { page: Page },
+  fields: Partial<Drive>,
+) {
+  const drive = await account.addDrive(fields);
+  await app.open({ account });
+  await getButton(page, new RegExp(`^${drive.dest_label}`)).click();
+  await expect(getButton(page, 'Delete drive')).toBeVisible();
+}
+
+export const states: ScreenState[] = [
+  {
+    name: 'arrived',
+    async arrange({ account, app, page, simulator }) {
+      await app.open({ account });
+      await openRoutePreview(page, ISLAND_HOSPITAL);
+      await getButton(page, 'How do you feel?').click();
+      await page.getByRole('radio', { name: 'Tense', exact: true }).click();
+      await startDrive(page);
+      await simulator.driveToDestination();
+      await page.getByRole('radio', { name: 'Calm', exact: true }).click();
+      await expect(getVisibleText(page, 'Calmer than you')).toBeVisible();
+    },
+  },
+  {
+    name: 'history-long-name',
+    arrange: context =>
+      openRecentDrive(context, {
+        dest_label: 'Carisbrooke Church of England Controlled Primary School',
+        calm_rating_before: 4,
+        calm_rating: 2,
+        note: 'The second roundabout was busy. Stay in the left lane next time.',
+      }),
+  },
+  {
+    name: 'history-unfinished-practice',
+    arrange: context =>
+      openRecentDrive(context, {
+        dest_label: 'Quiet streets',
+        exposure_level: 1,
+        practice_polyline: '_p~iF~ps|U_ulLnnqC',
+        completed: false,
+      }),
+  },
+  {
+    name: 'unsaved-note',
+    async arrange(context) {
+      const { page } = context;
+      await openRecentDrive(context, {});
+      await page.getByRole('textbox').fill('Left lane at the lights');
+      await getButton(page, 'Back').click();
+      await expect(page.getByRole('dialog')).toBeVisible();
+    },
+  },
+];
