@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { ProfileGate } from '../features/auth/components/ProfileGate';
 import { PurchaseSync } from '../features/billing/components/PurchaseSync';
 import { DriveControllerProvider } from '../features/drive/DriveControllerProvider';
-import { DriveControllerProvider } from '../features/drive/DriveControllerProvider';
 import type { Account } from '../shared/account/Account';
 import { AccountProvider } from '../shared/account/AccountContext';
 import { RejectedWritesDialog } from '../shared/writeQueue/RejectedWritesDialog';

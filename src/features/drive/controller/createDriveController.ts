@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import type { CancelTimer } from '../../../platform/device/Clock';
 import type { DrivePlan } from '../types';
 import { AudioOutput } from './AudioOutput';
 import type { Checkpoint } from './checkpointSchemas';
@@ -13,6 +12,12 @@ import { RouteSimulation } from './RouteSimulation';
 import type { DriveAccount, DrivePlatform, Run, RunContext } from './Run';
 
 const RESUME_TIMEOUT_MS = 30 * 60_000;
+
+interface ResumeOffer {
+  checkpoint: Checkpoint;
+  cancelExpiry: () => void;
+  allowInterruptions: () => void;
+}
 
 export interface ManagedDriveController extends DriveController {
   /** Looks for a drive that was cut short. The returned function stops all activity. */
@@ -36,8 +41,7 @@ export function createDriveController(
   let run: Run | null = null;
   /** Identifies the latest run, so that a late callback from an earlier one is dropped. */
   let runNumber = 0;
-  let resumable: { checkpoint: Checkpoint; cancelExpiry: CancelTimer } | null =
-    null;
+  let resumable: ResumeOffer | null = null;
 
   function isActive(): boolean {
     return store.getState().status === 'active';
@@ -86,27 +90,31 @@ export function createDriveController(
     return progress.savedAtMs + RESUME_TIMEOUT_MS - clock.getTimeMs();
   }
 
-  function takeResumableCheckpoint(): Checkpoint | null {
-    const checkpoint = resumable?.checkpoint ?? null;
-    resumable?.cancelExpiry();
+  /** Passes the offered checkpoint to `consume`, and allows interruptions only once it is done. */
+  function takeResumable(
+    consume: (checkpoint: Checkpoint) => Promise<void> | void,
+  ): void {
+    if (!resumable) {
+      return;
+    }
+    const { checkpoint, cancelExpiry, allowInterruptions } = resumable;
     resumable = null;
+    cancelExpiry();
     updateView({ resumableDrive: null });
-    return checkpoint;
+    Promise.resolve(consume(checkpoint)).then(allowInterruptions);
   }
 
-  function saveUnfinished(checkpoint: Checkpoint | null): void {
-    if (checkpoint) {
-      saveCheckpointAsDrive(
-        { account, platform },
-        checkpoints,
-        checkpoint,
-        false,
-      );
-    }
+  function saveUnfinished(checkpoint: Checkpoint): Promise<void> {
+    return saveCheckpointAsDrive(
+      { account, platform },
+      checkpoints,
+      checkpoint,
+      false,
+    );
   }
 
   function dismissResumableDrive(): void {
-    saveUnfinished(takeResumableCheckpoint());
+    takeResumable(saveUnfinished);
   }
 
   function offerResume(checkpoint: Checkpoint): void {
@@ -115,8 +123,11 @@ export function createDriveController(
       saveUnfinished(checkpoint);
       return;
     }
-    const cancelExpiry = clock.setTimeout(dismissResumableDrive, timeLeftMs);
-    resumable = { checkpoint, cancelExpiry };
+    resumable = {
+      checkpoint,
+      cancelExpiry: clock.setTimeout(dismissResumableDrive, timeLeftMs),
+      allowInterruptions: account.deferInterruptions(),
+    };
     const destinationLabel = checkpoint.route.plan.destination.label;
     updateView({ resumableDrive: { destinationLabel } });
   }
@@ -130,13 +141,10 @@ export function createDriveController(
     },
     resumeDrive() {
       // Timers do not run while the app is suspended, so the expiry may be overdue.
-      const checkpoint = takeResumableCheckpoint();
-      if (!checkpoint || getResumeTimeLeftMs(checkpoint) <= 0) {
-        saveUnfinished(checkpoint);
-        return false;
-      }
-      beginRecordedDrive(checkpoint);
-      return true;
+      const canResume =
+        resumable !== null && getResumeTimeLeftMs(resumable.checkpoint) > 0;
+      takeResumable(canResume ? beginRecordedDrive : saveUnfinished);
+      return canResume;
     },
     startRouteSimulation(plan) {
       run = new RouteSimulation(beginRun(plan, null), plan);
@@ -166,7 +174,8 @@ export function createDriveController(
       });
       return () => {
         isOpen = false;
-        takeResumableCheckpoint();
+        // The checkpoint stays on disk for the next launch.
+        takeResumable(() => undefined);
         run?.suspend();
         run = null;
         keepAwake.setEnabled(false);

@@ -34,7 +34,7 @@ function hasReachedDestination(state: DriveState): boolean {
     state.approach.maneuverIndex === state.route.maneuvers.length - 1;
   return (
     (state.tracking.hasJoined &&
-      isOnLastStep &&
+      (isOnLastStep || isParked) &&
       getRemainingDistanceM(state) <= radiusM) ||
     (isParked && isNearDestination(state, PARKED_RADIUS_M))
   );
