@@ -8,7 +8,11 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../screenshots');
 const SMALL = { width: 320, height: 568 };
 const MEDIUM = { width: 390, height: 844 };
 const LARGE = { width: 430, height: 932 };
-const LANDSCAPE = { width: 844, height: 390 };
+const LANDSCAPE_SIZES = [
+  { width: 844, height: 390 },
+  { width: 568, height: 320 },
+];
+const LAYOUT_PASS_COUNT = 6;
 
 interface Capture {
   name: string;
@@ -16,11 +20,14 @@ interface Capture {
   image: Buffer;
 }
 
-async function waitForNextFrame(page: Page) {
-  await page.evaluate(async () => {
-    await new Promise(requestAnimationFrame);
-    await new Promise(requestAnimationFrame);
-  });
+/** react-native-web reports a layout in a timer after a frame, and each report can cause another. */
+async function waitForLayout(page: Page) {
+  await page.evaluate(async passCount => {
+    for (let pass = 0; pass < passCount; pass++) {
+      await new Promise(requestAnimationFrame);
+      await new Promise(resolve => setTimeout(resolve));
+    }
+  }, LAYOUT_PASS_COUNT);
 }
 
 async function captureScreen(
@@ -31,9 +38,7 @@ async function captureScreen(
 ): Promise<Capture> {
   const name = `${size.width}x${size.height}${nameSuffix}`;
   await page.setViewportSize(size);
-  // A resize changes the panels' heights, then the map's padding, then its tiles.
-  await waitForNextFrame(page);
-  await waitForNextFrame(page);
+  await waitForLayout(page);
   await expect(page.locator('[data-drawing]:visible')).toHaveCount(0, {
     timeout: 60_000,
   });
@@ -73,9 +78,10 @@ for (const { id, hasLandscape, arrange } of loadScreenStates()) {
     for (const size of [MEDIUM, SMALL, LARGE]) {
       captures.push(await captureScreen(page, id, size));
     }
-    const landscapeCaptures = hasLandscape
-      ? [await captureScreen(page, id, LANDSCAPE)]
-      : [];
+    const landscapeCaptures: Capture[] = [];
+    for (const size of hasLandscape ? LANDSCAPE_SIZES : []) {
+      landscapeCaptures.push(await captureScreen(page, id, size));
+    }
     await page.evaluate(() => window.emulateFontScale?.(2));
     for (const size of [MEDIUM, SMALL]) {
       captures.push(await captureScreen(page, id, size, '-large-text'));

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { getStackSettings } from '../runner/stackSettings.mts';
+import { createMapTilesPlugin } from './map/mapTilesPlugin.mts';
 
 const resolvePath = (relativePath: string) =>
   fileURLToPath(new URL(relativePath, import.meta.url));
@@ -23,6 +24,7 @@ export default defineConfig(({ mode }) => {
     publicDir: resolvePath('../../assets/voices/raw'),
     cacheDir: resolvePath(`../../node_modules/.cache/preview-${previewPort}`),
     clearScreen: false,
+    plugins: [createMapTilesPlugin(apiBaseUrl)],
     define: { ...define, API_BASE_URL: JSON.stringify(apiBaseUrl) },
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: {

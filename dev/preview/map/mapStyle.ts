@@ -11,6 +11,7 @@ import {
 
 export type LineSourceId = 'route' | 'alternative';
 
+const FEATURE_SOURCE = { source: 'features', 'source-layer': 'features' };
 const FONT = ['Inter'];
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
@@ -98,7 +99,7 @@ function createLayers(theme: MapTheme): LayerSpecification[] {
   const areaLayers = (['land', 'green', 'water', 'building'] as const).map(
     (layer): LayerSpecification => ({
       id: layer,
-      source: 'features',
+      ...FEATURE_SOURCE,
       type: 'fill',
       minzoom: layer === 'building' ? 13 : 0,
       filter: matchProperty('layer', [layer]),
@@ -109,7 +110,7 @@ function createLayers(theme: MapTheme): LayerSpecification[] {
   const roadLayers = ROAD_STYLES.map(
     ({ classes, color, minzoom, widths }): LayerSpecification => ({
       id: `road-${classes[0]}`,
-      source: 'features',
+      ...FEATURE_SOURCE,
       type: 'line',
       minzoom,
       filter: matchProperty('road_class', classes),
@@ -126,7 +127,7 @@ function createLayers(theme: MapTheme): LayerSpecification[] {
     { places: ['town', 'city'], minzoom: 7, size: 14 },
   ].map(({ places, minzoom, size }): LayerSpecification => ({
     id: `settlement-${places[0]}`,
-    source: 'features',
+    ...FEATURE_SOURCE,
     type: 'symbol',
     minzoom,
     maxzoom: 15,
@@ -157,7 +158,7 @@ function createLayers(theme: MapTheme): LayerSpecification[] {
     createLineLayer('route', 'route', colors.accent, [4, 6, 19]),
     {
       id: 'road-name',
-      source: 'features',
+      ...FEATURE_SOURCE,
       type: 'symbol',
       minzoom: 13.5,
       filter: matchProperty('layer', ['road']),
@@ -187,8 +188,8 @@ export function createMapStyle(theme: MapTheme): StyleSpecification {
     version: 8,
     sources: {
       features: {
-        type: 'geojson',
-        data: `${API_BASE_URL}/dev/map-features`,
+        type: 'vector',
+        tiles: [`${window.location.origin}/map-tiles/{z}/{x}/{y}`],
         maxzoom: 15,
       },
       route: emptyLine,

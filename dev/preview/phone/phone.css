@@ -37,6 +37,13 @@
   }
 }
 
+@media (orientation: landscape) and (max-width: 700px) {
+  :root {
+    --inset-side: 0px;
+    --inset-bottom: 0px;
+  }
+}
+
 /* react-native-safe-area-context measures env(safe-area-inset-*), 0 on a desktop, on this element. */
 body > [style*='safe-area-inset-top'] {
   padding: var(--inset-top) var(--inset-side) var(--inset-bottom) !important;
