@@ -123,6 +123,15 @@ test.each([
   },
 );
 
+test.each([
+  checkSyntax,
+  checkXcodeProject,
+  checkAndroidProject,
+  checkPermissions,
+])('%p accepts the unedited project', check => {
+  expect(check(files)).toEqual([]);
+});
+
 describe('TurboModules', () => {
   const generatedTexts = {
     'java/NativeAudioFocusSpec.java':

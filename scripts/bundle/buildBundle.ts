@@ -47,6 +47,7 @@ export function buildBundle(
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    `--assets-dest=${outputDirectory}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);

@@ -36,7 +36,8 @@ function checkResources(files: ProjectFiles): string[] {
   ).map(reference => reference.replace('.', '/'));
   return [
     ...used
-      .filter(resource => !defined.has(resource))
+      // AppCompat defines the resources whose names start with abc_.
+      .filter(resource => !defined.has(resource) && !resource.includes('/abc_'))
       .map(resource => `The Android resource ${resource} is not defined.`),
     ...[...defined]
       .filter(resource => !used.includes(resource))
