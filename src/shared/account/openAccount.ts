@@ -24,6 +24,16 @@ export interface Credentials {
   accountId: string;
 }
 
+type AccountPlatform = Pick<
+  PlatformServices,
+  | 'apiBaseUrl'
+  | 'fetch'
+  | 'createWebSocket'
+  | 'clock'
+  | 'crashReporter'
+  | 'keyValueStorage'
+>;
+
 const keyPredicates: Record<RemovalScope, (key: string) => boolean> = {
   none: () => false,
   cache: key => key.startsWith(CACHE_KEY_PREFIX),
@@ -33,7 +43,7 @@ const keyPredicates: Record<RemovalScope, (key: string) => boolean> = {
 
 /** Restores the account from the phone, then starts sending its writes and listening for changes. */
 export async function openAccount(
-  platform: PlatformServices,
+  platform: AccountPlatform,
   { token, accountId }: Credentials,
   onSessionExpired: () => void,
 ): Promise<Account> {

@@ -1,0 +1,74 @@
+import { devServer } from '../support/account';
+import { getRadio } from '../support/accountScreens';
+import type { LaunchOptions } from '../support/app';
+import { expect } from '../support/fixtures';
+import type { ScreenState } from '../support/screenStates';
+import {
+  getButton,
+  getMotorwayNetworkStart,
+  getVisibleText,
+} from '../support/trips';
+
+type Context = Parameters<ScreenState['arrange']>[0];
+
+async function openPaywall(
+  { account, app, page }: Context,
+  options: LaunchOptions = {},
+) {
+  await app.open({
+    account,
+    point: await getMotorwayNetworkStart(),
+    ...options,
+  });
+  await getButton(page, 'Settings').click();
+  await getButton(page, /^Steadyway Premium/).click();
+}
+
+const PURCHASE_OUTCOMES = [
+  { storeOutcome: 'succeed', text: 'Premium is yours' },
+  { storeOutcome: 'pending', text: 'waiting for approval' },
+  { storeOutcome: 'fail', text: 'didn’t go through' },
+] as const;
+
+export const states: ScreenState[] = [
+  {
+    name: 'packages',
+    async arrange(context) {
+      await openPaywall(context);
+      await expect(getRadio(context.page, /^Annual/)).toBeChecked();
+    },
+  },
+  {
+    name: 'levels-not-nearby',
+    async arrange(context) {
+      const [island] = await devServer.getStartPoints();
+      await openPaywall(context, { point: island });
+      await expect(
+        getVisibleText(context.page, 'no roads near you'),
+      ).toBeVisible();
+    },
+  },
+  {
+    name: 'store-unavailable',
+    async arrange(context) {
+      await openPaywall(context, { storeOutcome: 'unavailable' });
+      await expect(getButton(context.page, 'Try again')).toBeVisible();
+    },
+  },
+  {
+    name: 'offline',
+    async arrange(context) {
+      await openPaywall(context);
+      await context.simulator.updateSettings({ isOnline: false });
+      await expect(getButton(context.page, 'Purchase')).toBeDisabled();
+    },
+  },
+  ...PURCHASE_OUTCOMES.map(({ storeOutcome, text }): ScreenState => ({
+    name: `purchase-${storeOutcome}`,
+    async arrange(context) {
+      await openPaywall(context, { storeOutcome });
+      await getButton(context.page, 'Purchase').click();
+      await expect(getVisibleText(context.page, text)).toBeVisible();
+    },
+  })),
+];
