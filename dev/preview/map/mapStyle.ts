@@ -148,14 +148,6 @@ function createLayers(theme: MapTheme): LayerSpecification[] {
     },
     ...areaLayers,
     ...roadLayers,
-    createLineLayer(
-      'alternative',
-      'alternative',
-      palette.alternativeRoute,
-      [4, 5, 12],
-    ),
-    createLineLayer('route-casing', 'route', colors.routeCasing, [7, 10, 29]),
-    createLineLayer('route', 'route', colors.accent, [4, 6, 19]),
     {
       id: 'road-name',
       ...FEATURE_SOURCE,
@@ -175,6 +167,15 @@ function createLayers(theme: MapTheme): LayerSpecification[] {
       paint: labelPaint,
     },
     ...settlementLayers,
+    // As on Google's map, lines are drawn over labels.
+    createLineLayer(
+      'alternative',
+      'alternative',
+      palette.alternativeRoute,
+      [4, 5, 12],
+    ),
+    createLineLayer('route-casing', 'route', colors.routeCasing, [7, 10, 29]),
+    createLineLayer('route', 'route', colors.accent, [4, 6, 19]),
   ];
 }
 
