@@ -69,12 +69,13 @@ def build_entries(map_data: MapData) -> list[Entry]:
         for place, category in zip(map_data.places, categories, strict=True)
         if normalize_text(place.name)
     ]
-    postcodes = list(_build_postcode_entries(map_data.addresses))
+    street_entries = [_build_street_entry(street) for street in streets]
+    postcodes = list(_build_postcode_entries(map_data.addresses, street_entries))
     settlements = [entry for entry in places if entry.category.kind == PlaceKind.SETTLEMENT]
     _assign_postcode_districts(settlements, postcodes)
     others = [
         *(entry for entry in places if entry.category.kind != PlaceKind.SETTLEMENT),
-        *map(_build_street_entry, streets),
+        *street_entries,
         *postcodes,
     ]
     return [
@@ -153,7 +154,14 @@ def _build_street_entry(street: Street) -> Entry:
     )
 
 
-def _build_postcode_entries(addresses: Sequence[Address]) -> Iterator[Entry]:
+def _build_postcode_entries(
+    addresses: Sequence[Address], street_entries: Sequence[Entry]
+) -> Iterator[Entry]:
+    houses: dict[str, dict[str, House]] = defaultdict(dict)
+    for street_entry in street_entries:
+        for number, house in street_entry.houses.items():
+            houses[house.postcode][number] = house
+
     groups: dict[str, list[Address]] = defaultdict(list)
     for address in addresses:
         groups[address.postcode].append(address)
@@ -174,7 +182,7 @@ def _build_postcode_entries(addresses: Sequence[Address]) -> Iterator[Entry]:
             point=shapely.Point(central_address.position),
             street_address="" if is_district else central_address.street,
             postal_town=_find_most_common(address.town for address in members),
-            houses={} if is_district else _index_houses(members),
+            houses={} if is_district else houses[postcode],
         )
 
 
@@ -183,7 +191,6 @@ def _index_houses(addresses: Sequence[Address]) -> dict[str, House]:
     return {
         number: House(lat, lng, address.street, address.postcode)
         for address, (lng, lat) in zip(addresses, lng_lats, strict=True)
-        if address.street
         for number in expand_house_numbers(address.house_number)
     }
 

@@ -77,13 +77,18 @@ def _build_entry_row(entry: Entry) -> tuple[dict[str, object], list[str]]:
         "lat": entry.lat,
         "lng": entry.lng,
         "importance": entry.category.importance,
-        "names": names,
-        "keywords": keywords,
+        "names": _format_array(names),
+        "keywords": _format_array(keywords),
         "context": " ".join(context_words),
         "houses": json.dumps(entry.houses),
         "keys": " ".join(keys),
     }
     return row, " ".join(names + keywords).split() + context_words
+
+
+def _format_array(normalized_texts: Sequence[str]) -> str:
+    """Normalised text needs no escaping, and psycopg's general list adapter is slow."""
+    return "{" + ",".join(f'"{element}"' for element in normalized_texts) + "}"
 
 
 def _normalize_texts(texts: Iterable[str]) -> list[str]:
