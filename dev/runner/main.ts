@@ -50,6 +50,9 @@ async function runStack(): Promise<number> {
     await assertPortAvailable(previewPort, 'PREVIEW_PORT');
   }
 
+  // The control panel polls the API, which would fill the terminal with access logs.
+  process.env.LOG_LEVEL ??= 'WARNING';
+
   // `prepare` reports an unreachable PostgreSQL or Redis itself.
   const preparation = spawnSync(PYTHON, ['-m', 'dev', 'prepare'], {
     cwd: BACKEND_DIRECTORY,
