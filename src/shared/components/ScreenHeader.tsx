@@ -22,7 +22,12 @@ export function ScreenHeader({ title, onBack, action }: Props) {
       </View>
       <View style={styles.title}>
         {!!title && (
-          <AppText role="heading" variant="heading" align="center">
+          <AppText
+            role="heading"
+            variant="heading"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </AppText>
         )}

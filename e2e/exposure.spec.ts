@@ -1,0 +1,185 @@
+import type { Page } from '@playwright/test';
+import { unwrapResponse } from '../src/shared/api/unwrapResponse';
+import { decodePolyline } from '../src/shared/utils/geo';
+import { devServer } from './support/account';
+import { expect, test } from './support/fixtures';
+import {
+  addCompletions,
+  createGpxTrack,
+  getLevelButton,
+  importGpxFile,
+  openExposure,
+} from './support/practice';
+import {
+  getButton,
+  getMotorwayNetworkStart,
+  getVisibleText,
+  openPracticePreview,
+  startDrive,
+} from './support/trips';
+
+async function buildRouteFromHere(page: Page) {
+  await getButton(page, 'Build route').click();
+  await getButton(page, 'Current location').click();
+}
+
+test('opens the Paywall when a free driver taps level 2', async ({
+  account,
+  app,
+  page,
+}) => {
+  await app.open({ account });
+  await openExposure(page);
+
+  await getLevelButton(page, 2).click();
+
+  await expect(getButton(page, 'Purchase')).toBeVisible();
+});
+
+test('opens every level after a purchase, without a restart', async ({
+  account,
+  app,
+  page,
+}) => {
+  await app.open({ account });
+  await openExposure(page);
+  await getLevelButton(page, 5).click();
+
+  await getButton(page, 'Purchase').click();
+
+  await expect(getVisibleText(page, 'Join a motorway')).toBeVisible();
+  await expect(getButton(page, /Premium$/)).toHaveCount(0);
+});
+
+test('shows level 2 as unlocked after the third level 1 drive', async ({
+  account,
+  app,
+  page,
+  simulator,
+}) => {
+  await addCompletions(account, 1, 2);
+  await app.open({ account });
+  await openPracticePreview(page);
+  await startDrive(page);
+
+  await simulator.driveToDestination();
+  await getButton(page, 'Save drive').click();
+  await getButton(page, 'Practise again').click();
+
+  await expect(getLevelButton(page, 2)).toContainText('Unlocked');
+});
+
+test('coaches a level 1 loop on the island through its junctions', async ({
+  account,
+  app,
+  page,
+  simulator,
+}) => {
+  await app.open({ account });
+  await openPracticePreview(page);
+  await startDrive(page);
+
+  await simulator.driveToDestination();
+
+  await expect(getVisibleText(page, 'Practice complete')).toBeVisible();
+  const prompts = await simulator.getAudioLog('junction');
+  expect(prompts.length).toBeGreaterThanOrEqual(2);
+});
+
+test('counts a completion at once while offline', async ({
+  account,
+  app,
+  page,
+  simulator,
+}) => {
+  await app.open({ account });
+  await openPracticePreview(page);
+  await startDrive(page);
+  await simulator.updateSettings({ isOnline: false });
+
+  await simulator.driveToDestination();
+  await getButton(page, 'Save drive').click();
+
+  await expect(getVisibleText(page, '1 of 3 drives')).toBeVisible();
+});
+
+test('says that the island has no motorway before a purchase', async ({
+  account,
+  app,
+  page,
+}) => {
+  await app.open({ account });
+
+  await openExposure(page);
+
+  await expect(getLevelButton(page, 5)).toContainText(
+    'No roads like this near you',
+  );
+});
+
+for (const level of [2, 3, 4, 5]) {
+  test(`builds and completes a level ${level} loop`, async ({
+    account,
+    app,
+    page,
+    simulator,
+  }) => {
+    await account.grantPremium();
+    await app.open({ account, point: await getMotorwayNetworkStart() });
+    await openExposure(page);
+    await getLevelButton(page, level).click();
+    await buildRouteFromHere(page);
+    await startDrive(page);
+
+    await simulator.driveToDestination();
+
+    await expect
+      .poll(account.listDrives)
+      .toMatchObject([{ exposure_level: level, completed: true, reroutes: 0 }]);
+  });
+}
+
+test('drives an imported GPX track to its end', async ({
+  account,
+  app,
+  page,
+  simulator,
+}) => {
+  const [origin] = await devServer.getStartPoints();
+  const route = await unwrapResponse(
+    account.api.POST('/route', {
+      body: {
+        origin: { lat: origin!.lat, lng: origin!.lng },
+        destination: { lat: 50.7109, lng: -1.3013 },
+        avoid_motorways: false,
+        avoid_traffic: false,
+      },
+    }),
+  );
+  await app.open({ account });
+  await openExposure(page);
+  await importGpxFile(
+    page,
+    createGpxTrack('Lesson route', decodePolyline(route.polyline)),
+  );
+  await startDrive(page);
+
+  await simulator.driveToDestination();
+
+  await expect
+    .poll(account.listDrives)
+    .toMatchObject([{ dest_label: 'Lesson route', completed: true }]);
+});
+
+test('names the cause when a file is not GPX', async ({
+  account,
+  app,
+  page,
+}) => {
+  await app.open({ account });
+  await openExposure(page);
+
+  await importGpxFile(page, 'lat,lng\n50.7,-1.3\n');
+
+  await expect(getVisibleText(page, 'isn’t a GPX track')).toBeVisible();
+});
