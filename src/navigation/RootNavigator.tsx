@@ -95,7 +95,11 @@ function SignedInNavigator() {
           <Stack.Screen name="Licences" component={LicencesScreen} />
         </>
       ) : (
-        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen
+          name="Onboarding"
+          component={OnboardingScreen}
+          getId={({ params }) => String(params?.stepIndex)}
+        />
       )}
       <Stack.Screen name="Paywall" component={PaywallScreen} />
     </StackNavigator>

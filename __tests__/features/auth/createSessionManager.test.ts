@@ -87,7 +87,11 @@ describe('a session', () => {
 
 describe('signing out', () => {
   it('removes the cached data and the session from the phone', async () => {
-    const { platform, manager } = await startSignedIn();
+    const { platform, manager, account } = await startSignedIn();
+    await account.saveDrive(buildDrive());
+    await waitFor(() =>
+      expect(account.writeQueue.store.getState().pending).toEqual([]),
+    );
 
     await manager.signOut();
 

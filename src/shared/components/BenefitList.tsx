@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -27,7 +26,7 @@ export function BenefitList({ benefits }: Props) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 14, paddingHorizontal: spacing.sm },
+  list: { gap: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1 },
 });

@@ -8,7 +8,12 @@ type Props = { title: string; subtitle: string; align?: 'left' | 'center' };
 export function ScreenIntro({ title, subtitle, align }: Props) {
   return (
     <View style={styles.intro}>
-      <AppText role="heading" variant="largeTitle" align={align}>
+      <AppText
+        role="heading"
+        variant="largeTitle"
+        align={align}
+        maxFontSizeMultiplier={1.5}
+      >
         {title}
       </AppText>
       <AppText color="textSecondary" align={align}>

@@ -29,7 +29,7 @@ export type SearchParams =
 export type RootStackParamList = {
   Welcome: undefined;
   EmailCode: { email: string };
-  Onboarding: undefined;
+  Onboarding: { stepIndex: number } | undefined;
   Home: undefined;
   Search: SearchParams;
   RoutePreview: RoutePreviewParams;

@@ -38,10 +38,7 @@ export async function openWriteQueue({
   reportError,
 }: Options): Promise<WriteQueue> {
   const storedQueue = createStoredQueue(storage);
-  const initialState = (await storedQueue.read()) ?? {
-    pending: [],
-    rejected: [],
-  };
+  const initialState = await storedQueue.read();
   const store = createStore<WriteQueueState>(() => initialState);
   const runInOrder = createSerialExecutor();
   let cancelRetry: CancelTimer | undefined;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../platform/storage/KeyValueStorage';
-import { createStoredValue, type StoredValue } from '../storage/storedValue';
+import { createStoredValue } from '../storage/storedValue';
 import { writeSchema } from './Write';
 
 export const WRITE_QUEUE_KEY = 'writeQueue';
@@ -37,13 +37,20 @@ const stateSchema = z.object({
   rejected: createLenientArraySchema(rejectedWriteSchema),
 });
 
-export function createStoredQueue(
-  storage: KeyValueStorage,
-): StoredValue<WriteQueueState> {
-  return createStoredValue(
+export function createStoredQueue(storage: KeyValueStorage) {
+  const storedValue = createStoredValue(
     storage,
     WRITE_QUEUE_KEY,
     WRITE_QUEUE_VERSION,
     stateSchema,
   );
+  return {
+    read: async () =>
+      (await storedValue.read()) ?? { pending: [], rejected: [] },
+    // An empty queue has no key, so that signing out leaves nothing behind.
+    write: (state: WriteQueueState) =>
+      state.pending.length + state.rejected.length > 0
+        ? storedValue.write(state)
+        : storedValue.remove(),
+  };
 }

@@ -13,11 +13,11 @@ import Svg, {
 import { colors, mapColors, spacing } from '../../../shared/constants/theme';
 
 const TREES = [
-  { x: 44, y: 128, scale: 1 },
-  { x: 68, y: 130, scale: 0.72 },
-  { x: 318, y: 122, scale: 0.6 },
-  { x: 338, y: 121, scale: 0.85 },
-  { x: 352, y: 196, scale: 1.35 },
+  { x: 66, y: 126, scale: 1 },
+  { x: 90, y: 128, scale: 0.72 },
+  { x: 300, y: 122, scale: 0.6 },
+  { x: 320, y: 121, scale: 0.85 },
+  { x: 104, y: 186, scale: 1.25 },
 ];
 
 /** A road winding through hills at sunrise. It fills the height that is left over. */

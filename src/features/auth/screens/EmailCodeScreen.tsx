@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { ApiError } from '../../../shared/api/ApiError';
 import { getErrorMessage } from '../../../shared/api/getErrorMessage';
@@ -10,6 +11,7 @@ import { OfflineBanner } from '../../../shared/components/OfflineBanner';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { ScreenIntro } from '../../../shared/components/ScreenIntro';
+import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useSessionManager } from '../api/SessionContext';
 import { verifyEmailCode } from '../api/signInRequests';
@@ -24,6 +26,7 @@ export function EmailCodeScreen({
   const { t } = useTranslation();
   const platform = usePlatform();
   const sessionManager = useSessionManager();
+  const isCompact = useIsCompactHeight();
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isVerifying, setIsVerifying] = useState(false);
@@ -71,8 +74,13 @@ export function EmailCodeScreen({
         />
       }
     >
-      <IconBadge icon="email-outline" size={64} />
+      {!isCompact && (
+        <View style={styles.badge}>
+          <IconBadge icon="email-outline" size={76} />
+        </View>
+      )}
       <ScreenIntro
+        align="center"
         title={t('auth.code.title')}
         subtitle={t('auth.code.subtitle', { email })}
       />
@@ -82,7 +90,7 @@ export function EmailCodeScreen({
         onChange={changeCode}
       />
       {errorMessage !== null && (
-        <AppText role="alert" variant="caption" color="caution">
+        <AppText role="alert" variant="caption" color="caution" align="center">
           {errorMessage}
         </AppText>
       )}
@@ -91,3 +99,5 @@ export function EmailCodeScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ badge: { alignSelf: 'center' } });

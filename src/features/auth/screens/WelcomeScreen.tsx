@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../shared/components/Banner';
 import { OfflineBanner } from '../../../shared/components/OfflineBanner';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenIntro } from '../../../shared/components/ScreenIntro';
 import { spacing } from '../../../shared/constants/theme';
+import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { LegalLinks } from '../../legal/components/LegalLinks';
 import { AppleSignInButton } from '../components/AppleSignInButton';
@@ -13,12 +14,10 @@ import { EmailForm } from '../components/EmailForm';
 import { RoadIllustration } from '../components/RoadIllustration';
 import { useSession } from '../hooks/useSession';
 
-const COMPACT_HEIGHT = 700;
-
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const session = useSession();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsCompactHeight();
   const reason = session.status === 'signed_out' ? session.reason : null;
   return (
     <Screen backdropTone="accent">

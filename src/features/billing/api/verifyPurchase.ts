@@ -22,11 +22,9 @@ export async function verifyPurchase(
     queryKey,
     createCachedEntitlement(entitlement, clock.getTimeMs()),
   );
-  if (entitlement.is_premium) {
-    await billing
-      .finishPurchase(purchase)
-      .catch(error => crashReporter.captureError(error));
-  }
+  await billing
+    .finishPurchase(purchase)
+    .catch(error => crashReporter.captureError(error));
   return entitlement.is_premium;
 }
 

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: 12,
+    paddingHorizontal: spacing.sm,
     paddingBottom: spacing.sm,
   },
   hero: { alignItems: 'center', gap: 12 },

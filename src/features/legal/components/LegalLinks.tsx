@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
@@ -7,7 +8,7 @@ import { spacing } from '../../../shared/constants/theme';
 
 type Props = { preface: string };
 
-export const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
+const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
 
 export function LegalLinks({ preface }: Props) {
   const { t } = useTranslation();
@@ -18,18 +19,24 @@ export function LegalLinks({ preface }: Props) {
         {preface}
       </AppText>
       <View style={styles.links}>
-        {LEGAL_DOCUMENTS.map(document => (
-          <Touchable
-            key={document}
-            role="link"
-            label={t(`legal.${document}.link`)}
-            onPress={() => navigation.navigate('LegalDocument', { document })}
-            style={styles.link}
-          >
-            <AppText variant="label" color="accent">
-              {t(`legal.${document}.link`)}
-            </AppText>
-          </Touchable>
+        {LEGAL_DOCUMENTS.map((document, index) => (
+          <Fragment key={document}>
+            {index > 0 && (
+              <AppText aria-hidden variant="label" color="textSecondary">
+                ·
+              </AppText>
+            )}
+            <Touchable
+              role="link"
+              label={t(`legal.${document}.link`)}
+              onPress={() => navigation.navigate('LegalDocument', { document })}
+              style={styles.link}
+            >
+              <AppText variant="label" color="accent">
+                {t(`legal.${document}.link`)}
+              </AppText>
+            </Touchable>
+          </Fragment>
         ))}
       </View>
     </View>
@@ -42,9 +49,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
     marginVertical: -spacing.sm,
   },
-  links: { flexDirection: 'row', gap: spacing.sm },
+  links: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   link: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,29 +1,42 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useUpdateProfile } from '../../../shared/account/useUpdateProfile';
 import { Button } from '../../../shared/components/Button';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenIntro } from '../../../shared/components/ScreenIntro';
+import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import { useLocationPermission } from '../../../shared/hooks/useLocationPermission';
+import type { ScreenProps } from '../../../shared/types/navigation';
 import { RouteSettings } from '../../settings/components/RouteSettings';
 import { VoicePicker } from '../../settings/components/VoicePicker';
-import { LocationStep } from '../components/LocationStep';
+import { LocationIllustration } from '../components/LocationIllustration';
+import { LocationReasons } from '../components/LocationReasons';
+import { RoutesIllustration } from '../components/RoutesIllustration';
 import { StepHeader } from '../components/StepHeader';
+import { VoiceIllustration } from '../components/VoiceIllustration';
 
 const STEPS = [
-  { name: 'location', Content: LocationStep },
-  { name: 'voice', Content: VoicePicker },
-  { name: 'routes', Content: RouteSettings },
+  {
+    name: 'location',
+    Illustration: LocationIllustration,
+    Content: LocationReasons,
+  },
+  { name: 'voice', Illustration: VoiceIllustration, Content: VoicePicker },
+  { name: 'routes', Illustration: RoutesIllustration, Content: RouteSettings },
 ] as const;
 
-export function OnboardingScreen() {
+/** Each step is its own entry in the stack, so that the system's back action works. */
+export function OnboardingScreen({
+  navigation,
+  route,
+}: ScreenProps<'Onboarding'>) {
+  const stepIndex = route.params?.stepIndex ?? 0;
   const { t } = useTranslation();
   const { locationPermissions, crashReporter } = usePlatform();
   const { requestPermission } = useLocationPermission();
   const updateProfile = useUpdateProfile();
-  const [stepIndex, setStepIndex] = useState(0);
-  const { name, Content } = STEPS[stepIndex] ?? STEPS[0];
+  const isCompact = useIsCompactHeight();
+  const { name, Illustration, Content } = STEPS[stepIndex] ?? STEPS[0];
 
   async function requestLocation() {
     if ((await requestPermission()) === 'granted') {
@@ -40,18 +53,17 @@ export function OnboardingScreen() {
       // Whatever the answer, onboarding goes on. Home links to the system settings.
       await requestLocation().catch(error => crashReporter.captureError(error));
     }
-    setStepIndex(stepIndex + 1);
+    navigation.navigate('Onboarding', { stepIndex: stepIndex + 1 });
   }
 
   return (
     <Screen
-      key={name}
       backdropTone="accent"
       header={
         <StepHeader
           stepNumber={stepIndex + 1}
           stepCount={STEPS.length}
-          onBack={() => setStepIndex(stepIndex - 1)}
+          onBack={navigation.goBack}
         />
       }
       footer={
@@ -65,6 +77,7 @@ export function OnboardingScreen() {
         title={t(`onboarding.${name}.title`)}
         subtitle={t(`onboarding.${name}.subtitle`)}
       />
+      {!isCompact && <Illustration />}
       <Content />
     </Screen>
   );

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { BenefitList } from '../../../shared/components/BenefitList';
-import { spacing } from '../../../shared/constants/theme';
-import { LocationIllustration } from './LocationIllustration';
+import { Card } from '../../../shared/components/Card';
 
 const REASONS = [
   { name: 'directions', icon: 'navigation-variant-outline' },
@@ -10,21 +8,16 @@ const REASONS = [
   { name: 'privacy', icon: 'shield-lock-outline' },
 ] as const;
 
-export function LocationStep() {
+export function LocationReasons() {
   const { t } = useTranslation();
   return (
-    <View style={styles.step}>
-      <LocationIllustration />
+    <Card>
       <BenefitList
         benefits={REASONS.map(({ name, icon }) => ({
           icon,
           ...t(`onboarding.location.${name}`, { returnObjects: true }),
         }))}
       />
-    </View>
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  step: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.sm },
-});
