@@ -1,6 +1,7 @@
 """The API application. Serve it with `uvicorn --factory app.main:create_production_app`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -20,7 +21,7 @@ from app.live_updates.router import router as live_updates_router
 from app.logs import AccessLogMiddleware, configure_logging
 from app.places.router import router as places_router
 from app.profiles.router import router as profiles_router
-from app.request_limits import BodySizeLimitMiddleware, ConcurrencyLimitMiddleware
+from app.request_limits import BodyLimitMiddleware, ConcurrencyLimitMiddleware
 from app.road_data.store import RoadDataStore
 from app.routing.router import router as routing_router
 from app.search.router import router as search_router
@@ -73,7 +74,7 @@ def create_app(settings: Settings, integrations: Integrations | None = None) -> 
     app.state.engine = app.state.services.engine
     app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSIONS)
     app.state.live_update_hub = LiveUpdateHub(settings.redis_url, settings.redis_key_prefix)
-    app.add_middleware(BodySizeLimitMiddleware)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(ConcurrencyLimitMiddleware, max_requests=settings.max_concurrent_requests)
     app.add_middleware(AccessLogMiddleware)
     return app
@@ -82,4 +83,7 @@ def create_app(settings: Settings, integrations: Integrations | None = None) -> 
 def create_production_app() -> FastAPI:
     settings = Settings()
     configure_logging(settings.log_level)
-    return create_app(settings)
+    app = create_app(settings)
+    # Otherwise each full collection scans every imported module, and stalls all requests.
+    gc.freeze()
+    return app

@@ -44,6 +44,7 @@ def start_api(reload: bool = False) -> None:
         port=settings.api_port,
         reload=reload,
         reload_dirs=[str(BACKEND_DIRECTORY / name) for name in ("app", "dev")] if reload else None,
+        ws_max_size=4096,
         timeout_graceful_shutdown=2,
     )
 

@@ -1,20 +1,16 @@
 import logging
 
 from fastapi import APIRouter
+from fastapi.responses import StreamingResponse
 from sqlmodel import col, delete
 
+from app.account.export import build_export_without_drives, generate_export_json
 from app.account.schemas import AccountExport
 from app.auth.dependencies import CurrentProfileDep
 from app.auth.email_codes import delete_code
-from app.billing.schemas import SubscriptionPublic
-from app.billing.service import list_subscriptions
-from app.clock import get_current_time
 from app.database import SessionDep
-from app.drives.service import list_completions, list_drives
 from app.errors import ServiceUnavailableError
-from app.places.service import list_places
 from app.profiles.models import Profile
-from app.profiles.schemas import ProfilePublic
 from app.services import ServicesDep
 from app.task_queue import TaskName
 
@@ -23,18 +19,13 @@ logger = logging.getLogger(__name__)
 router = APIRouter(prefix="/account", tags=["account"])
 
 
-@router.get("/export")
-def export_account(profile: CurrentProfileDep, session: SessionDep) -> AccountExport:
-    return AccountExport(
-        exported_at=get_current_time(),
-        profile=ProfilePublic.model_validate(profile),
-        places=list_places(session, profile.id),
-        drives=list_drives(session, profile.id),
-        exposure_completions=list_completions(session, profile.id),
-        subscriptions=[
-            SubscriptionPublic.model_validate(subscription)
-            for subscription in list_subscriptions(session, profile.id)
-        ],
+@router.get("/export", response_model=AccountExport)
+def export_account(
+    profile: CurrentProfileDep, session: SessionDep, services: ServicesDep
+) -> StreamingResponse:
+    export = build_export_without_drives(session, profile)
+    return StreamingResponse(
+        generate_export_json(services.engine, export), media_type="application/json"
     )
 
 

@@ -1,6 +1,7 @@
 """The scheduled check for renewals, expiries and refunds."""
 
 import logging
+import time
 from datetime import timedelta
 
 from sqlmodel import col, select
@@ -15,7 +16,9 @@ from app.services import Services
 
 logger = logging.getLogger(__name__)
 
-BATCH_SIZE = 500
+BATCH_SIZE = 1000
+# A slow store must not keep a worker from sending sign-in emails.
+MAX_BATCH_DURATION_S = 60
 UNVERIFIED_ENTITLEMENT_LIFETIME = timedelta(days=7)
 
 
@@ -30,7 +33,8 @@ def recheck_subscription(services: Services, store: Store, reference: str) -> No
             status = service.get_gateway(services, store).fetch_status(reference)
         except InvalidProofError:
             subscription.is_active = False
-            subscription.next_check_at = None
+            # Checked again, so that correcting a wrong store setting restores the subscribers.
+            subscription.next_check_at = service.get_next_check_time(subscription, now)
         except StoreUnavailableError as error:
             logger.warning("Subscription check failed: %s", error.message)
             if now - subscription.verified_at > UNVERIFIED_ENTITLEMENT_LIFETIME:
@@ -50,5 +54,8 @@ def recheck_due_subscriptions(services: Services) -> None:
     )
     with open_session(services.engine) as session:
         due_keys = session.exec(statement).all()
+    deadline = time.monotonic() + MAX_BATCH_DURATION_S
     for store, reference in due_keys:
+        if time.monotonic() > deadline:
+            return
         recheck_subscription(services, Store(store), reference)

@@ -50,15 +50,15 @@ def get_entitlement(session: Session, user_id: UUID) -> Entitlement:
     return Entitlement(is_premium=False, store=None, product_id=None, expires_at=None)
 
 
-def get_next_check_time(status: SubscriptionStatus, now: datetime) -> datetime | None:
+def get_next_check_time(subscription: Subscription, now: datetime) -> datetime | None:
     """Check daily for refunds, at expiry for renewal, and never once billing retries end."""
-    if status.expires_at is None:
-        return now + CHECK_INTERVAL
-    if status.is_active:
-        if status.expires_at <= now:
+    expires_at = subscription.expires_at
+    if subscription.is_active and expires_at is not None:
+        if expires_at <= now:
             return now + OVERDUE_CHECK_INTERVAL
-        return min(now + CHECK_INTERVAL, status.expires_at)
-    return now + CHECK_INTERVAL if now < status.expires_at + BILLING_RETRY_PERIOD else None
+        return min(now + CHECK_INTERVAL, expires_at)
+    last_renewal_time = (expires_at or subscription.verified_at) + BILLING_RETRY_PERIOD
+    return now + CHECK_INTERVAL if now < last_renewal_time else None
 
 
 def apply_status(subscription: Subscription, status: SubscriptionStatus) -> None:
@@ -67,7 +67,7 @@ def apply_status(subscription: Subscription, status: SubscriptionStatus) -> None
     subscription.is_active = status.is_active
     subscription.expires_at = status.expires_at
     subscription.verified_at = now
-    subscription.next_check_at = get_next_check_time(status, now)
+    subscription.next_check_at = get_next_check_time(subscription, now)
 
 
 def lock_subscription(session: Session, store: Store, reference: str) -> Subscription | None:

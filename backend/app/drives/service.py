@@ -10,34 +10,21 @@ from app.errors import NotFoundError
 MIN_COMPLETION_PERCENT = 80
 
 
-def list_drives(
-    session: Session,
-    user_id: UUID,
-    *,
-    limit: int | None = None,
-    cursor: str | None = None,
-    is_practice_only: bool = False,
-) -> list[DrivePublic]:
+def get_drive_page(
+    session: Session, user_id: UUID, limit: int, cursor: str | None, is_practice_only: bool = False
+) -> DrivePage:
     statement = (
         select(Drive)
         .where(Drive.user_id == user_id)
         .order_by(col(Drive.started_at).desc(), col(Drive.id).desc())
-        .limit(limit)
+        .limit(limit + 1)
     )
     if cursor is not None:
         sort_key = tuple_(col(Drive.started_at), col(Drive.id))
         statement = statement.where(sort_key < decode_cursor(cursor))
     if is_practice_only:
         statement = statement.where(col(Drive.exposure_level).is_not(None))
-    return [DrivePublic.model_validate(drive) for drive in session.exec(statement)]
-
-
-def get_drive_page(
-    session: Session, user_id: UUID, limit: int, cursor: str | None, is_practice_only: bool
-) -> DrivePage:
-    drives = list_drives(
-        session, user_id, limit=limit + 1, cursor=cursor, is_practice_only=is_practice_only
-    )
+    drives = [DrivePublic.model_validate(drive) for drive in session.exec(statement)]
     next_cursor = encode_cursor(drives[limit - 1]) if len(drives) > limit else None
     return DrivePage(items=drives[:limit], next_cursor=next_cursor)
 

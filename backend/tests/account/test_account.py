@@ -49,6 +49,18 @@ def test_export_holds_all_account_data(populated_client, account):
     assert [row["product_id"] for row in export["subscriptions"]] == [ProductId.MONTHLY]
 
 
+@pytest.mark.parametrize("drive_count", [0, 4, 5])
+def test_export_holds_every_page_of_drives(signed_in_client, monkeypatch, drive_count):
+    monkeypatch.setattr("app.account.export.DRIVE_PAGE_SIZE", 2)
+    for _ in range(drive_count):
+        signed_in_client.post("/drives", json=build_drive())
+
+    drives = signed_in_client.get("/account/export").json()["drives"]
+
+    assert drives == signed_in_client.get("/drives").json()["items"]
+    assert len(drives) == drive_count
+
+
 def test_deletion_removes_every_row(populated_client, session):
     assert len(list_populated_tables(session)) == 9
 

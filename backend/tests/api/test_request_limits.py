@@ -1,5 +1,7 @@
+import asyncio
 import json
 
+import httpx
 import pytest
 from fastapi.testclient import TestClient
 
@@ -33,16 +35,43 @@ def test_oversized_chunked_body_is_refused(post_json_text):
     assert get_error(post_json_text("/places", chunks)) == (413, "request_too_large")
 
 
+def test_stalled_body_is_refused(app, monkeypatch):
+    monkeypatch.setattr("app.request_limits.BODY_IDLE_TIMEOUT_S", 0.01)
+
+    async def generate_stalled_body():
+        yield b"{"
+        await asyncio.Event().wait()
+
+    client = httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://testserver")
+    response = asyncio.run(client.post("/places", content=generate_stalled_body()))
+
+    assert get_error(response) == (408, "request_timeout")
+
+
 def test_drive_with_longest_polyline_is_accepted(signed_in_client):
     drive = build_drive(practice_polyline="\\" * 400_000)
 
     assert signed_in_client.post("/drives", json=drive).status_code == 200
 
 
-def test_deep_json_is_refused(post_json_text):
-    response = post_json_text("/drives", "[" * 400_000 + "]" * 400_000)
+@pytest.mark.parametrize(
+    "body",
+    [
+        pytest.param("[" * 400_000 + "]" * 400_000, id="deep"),
+        pytest.param(json.dumps([[]] * 200_000), id="wide"),
+        pytest.param(
+            json.dumps(["\u2200", *[[]] * 1000], ensure_ascii=False).encode("utf-16"), id="UTF-16"
+        ),
+    ],
+)
+def test_json_with_too_many_values_is_refused(post_json_text, body):
+    assert get_error(post_json_text("/drives", body)) == (400, "malformed_request")
 
-    assert get_error(response) == (400, "malformed_request")
+
+def test_json_punctuation_inside_text_is_not_counted(signed_in_client):
+    drive = build_drive(note='"[{,' * 125, practice_polyline="[{" * 1000)
+
+    assert signed_in_client.post("/drives", json=drive).status_code == 200
 
 
 @pytest.mark.parametrize("body", [b"", b"{", b"[]", b"null", b"\xff\xfe\xfd", b"9" * 5000], ids=len)

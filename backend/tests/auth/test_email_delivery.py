@@ -3,6 +3,7 @@
 import pytest
 
 from app.task_queue import TaskName
+from app.tasks import create_worker
 
 EMAIL = "driver@example.com"
 
@@ -24,6 +25,14 @@ def test_email_is_retried_after_transient_failure(client, smtp_relay):
     client.post("/auth/email/request", json={"email": EMAIL})
 
     assert smtp_relay.wait_for_envelope().rcpt_tos == [EMAIL]
+
+
+def test_email_is_retried_throughout_long_outage(services, smtp_relay):
+    smtp_relay.refusals = [451] * 10
+
+    create_worker(services).tasks[TaskName.SEND_SIGN_IN_CODE].apply((EMAIL, "123456"))
+
+    assert smtp_relay.get_latest_code(EMAIL) == "123456"
 
 
 def test_email_is_not_retried_after_permanent_failure(smtp_relay, run_task):

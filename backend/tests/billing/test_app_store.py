@@ -159,6 +159,16 @@ def test_check_is_scheduled_at_expiry(session, verify_proof, app_store, purchase
     assert subscription.next_check_at == subscription.expires_at
 
 
+def test_long_expired_purchase_is_not_checked_again(
+    session, verify_proof, app_store, purchase, proof
+):
+    app_store.update_purchase(purchase, expires_at=get_current_time() - timedelta(days=61))
+
+    verify_proof(proof)
+
+    assert session.exec(select(Subscription)).one().next_check_at is None
+
+
 def test_recheck_removes_refunded_premium(
     verify_proof, app_store, purchase, proof, run_recheck, is_premium
 ):
