@@ -13,7 +13,7 @@ import {
 } from './support/trips';
 
 const NO_MOTORWAY = /^0 miMotorway$/;
-const SOME_MOTORWAY = /^[1-9]\d* miMotorway$/;
+const SOME_MOTORWAY = /^[1-9][\d.]* miMotorway$/;
 
 test('avoiding motorways leaves no motorway on a trip whose fastest route has one', async ({
   account,

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { expect, type Fixtures } from '../support/fixtures';
+import { findManeuver, startDriveAndGetRoute } from '../support/plannedRoute';
 import type { ScreenState } from '../support/screenStates';
 import {
   BEYOND_BYPASS,
   BEYOND_MOTORWAY,
-  driveUntilVisible,
   getButton,
   getMotorwayNetworkStart,
   getVisibleText,
@@ -42,7 +42,14 @@ async function startMotorwayNetworkDrive(
     point: await getMotorwayNetworkStart(),
     timeMs: getTimeMsAtHour(NIGHT_HOUR),
   });
-  await startFastestDrive(page, placeName);
+  return startDriveAndGetRoute(page, placeName);
+}
+
+/** Jumps most of the way, then drives the rest so that the engine accepts the new position. */
+async function skipTo({ simulator }: Context, routeDistanceM: number) {
+  await simulator.driveFor(2000);
+  await simulator.jumpAhead(routeDistanceM - 300);
+  await simulator.driveUntil({ routeDistanceM });
 }
 
 const driveStates: ScreenState[] = [
@@ -65,18 +72,21 @@ const driveStates: ScreenState[] = [
   {
     name: 'motorway-exit',
     async arrange(context) {
-      await startMotorwayNetworkDrive(context, BEYOND_MOTORWAY);
+      const route = await startMotorwayNetworkDrive(context, BEYOND_MOTORWAY);
+      const { startOffsetM } = findManeuver(route, 'motorway_exit');
+      await skipTo(context, startOffsetM - 3000);
       await context.simulator.driveUntil({ audioStarts: 'motorway_exit' });
     },
   },
   {
     name: 'lanes',
     async arrange(context) {
-      await startMotorwayNetworkDrive(context, BEYOND_BYPASS);
-      await driveUntilVisible(
-        context.simulator,
+      const route = await startMotorwayNetworkDrive(context, BEYOND_MOTORWAY);
+      const { startOffsetM } = findManeuver(route, 'motorway_exit');
+      await skipTo(context, startOffsetM - 600);
+      await expect(
         context.page.getByRole('img', { name: /^Use lane/ }),
-      );
+      ).toBeVisible();
     },
   },
   {
@@ -127,11 +137,10 @@ const driveStates: ScreenState[] = [
   {
     name: 'arriving',
     async arrange(context) {
-      await startIslandDrive(context);
-      await driveUntilVisible(
-        context.simulator,
-        getVisibleText(context.page, 'Nearly there'),
-      );
+      const route = await startMotorwayNetworkDrive(context, BEYOND_BYPASS);
+      await context.simulator.updateSettings({ speedMph: 20 });
+      await skipTo(context, route.line.lengthM - 100);
+      await expect(getVisibleText(context.page, 'Nearly there')).toBeVisible();
     },
   },
   {

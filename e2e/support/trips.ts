@@ -1,13 +1,12 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { Point } from '../../src/shared/api/types';
 import { devServer } from './account';
-import type { SimulatorControl } from './simulator';
 
 /** Places in the default road data. */
 export const ISLAND_HOSPITAL = 'St Mary’s Hospital';
 /** From the motorway network's start, the quickest way here is by motorway. */
 export const BEYOND_MOTORWAY = 'Cresthaven Garden Centre';
-/** From that start, the way here has a roundabout, a dual carriageway and mapped lanes. */
+/** From that start, the way here has a roundabout after a long 30 mph road. */
 export const BEYOND_BYPASS = 'Brackenford Leisure Centre';
 export const ONLY_BY_MOTORWAY = 'Larkfield Services';
 
@@ -77,13 +76,4 @@ export async function openPracticePreview(page: Page) {
   await getButton(page, /Gradual Exposure/).click();
   await getButton(page, 'Build route').click();
   await getButton(page, /^Current location/).click();
-}
-
-export async function driveUntilVisible(
-  simulator: SimulatorControl,
-  locator: Locator,
-) {
-  while (!(await locator.isVisible())) {
-    await simulator.driveFor(3000);
-  }
 }

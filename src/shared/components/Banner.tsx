@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, touchTargets } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -10,19 +11,36 @@ type Props = {
   action?: { label: string; onPress: () => void };
 };
 
+/** A banner is often pinned, where it cannot scroll. */
+const MAX_FONT_SIZE_MULTIPLIER = 1.5;
+
 /** A neutral notice. Nothing in the app alarms. */
 export function Banner({ icon, message, action }: Props) {
+  const isLargeText = useIsLargeText();
   return (
-    <View role="status" aria-live="polite" style={styles.banner}>
-      <Icon name={icon} size={20} color="textSecondary" />
-      <AppText style={styles.message}>{message}</AppText>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, !isLargeText && styles.row]}
+    >
+      {!isLargeText && <Icon name={icon} size={20} color="textSecondary" />}
+      <AppText
+        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+        style={[styles.message, !isLargeText && styles.fill]}
+      >
+        {message}
+      </AppText>
       {action && (
         <Touchable
           label={action.label}
           onPress={action.onPress}
           style={styles.action}
         >
-          <AppText variant="bodyStrong" color="accent">
+          <AppText
+            variant="bodyStrong"
+            color="accent"
+            maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+          >
             {action.label}
           </AppText>
         </Touchable>
@@ -33,9 +51,6 @@ export function Banner({ icon, message, action }: Props) {
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
     minHeight: touchTargets.minimum,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
@@ -43,6 +58,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: colors.surfaceRaised,
   },
-  message: { flex: 1, paddingVertical: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  message: { paddingVertical: 12 },
+  fill: { flex: 1 },
   action: { justifyContent: 'center' },
 });

@@ -28,7 +28,12 @@ export function Chip({
       style={[styles.chip, style]}
     >
       <Icon name={icon} size={20} color="accent" />
-      <AppText variant="bodyStrong" numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 
 type Props = {
@@ -8,13 +9,18 @@ type Props = {
 };
 
 export function StatRow({ stats, isLarge = false }: Props) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={!isLargeText && styles.row}>
       {stats.map(({ value, label }, index) => (
         <View
           key={label}
           accessible
-          style={[styles.cell, index > 0 && styles.divided]}
+          style={
+            isLargeText
+              ? styles.line
+              : [styles.cell, index > 0 && styles.divided]
+          }
         >
           <AppText variant={isLarge ? 'title' : 'heading'} align="center">
             {value}
@@ -30,6 +36,12 @@ export function StatRow({ stats, isLarge = false }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   cell: { flex: 1, paddingHorizontal: spacing.xs },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 });

@@ -8,6 +8,7 @@ import {
   touchTargets,
   type ColorName,
 } from '../../../shared/constants/theme';
+import { panelStyles } from './panelStyles';
 
 type Props = Omit<ComponentProps<typeof Touchable>, 'style' | 'children'> & {
   icon: IconName;
@@ -26,7 +27,11 @@ export function ControlButton({
 }: Props) {
   return (
     <Touchable
-      style={[styles.button, isHighlighted && styles.highlighted]}
+      style={[
+        panelStyles.circle,
+        styles.button,
+        isHighlighted && styles.highlighted,
+      ]}
       {...touchableProps}
     >
       <Icon name={icon} size={26} color={isHighlighted ? 'onAccent' : color} />
@@ -43,9 +48,7 @@ const styles = StyleSheet.create({
   button: {
     width: touchTargets.large,
     height: touchTargets.large,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
+
     backgroundColor: colors.surfaceRaised,
   },
   highlighted: { backgroundColor: colors.accent },

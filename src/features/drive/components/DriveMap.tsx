@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import type { MapCamera, MapPadding } from '../../../platform/map/MapView';
@@ -15,7 +15,14 @@ export function DriveMap({ padding }: Props) {
   const routeLine = useDriveStore(view => view.routeLine);
   const stressEvents = useDriveStore(view => view.stressEvents);
   const vehicle = useDriveStore(view => view.vehicle);
-  const zoom = useDriveStore(view => getFollowZoom(view.speedMph ?? 0));
+  const speedZoom = useDriveStore(({ speedMph }) =>
+    speedMph === null ? null : getFollowZoom(speedMph),
+  );
+  // An unknown speed, as in a tunnel, keeps the last zoom.
+  const [zoom, setZoom] = useState(getFollowZoom(0));
+  if (speedZoom !== null && speedZoom !== zoom) {
+    setZoom(speedZoom);
+  }
 
   const [startPoint] = routeLine;
   const pendingCenter = vehicle ? undefined : startPoint;

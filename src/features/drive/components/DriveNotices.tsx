@@ -2,10 +2,10 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { i18n } from '../../../i18n';
 import { spacing } from '../../../shared/constants/theme';
+import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import type { AheadChip, GuidanceStatus } from '../controller/DriveView';
 import { useDriveStore } from '../hooks/useDriveStore';
-import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { DrivePill } from './DrivePill';
 import { STRESS_EVENT_ICONS } from './stressEventIcons';
 
@@ -65,7 +65,7 @@ function describeStatus(
 
 /** The state of guidance first, then what lies ahead. */
 export function DriveNotices() {
-  const isCompact = useIsCompactLayout();
+  const isCompact = useIsCompactHeight();
   const isOnline = useIsOnline();
   const status = useDriveStore(view => view.guidanceStatus);
   const hasNextStep = useDriveStore(view => view.nextStep !== null);
@@ -80,7 +80,9 @@ export function DriveNotices() {
   const offlineNotice: Notice = {
     icon: 'cloud-off-outline',
     iconColor: 'textSecondary',
-    text: i18n.t('drive.notices.offline'),
+    text: i18n.t(
+      hasNextStep ? 'drive.notices.offlineGuiding' : 'drive.notices.offline',
+    ),
   };
   const notices = [
     describeStatus(status, hasNextStep),

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { radii, spacing } from '../../../shared/constants/theme';
+import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import { useDriveStore } from '../hooks/useDriveStore';
-import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { formatInstruction } from '../text/instructionText';
 import { DriveText } from './DriveText';
 import { LaneGuidance } from './LaneGuidance';
@@ -22,16 +22,20 @@ const OFF_ROUTE_ICONS = {
 
 function OffRouteMessage() {
   const { t } = useTranslation();
+  const isCompact = useIsCompactHeight();
   const status = useDriveStore(({ guidanceStatus }) =>
     guidanceStatus === 'rerouting' || guidanceStatus === 'reroute_failed'
       ? guidanceStatus
       : 'other',
   );
   return (
-    <View role="status" style={[styles.row, styles.offRoute]}>
-      <IconBadge icon={OFF_ROUTE_ICONS[status]} size={56} />
+    <View
+      role="status"
+      style={[styles.row, isCompact ? styles.compactOffRoute : styles.offRoute]}
+    >
+      <IconBadge icon={OFF_ROUTE_ICONS[status]} size={isCompact ? 44 : 56} />
       <View style={styles.text}>
-        <DriveText variant="title">
+        <DriveText variant={isCompact ? 'heading' : 'title'}>
           {t(`drive.offRoute.${status}.title`)}
         </DriveText>
         <DriveText color="textSecondary">
@@ -43,7 +47,7 @@ function OffRouteMessage() {
 }
 
 export function ManeuverPanel() {
-  const isCompact = useIsCompactLayout();
+  const isCompact = useIsCompactHeight();
   const step = useDriveStore(view => view.nextStep);
   const thenStep = useDriveStore(view => view.thenStep);
   const lanes = useDriveStore(view => view.lanes);
@@ -80,7 +84,7 @@ export function ManeuverPanel() {
           )}
         </View>
       </View>
-      <StepProgressBar />
+      <StepProgressBar isInset={!hasLanes && !isThenVisible} />
       {hasLanes && <LaneGuidance lanes={lanes} />}
       {isThenVisible && <ThenRow step={thenStep} />}
     </View>
@@ -104,6 +108,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   offRoute: { paddingTop: spacing.lg, paddingBottom: spacing.lg },
+  compactOffRoute: { gap: 12, paddingTop: 14 },
   text: { flex: 1 },
   largeInstruction: { fontSize: 20, lineHeight: 26 },
 });

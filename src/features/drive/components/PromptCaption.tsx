@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
+import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import { useDriveStore } from '../hooks/useDriveStore';
-import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { DriveText } from './DriveText';
 
 export function PromptCaption() {
-  const isCompact = useIsCompactLayout();
+  const isCompact = useIsCompactHeight();
   const caption = useDriveStore(view => view.promptCaption);
   if (caption === null) {
     return null;

@@ -29,7 +29,11 @@ export function RouteTimeline() {
         {items.map(({ id, routeFraction, step, hasStressEvent }) => (
           <View
             key={id}
-            style={[styles.pin, { bottom: `${routeFraction * 100}%` }]}
+            style={[
+              panelStyles.circle,
+              styles.pin,
+              { bottom: `${routeFraction * 100}%` },
+            ]}
           >
             <ManeuverIcon
               step={step}
@@ -68,9 +72,6 @@ const styles = StyleSheet.create({
     width: PIN_SIZE,
     height: PIN_SIZE,
     marginBottom: -PIN_SIZE / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
     backgroundColor: colors.surfaceRaised,
   },
 });

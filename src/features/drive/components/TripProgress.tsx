@@ -2,17 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { colors } from '../../../shared/constants/theme';
+import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import {
   convertToMinutes,
   formatMileCount,
   formatTime,
 } from '../../../shared/utils/format';
 import { useDriveStore } from '../hooks/useDriveStore';
-import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 
 export function TripProgress() {
   const { t } = useTranslation();
-  const isCompact = useIsCompactLayout();
+  const isCompact = useIsCompactHeight();
   const etaMs = useDriveStore(view => view.etaMs);
   const minutes = useDriveStore(view =>
     convertToMinutes(view.remainingDurationS),

@@ -1,10 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { colors } from '../../../shared/constants/theme';
+import { colors, radii } from '../../../shared/constants/theme';
 
 export const panelStyles = StyleSheet.create({
   overlay: {
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.overlay,
+  },
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
   },
 });

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { usePlatform } from '../../../platform/PlatformContext';
 import { useDriveController } from './useDriveController';
 import { useDriveStore } from './useDriveStore';
 
@@ -6,6 +7,7 @@ const CONFIRMATION_TIMEOUT_MS = 4000;
 
 /** While the touch lock is on, ending the drive takes a second press. */
 export function useEndConfirmation() {
+  const { clock } = usePlatform();
   const { endDrive } = useDriveController();
   const isTouchLocked = useDriveStore(view => view.isTouchLocked);
   const [isAwaitingConfirmation, setIsAwaitingConfirmation] = useState(false);
@@ -14,12 +16,11 @@ export function useEndConfirmation() {
     if (!isAwaitingConfirmation) {
       return;
     }
-    const timer = setTimeout(
+    return clock.setTimeout(
       () => setIsAwaitingConfirmation(false),
       CONFIRMATION_TIMEOUT_MS,
     );
-    return () => clearTimeout(timer);
-  }, [isAwaitingConfirmation]);
+  }, [clock, isAwaitingConfirmation]);
 
   function requestEnd() {
     if (isTouchLocked && !isAwaitingConfirmation) {

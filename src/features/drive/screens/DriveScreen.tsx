@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../../shared/constants/theme';
+import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import { useLayoutHeight } from '../../../shared/hooks/useLayoutHeight';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import {
@@ -12,14 +13,13 @@ import { DriveMap } from '../components/DriveMap';
 import { LandscapePanels } from '../components/LandscapePanels';
 import { PortraitPanels } from '../components/PortraitPanels';
 import { useDriveExit } from '../hooks/useDriveExit';
-import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 
 /** Each panel selects its own values from the drive store, so a fix never renders this. */
 export function DriveScreen({ navigation }: ScreenProps<'Drive'>) {
   useDriveExit(navigation);
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isCompact = useIsCompactLayout();
+  const isCompact = useIsCompactHeight();
   const [sheetHeight, handleSheetLayout] = useLayoutHeight();
   const isLandscape = window.width > window.height;
 

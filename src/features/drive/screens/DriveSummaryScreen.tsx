@@ -1,21 +1,22 @@
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { Drive } from '../../../shared/api/types';
 import { Button } from '../../../shared/components/Button';
-import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
+import { Chip } from '../../../shared/components/Chip';
 import { IconButton } from '../../../shared/components/IconButton';
 import { IconNote } from '../../../shared/components/IconNote';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { StatusMessage } from '../../../shared/components/StatusMessage';
 import { TextField } from '../../../shared/components/TextField';
-import type { Drive } from '../../../shared/api/types';
 import type {
   RoutePreviewParams,
   ScreenProps,
 } from '../../../shared/types/navigation';
 import { DeleteDriveDialog } from '../../history/components/DeleteDriveDialog';
 import { useDrive } from '../../history/hooks/useDrive';
+import { DiscardDialog } from '../components/summary/DiscardDialog';
 import { RatingCard } from '../components/summary/RatingCard';
 import { SummaryHeading } from '../components/summary/SummaryHeading';
 import { SummaryStats } from '../components/summary/SummaryStats';
@@ -104,6 +105,13 @@ export function DriveSummaryScreen({
         <>
           <SummaryHeading drive={drive} isFromHistory={isFromHistory} />
           <SummaryStats drive={drive} />
+          {repeatParams && (
+            <Chip
+              icon="repeat"
+              label={t('summary.repeat')}
+              onPress={() => saveReview(() => openRoutePreview(repeatParams))}
+            />
+          )}
           {isPractice && !drive.completed && (
             <IconNote
               icon="information-outline"
@@ -121,6 +129,7 @@ export function DriveSummaryScreen({
               />
             )}
           />
+
           <Controller
             control={control}
             name="note"
@@ -137,14 +146,6 @@ export function DriveSummaryScreen({
           />
         </>
       )}
-      {repeatParams && (
-        <Button
-          variant="text"
-          icon="repeat"
-          label={t('summary.repeat')}
-          onPress={() => saveReview(() => openRoutePreview(repeatParams))}
-        />
-      )}
       {!drive && (
         <StatusMessage
           icon="map-marker-path"
@@ -157,15 +158,10 @@ export function DriveSummaryScreen({
         onDeleted={closeScreen}
         onCancel={() => setIsDeleteDialogVisible(false)}
       />
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={guard.isAsking}
-        icon="pencil-outline"
-        title={t('summary.discard.title')}
-        message={t('summary.discard.message')}
-        confirmLabel={t('summary.discard.confirm')}
-        cancelLabel={t('summary.discard.cancel')}
-        onConfirm={guard.discardChanges}
-        onCancel={guard.keepChanges}
+        onKeep={guard.keepChanges}
+        onDiscard={guard.discardChanges}
       />
     </Screen>
   );

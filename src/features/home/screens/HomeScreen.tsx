@@ -6,6 +6,7 @@ import { LocationPermissionBanner } from '../../../shared/components/LocationPer
 import { MapSheet } from '../../../shared/components/MapSheet';
 import { OfflineBanner } from '../../../shared/components/OfflineBanner';
 import { colors, spacing } from '../../../shared/constants/theme';
+import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import { useLayoutHeight } from '../../../shared/hooks/useLayoutHeight';
 import { ExposureCard } from '../../exposure/components/ExposureCard';
 import { HomeMap } from '../components/HomeMap';
@@ -19,6 +20,7 @@ export function HomeScreen() {
   useActiveDriveRedirect();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactHeight();
   const [isExpanded, setIsExpanded] = useState(true);
   const [headerHeight, handleHeaderLayout] = useLayoutHeight();
   const [sheetHeight, handleSheetLayout] = useLayoutHeight();
@@ -32,13 +34,20 @@ export function HomeScreen() {
     paddingRight: insets.right + spacing.md,
   };
 
+  // On a short screen these go in the sheet, where they can scroll.
+  const banners = (
+    <>
+      <LocationPermissionBanner />
+      <OfflineBanner />
+    </>
+  );
+
   return (
     <View style={styles.screen}>
       <HomeMap padding={mapPadding} />
       <View onLayout={handleHeaderLayout} style={[styles.header, safeArea]}>
         <HomeSearchBar />
-        <LocationPermissionBanner />
-        <OfflineBanner />
+        {!isCompact && banners}
       </View>
       <MapSheet
         isExpanded={isExpanded}
@@ -47,6 +56,7 @@ export function HomeScreen() {
         maxHeight="56%"
         onLayout={handleSheetLayout}
       >
+        {isCompact && <View style={styles.sheetBanners}>{banners}</View>}
         <SavedPlacesSection />
         {isExpanded && (
           <View style={styles.details}>
@@ -67,5 +77,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   header: { gap: spacing.sm, pointerEvents: 'box-none' },
+  sheetBanners: { gap: spacing.sm, paddingTop: 6 },
   details: { gap: spacing.xs, paddingTop: 14 },
 });

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { CalmRatingPicker } from '../../../shared/components/CalmRatingPicker';
 import { Dialog } from '../../../shared/components/Dialog';
 import { CALM_RATINGS } from '../../../shared/constants/calmRatings';
+import { spacing } from '../../../shared/constants/theme';
 
 type Props = {
   value: number | null;
@@ -50,8 +51,11 @@ export function ExpectedRatingButton({ value, onChange, style }: Props) {
           variant="secondary"
           label={t(selected ? 'common.done' : 'routePreview.rating.skip')}
           onPress={closeDialog}
+          style={styles.dismiss}
         />
       </Dialog>
     </>
   );
 }
+
+const styles = StyleSheet.create({ dismiss: { marginTop: spacing.md } });

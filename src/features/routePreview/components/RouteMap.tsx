@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,14 +45,24 @@ export function RouteMap({
     [insets, sheetHeight],
   );
 
+  // The camera stays on the last routes while their replacement loads.
+  const routePoints = useMemo(
+    () => routeLine?.concat(alternativeLine ?? []),
+    [alternativeLine, routeLine],
+  );
+  const [fitPoints, setFitPoints] = useState(routePoints);
+  if (routePoints && routePoints !== fitPoints) {
+    setFitPoints(routePoints);
+  }
+
   const camera = useMemo((): MapCamera => {
     if (focusedPoint) {
       return { mode: 'center', center: focusedPoint, zoom: JUNCTION_ZOOM };
     }
-    return routeLine
-      ? { mode: 'fit', points: routeLine.concat(alternativeLine ?? []) }
+    return fitPoints
+      ? { mode: 'fit', points: fitPoints }
       : { mode: 'center', center: destination, zoom: AREA_ZOOM };
-  }, [alternativeLine, destination, focusedPoint, routeLine]);
+  }, [destination, fitPoints, focusedPoint]);
 
   const markers = useMemo(
     () =>

@@ -26,6 +26,8 @@ type Props = Omit<DrivePlan, 'route' | 'calmRatingBefore'> & {
   children: ReactNode;
 };
 
+const MAX_TITLE_SCALE = 1.4;
+
 /** What every kind of preview shares: the map, the step list, the rating and Start. */
 export function RoutePreviewLayout({
   route,
@@ -82,7 +84,12 @@ export function RoutePreviewLayout({
         header={
           isStepListVisible && (
             <View style={styles.row}>
-              <AppText role="heading" variant="title" style={styles.fill}>
+              <AppText
+                role="heading"
+                variant="title"
+                maxFontSizeMultiplier={MAX_TITLE_SCALE}
+                style={styles.fill}
+              >
                 {t('routePreview.steps.title')}
               </AppText>
               <IconButton
@@ -108,7 +115,7 @@ export function RoutePreviewLayout({
                 role="heading"
                 variant="title"
                 numberOfLines={2}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_TITLE_SCALE}
               >
                 {destination.label}
               </AppText>

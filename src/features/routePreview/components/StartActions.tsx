@@ -4,6 +4,7 @@ import { Button } from '../../../shared/components/Button';
 import { LocationPermissionBanner } from '../../../shared/components/LocationPermissionBanner';
 import { spacing } from '../../../shared/constants/theme';
 import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
+import { ControlButton } from '../../drive/components/ControlButton';
 import type { DrivePlan } from '../../drive/types';
 import { useDriveStart } from '../hooks/useDriveStart';
 
@@ -13,20 +14,28 @@ export function StartActions({ plan }: Props) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { wasStartBlocked, startDrive, startRouteSimulation } = useDriveStart();
+  const simulationProps = {
+    icon: 'play-circle-outline',
+    label: t('routePreview.rehearse'),
+    onPress: () => plan && startRouteSimulation(plan),
+  } as const;
+
   return (
     <>
       {wasStartBlocked && <LocationPermissionBanner />}
       <View style={styles.row}>
+        {isLargeText ? (
+          <ControlButton disabled={!plan} {...simulationProps} />
+        ) : (
+          <Button
+            variant="secondary"
+            isDisabled={!plan}
+            style={styles.secondary}
+            {...simulationProps}
+          />
+        )}
         <Button
-          variant="secondary"
-          icon={isLargeText ? undefined : 'play-circle-outline'}
-          label={t('routePreview.rehearse')}
-          isDisabled={!plan}
-          onPress={() => plan && startRouteSimulation(plan)}
-          style={styles.secondary}
-        />
-        <Button
-          icon={isLargeText ? undefined : 'navigation'}
+          icon="navigation"
           label={t('routePreview.start')}
           isDisabled={!plan}
           onPress={() => plan && startDrive(plan)}
@@ -38,7 +47,7 @@ export function StartActions({ plan }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   secondary: { flexGrow: 1 },
-  primary: { flexGrow: 8 },
+  primary: { flexGrow: 8, flexShrink: 1 },
 });

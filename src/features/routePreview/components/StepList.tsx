@@ -10,6 +10,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, radii, spacing, tints } from '../../../shared/constants/theme';
+import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { ManeuverIcon } from '../../drive/components/ManeuverIcon';
 import { RoadLabel } from '../../drive/components/RoadLabel';
 import { STRESS_EVENT_ICONS } from '../../drive/components/stressEventIcons';
@@ -22,9 +23,15 @@ import {
 type Props = { route: Route; onSelect: (point: Point) => void };
 
 function StepRow({ step, onPress }: { step: Step; onPress: () => void }) {
+  const isLargeText = useIsLargeText();
   const instruction = formatInstruction(step);
   const distance =
     step.maneuver === 'arrive' ? null : formatStepDistance(step.distance_m);
+  const distanceText = (
+    <AppText variant="caption" color="textSecondary">
+      {distance}
+    </AppText>
+  );
   return (
     <Touchable
       label={[instruction, step.road_ref, formatRoadLabel(step), distance]
@@ -37,10 +44,9 @@ function StepRow({ step, onPress }: { step: Step; onPress: () => void }) {
       <View style={styles.text}>
         <AppText variant="bodyStrong">{instruction}</AppText>
         <RoadLabel step={step} />
+        {isLargeText && distanceText}
       </View>
-      <AppText variant="caption" color="textSecondary">
-        {distance}
-      </AppText>
+      {!isLargeText && distanceText}
     </Touchable>
   );
 }

@@ -26,7 +26,7 @@ export function TripRouteOptions({ routes, selected, onSelect }: Props) {
     <>
       {isIdentical ? (
         <RouteCard
-          label={t('routePreview.preference.identical')}
+          label={t('routePreview.preference.low_stress')}
           route={routes[selected]}
         />
       ) : (

@@ -11,6 +11,10 @@ export function useDriveStart() {
   const [wasStartBlocked, setWasStartBlocked] = useState(false);
 
   async function startDrive(plan: DrivePlan) {
+    // A second press during the transition would end this drive and start another.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (status !== 'granted') {
       // Even if the driver now allows it, the route must first be planned from their position.
       if (status === 'undetermined') {

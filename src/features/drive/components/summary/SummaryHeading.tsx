@@ -5,6 +5,7 @@ import type { Drive } from '../../../../shared/api/types';
 import { AppText } from '../../../../shared/components/AppText';
 import { IconBadge } from '../../../../shared/components/IconBadge';
 import { spacing } from '../../../../shared/constants/theme';
+import { useIsCompactHeight } from '../../../../shared/hooks/useIsCompactHeight';
 import { formatDay, formatTime } from '../../../../shared/utils/format';
 
 type Props = { drive: Drive; isFromHistory: boolean };
@@ -20,6 +21,7 @@ function getTitleKey({ completed, exposure_level }: Drive) {
 
 export function SummaryHeading({ drive, isFromHistory }: Props) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactHeight();
   const { clock } = usePlatform();
   const endTimeMs = Date.parse(drive.ended_at);
   const subtitleParts = [
@@ -32,16 +34,19 @@ export function SummaryHeading({ drive, isFromHistory }: Props) {
   ];
   return (
     <View style={[styles.heading, !isFromHistory && styles.withoutHeader]}>
-      <IconBadge
-        icon={drive.completed ? 'check' : 'flag-variant-outline'}
-        tone={drive.completed ? 'success' : 'accent'}
-        size={isFromHistory ? 56 : 76}
-      />
+      {!isFromHistory && (
+        <IconBadge
+          icon={drive.completed ? 'check' : 'flag-variant-outline'}
+          tone={drive.completed ? 'success' : 'accent'}
+          size={isCompact ? 56 : 76}
+        />
+      )}
       <AppText
         role="heading"
         variant={isFromHistory ? 'title' : 'largeTitle'}
         align="center"
-        style={styles.title}
+        maxFontSizeMultiplier={1.5}
+        style={!isFromHistory && styles.title}
       >
         {isFromHistory ? drive.dest_label : t(getTitleKey(drive))}
       </AppText>

@@ -1,0 +1,141 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { decodePolyline } from '../../../src/shared/utils/geo';
+import { createErrorResponse } from '../../support/fakeServer';
+import { pressControl } from '../../support/renderApp';
+import { renderTripPreview, waitForRoute } from '../../support/renderTrip';
+import {
+  buildRoute,
+  buildStressEvents,
+  emitFix,
+  getMapProps,
+} from '../../support/tripFixtures';
+
+const OTHER_ROUTE = buildRoute({ duration_s: 420 }, 80);
+const neverRespond = () => new Promise(() => {});
+
+test('shows one card when both preferences give the same route', async () => {
+  await renderTripPreview();
+
+  await screen.findByText('The calmest way is also the quickest');
+
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
+test('starts the route whose card is selected', async () => {
+  await renderTripPreview({
+    respond: request =>
+      request.route_preference === 'fastest' ? OTHER_ROUTE : buildRoute(),
+  });
+
+  await pressControl(/^Fastest/);
+  await pressControl('Start');
+
+  await screen.findByLabelText('End drive');
+  expect(getMapProps().routeLine).toEqual(decodePolyline(OTHER_ROUTE.polyline));
+});
+
+test('disables Start until the route for a changed toggle arrives', async () => {
+  await renderTripPreview({
+    respond: request =>
+      request.avoid_motorways ? neverRespond() : buildRoute(),
+  });
+  await waitForRoute();
+
+  await pressControl('Avoid motorways');
+
+  expect(screen.getByLabelText('Start')).toBeDisabled();
+});
+
+test('keeps Start disabled when the request for a changed toggle fails', async () => {
+  await renderTripPreview({
+    respond: request =>
+      request.avoid_traffic
+        ? createErrorResponse(503, 'road_data_unavailable')
+        : buildRoute(),
+  });
+  await waitForRoute();
+
+  await pressControl('Avoid heavy traffic');
+
+  await screen.findByLabelText('Try again');
+  expect(screen.getByLabelText('Start')).toBeDisabled();
+});
+
+test('replaces the spinner with a retry after 10 s', async () => {
+  const { platform } = await renderTripPreview({ respond: neverRespond });
+  await screen.findByText('Finding a calm route');
+
+  await act(() => platform.clock.advance(10_000));
+
+  expect(await screen.findByText(/taking longer/)).toBeOnTheScreen();
+});
+
+test('does not request the route again for a nearby fix', async () => {
+  const { platform, requests } = await renderTripPreview();
+  await waitForRoute();
+
+  await emitFix(platform, 40);
+  await waitForRoute();
+
+  expect(requests).toHaveLength(2);
+});
+
+test('names the fallback start when no fix arrives', async () => {
+  const { platform } = await renderTripPreview({ hasFix: false });
+
+  await act(() => platform.clock.advance(2000));
+
+  expect(
+    await screen.findByText('No location yet, so starting from Work.'),
+  ).toBeOnTheScreen();
+});
+
+test('plans from the live position once a late fix arrives', async () => {
+  const { platform, requests } = await renderTripPreview({ hasFix: false });
+  await act(() => platform.clock.advance(2000));
+  await waitForRoute();
+
+  await emitFix(platform);
+
+  await waitFor(() => expect(requests.at(-1)?.origin.lat).toBeCloseTo(50.69));
+  expect(screen.queryByText(/No location yet/)).toBeNull();
+});
+
+test('keeps motorways excluded for a learner who has no instructor', async () => {
+  const { requests } = await renderTripPreview({
+    profile: { licence_type: 'provisional' },
+  });
+  await waitForRoute();
+
+  await pressControl('Avoid motorways');
+  await pressControl('No, not today');
+
+  expect(screen.getByLabelText('Avoid motorways')).toBeChecked();
+  expect(requests.some(request => request.has_approved_instructor)).toBe(false);
+});
+
+test('lists a stress event after its step', async () => {
+  await renderTripPreview({
+    respond: () =>
+      buildRoute({
+        stress_events: buildStressEvents('right_turn_across_traffic'),
+      }),
+  });
+  await waitForRoute();
+
+  await pressControl('Directions');
+
+  const rows = screen.getAllByText(/^(Set off|Turn right|Tricky|Arrive)/);
+  expect(rows.map(row => row.props.children)).toEqual([
+    'Set off',
+    'Turn right',
+    'Tricky spot · Right turn across traffic',
+    'Arrive at your destination',
+  ]);
+});
+
+test('does not round a short motorway stretch down to zero', async () => {
+  await renderTripPreview({ respond: () => buildRoute({ motorway_m: 60 }) });
+
+  expect(await screen.findByText('0.1 mi')).toBeOnTheScreen();
+});
