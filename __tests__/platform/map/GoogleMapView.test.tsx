@@ -144,6 +144,12 @@ test.each([
   },
 );
 
+test('applies the camera again when Android recreates the map', async () => {
+  await renderMap({ camera: { mode: 'center', center: POINT, zoom: 15 } });
+  act(() => screen.getByTestId('map').props.onMapReady());
+  expect(mapHandle.animateCamera).toHaveBeenCalledTimes(2);
+});
+
 test('draws the route above the alternative', async () => {
   await renderMap({
     routeLine: [POINT, POINT],

@@ -55,8 +55,6 @@ function createAndroidPermissions(
 ): LocationPermissions {
   async function getStatus(): Promise<LocationPermissionStatus> {
     if ((await library.check(ANDROID_FINE)) === 'granted') {
-      // A one-time grant expires, and Android then shows the dialog again.
-      await storage.removeItem(DENIAL_STORAGE_KEY);
       return 'granted';
     }
     if ((await library.check(ANDROID_COARSE)) === 'granted') {
@@ -75,7 +73,10 @@ function createAndroidPermissions(
         ANDROID_FINE,
         ANDROID_COARSE,
       ]);
-      if (statuses[ANDROID_COARSE] !== 'granted') {
+      if (statuses[ANDROID_COARSE] === 'granted') {
+        // A one-time grant expires, and Android then shows the dialog again.
+        await storage.removeItem(DENIAL_STORAGE_KEY);
+      } else {
         await storage.setItem(DENIAL_STORAGE_KEY, 'true');
       }
       return getStatus();

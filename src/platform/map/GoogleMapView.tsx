@@ -29,7 +29,7 @@ function GoogleMap({
   viewport,
 }: Props) {
   const mapRef = useRef<MapView>(null);
-  const [isMapReady, setIsMapReady] = useState(false);
+  const [readyCount, setReadyCount] = useState(0);
   const [initialCamera] = useState(() =>
     toGoogleCamera(
       getCameraPose(camera, vehicle, viewport) ?? UNITED_KINGDOM_POSE,
@@ -39,7 +39,7 @@ function GoogleMap({
     () => createGoogleMapStyle(theme, isInteractive),
     [theme, isInteractive],
   );
-  useGoogleMapCamera(mapRef, isMapReady, camera, vehicle, viewport);
+  useGoogleMapCamera(mapRef, readyCount, camera, vehicle, viewport);
   const isFollowing = camera.mode === 'follow';
   const routeWidth = isFollowing ? 12 : 6;
 
@@ -65,7 +65,7 @@ function GoogleMap({
       showsIndoors={false}
       showsMyLocationButton={false}
       toolbarEnabled={false}
-      onMapReady={() => setIsMapReady(true)}
+      onMapReady={() => setReadyCount(count => count + 1)}
       onPanDrag={isInteractive ? onUserPan : undefined}
     >
       {alternativeLine && (

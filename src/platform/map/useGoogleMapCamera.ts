@@ -26,10 +26,13 @@ export function toGoogleCamera(pose: CameraPose): Camera {
   };
 }
 
-/** Android drops camera calls until `isMapReady`. */
+/**
+ * Android drops camera calls until the map is ready, and recreates the map when its
+ * screen returns to the top of the stack. `readyCount` counts `onMapReady` events.
+ */
 export function useGoogleMapCamera(
   mapRef: RefObject<MapView | null>,
-  isMapReady: boolean,
+  readyCount: number,
   camera: MapCamera,
   vehicle: VehiclePose | undefined,
   viewport: Viewport,
@@ -66,12 +69,13 @@ export function useGoogleMapCamera(
   const fitWidth = camera.mode === 'fit' ? viewport.width : null;
   const fitHeight = camera.mode === 'fit' ? viewport.height : null;
   useEffect(() => {
-    if (isMapReady && camera.mode !== 'follow') {
+    if (readyCount > 0 && camera.mode !== 'follow') {
       moveCamera();
     }
-  }, [isMapReady, camera, fitWidth, fitHeight]);
+  }, [readyCount, camera, fitWidth, fitHeight]);
 
-  const isFollowing = isMapReady && isAppVisible && camera.mode === 'follow';
+  const isFollowing =
+    readyCount > 0 && isAppVisible && camera.mode === 'follow';
   useEffect(() => {
     if (isFollowing) {
       moveCamera();
