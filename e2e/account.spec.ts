@@ -3,6 +3,7 @@ import {
   completeOnboarding,
   enterSignInCode,
   getRadio,
+  launchHistory,
   launchSavedPlaces,
   launchSettings,
   submitEmailAddress,
@@ -13,6 +14,7 @@ import {
   getVisibleText,
   ISLAND_HOSPITAL,
   openRoutePreview,
+  selectPrediction,
   startDrive,
   waitForRoute,
 } from './support/trips';
@@ -89,6 +91,36 @@ test('removes a rated drive from History and from the server when it is deleted'
 
   await expect(getButton(page, 'Plan a drive')).toBeVisible();
   await expect.poll(account.listDrives).toEqual([]);
+});
+
+test('reaches the oldest of 120 drives by scrolling History', async ({
+  account,
+  app,
+  page,
+}) => {
+  for (let number = 1; number <= 120; number++) {
+    await account.addDrive({ dest_label: `Drive ${number}` });
+  }
+  await launchHistory({ account, app, page });
+  await getButton(page, /^Drive 5,/).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    expect(await getButton(page, /^Drive 120,/).isVisible()).toBe(true);
+  }).toPass({ intervals: [100], timeout: 30_000 });
+});
+
+test('adds a saved place from Search', async ({ account, app, page }) => {
+  await launchSavedPlaces({ account, app, page });
+  await getButton(page, 'Add a place').click();
+  await page.getByRole('searchbox').fill(ISLAND_HOSPITAL);
+  await selectPrediction(page, ISLAND_HOSPITAL);
+
+  await page.getByRole('textbox', { name: 'Name' }).fill('Work');
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, 'Rename Work')).toBeVisible();
+  await expect.poll(account.listPlaces).toMatchObject([{ label: 'Work' }]);
 });
 
 test('keeps an offline rename through a restart, then sends it', async ({

@@ -94,6 +94,7 @@ describe('Saved Places', () => {
     const key = `account/${account.profile.id}/cache/places`;
     expect(await platform.keyValueStorage.getItem(key)).toContain('Office');
     expect(screen.getByLabelText('Rename Office')).toBeVisible();
+    await act(async () => resolvers[1]([...account.places.values()]));
   });
 
   it('tells the driver about a rename that the server refuses, and undoes it', async () => {

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, {
   Circle,
@@ -12,6 +12,9 @@ import Svg, {
 } from 'react-native-svg';
 import { colors, mapColors, spacing } from '../../../shared/constants/theme';
 
+/** Any less shows only a strip of sky. */
+const MIN_HEIGHT = 96;
+
 const TREES = [
   { x: 66, y: 126, scale: 1 },
   { x: 90, y: 128, scale: 0.72 },
@@ -23,8 +26,15 @@ const TREES = [
 /** A road winding through hills at sunrise. It fills the height that is left over. */
 export function RoadIllustration() {
   const id = useId();
+  const [isCropped, setIsCropped] = useState(false);
   return (
-    <View aria-hidden style={styles.frame}>
+    <View
+      aria-hidden
+      style={[styles.frame, isCropped && styles.hidden]}
+      onLayout={event =>
+        setIsCropped(event.nativeEvent.layout.height < MIN_HEIGHT)
+      }
+    >
       <Svg
         width="100%"
         height="100%"
@@ -107,4 +117,5 @@ export function RoadIllustration() {
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, marginHorizontal: -spacing.md, overflow: 'hidden' },
+  hidden: { opacity: 0 },
 });

@@ -7,6 +7,7 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenIntro } from '../../../shared/components/ScreenIntro';
 import { spacing } from '../../../shared/constants/theme';
+import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { LevelAvailabilityNote } from '../components/LevelAvailabilityNote';
 import { PurchaseOptions } from '../components/PurchaseOptions';
@@ -21,11 +22,16 @@ const BENEFITS = [
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const isPremium = useIsPremium();
+  const isCompact = useIsCompactHeight();
   return (
     <Screen backdropTone="premium">
-      <View style={styles.pitch}>
+      <View style={[styles.pitch, !isCompact && styles.spaciousPitch]}>
         <View style={styles.hero}>
-          <IconBadge icon="crown-outline" tone="premium" size={76} />
+          <IconBadge
+            icon="crown-outline"
+            tone="premium"
+            size={isCompact ? 44 : 76}
+          />
           <ScreenIntro
             align="center"
             title={t(isPremium ? 'billing.activeTitle' : 'billing.title')}
@@ -34,12 +40,14 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
             )}
           />
         </View>
-        <BenefitList
-          benefits={BENEFITS.map(({ name, icon }) => ({
-            icon,
-            ...t(`billing.benefits.${name}`, { returnObjects: true }),
-          }))}
-        />
+        <View style={styles.benefits}>
+          <BenefitList
+            benefits={BENEFITS.map(({ name, icon }) => ({
+              icon,
+              ...t(`billing.benefits.${name}`, { returnObjects: true }),
+            }))}
+          />
+        </View>
       </View>
       {isPremium ? (
         <Button label={t('common.continue')} onPress={navigation.goBack} />
@@ -64,10 +72,9 @@ const styles = StyleSheet.create({
   pitch: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: 12,
-    paddingHorizontal: spacing.sm,
-    paddingBottom: spacing.sm,
   },
-  hero: { alignItems: 'center', gap: 12 },
+  spaciousPitch: { gap: spacing.md },
+  hero: { alignItems: 'center', gap: spacing.sm },
+  benefits: { alignSelf: 'center', width: '100%', maxWidth: 342 },
   close: { position: 'absolute', top: spacing.sm, right: spacing.md },
 });

@@ -15,6 +15,10 @@ type Props = { drive: Drive; onPress: () => void };
 
 const MIN_CALM_RATING = 4;
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 export function DriveRow({ drive, onPress }: Props) {
   const { t } = useTranslation();
   const { clock } = usePlatform();
@@ -31,7 +35,7 @@ export function DriveRow({ drive, onPress }: Props) {
         icon={isPractice ? 'stairs' : 'map-marker-path'}
         tone={isPractice ? 'accent' : 'success'}
         title={drive.dest_label}
-        subtitle={details.join(' · ')}
+        subtitle={details.map(preventLineBreaks).join(' · ')}
         trailing={
           face && (
             <Icon
