@@ -62,15 +62,19 @@ function getDoneVariant(
   route: IndexedRoute,
   maneuverIndex: number,
 ): PromptVariant | null {
-  const { step, hasStressEvent, startOffsetM } = getItem(
+  const { step, hasStressEvent, startOffsetM, motorwayJoinOffsetM } = getItem(
     route.maneuvers,
     maneuverIndex,
   );
+  const following = route.maneuvers[maneuverIndex + 1];
+  // A slip road is no place to be told to relax.
+  if (motorwayJoinOffsetM !== null || following?.step.maneuver === 'merge') {
+    return null;
+  }
   if (step.roundabout) {
     return 'roundabout';
   }
   if (step.maneuver === 'motorway_exit') {
-    const following = route.maneuvers[maneuverIndex + 1];
     // A link road to another motorway does not leave the motorway.
     return following?.step.road_class === 'motorway' ? null : 'motorway_exit';
   }

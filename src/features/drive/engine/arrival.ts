@@ -8,6 +8,8 @@ const FINAL_APPROACH_M = 150;
 const PARKING_AREA_RADIUS_M = 75;
 const PARKED_RADIUS_M = 35;
 const PARKED_DURATION_MS = 15_000;
+/** Before the last step, a short stop is more likely to be a wait at the last junction. */
+const EARLY_PARKED_DURATION_MS = 60_000;
 
 export function getRemainingDistanceM({ route, tracking }: DriveState): number {
   return route.line.lengthM - tracking.progressM;
@@ -28,10 +30,12 @@ export function isInParkingArea(state: DriveState): boolean {
 
 function hasReachedDestination(state: DriveState): boolean {
   const stationarySinceMs = state.motion?.stationarySinceMs ?? state.timeMs;
-  const isParked = state.timeMs - stationarySinceMs >= PARKED_DURATION_MS;
-  const radiusM = isParked ? PARKED_RADIUS_M : ARRIVAL_DISTANCE_M;
   const isOnLastStep =
     state.approach.maneuverIndex === state.route.maneuvers.length - 1;
+  const isParked =
+    state.timeMs - stationarySinceMs >=
+    (isOnLastStep ? PARKED_DURATION_MS : EARLY_PARKED_DURATION_MS);
+  const radiusM = isParked ? PARKED_RADIUS_M : ARRIVAL_DISTANCE_M;
   return (
     (state.tracking.hasJoined &&
       (isOnLastStep || isParked) &&
@@ -47,7 +51,7 @@ export function detectArrival(state: DriveState): DriveState {
   const arrived: DriveState = {
     ...state,
     hasArrived: true,
-    pendingDirection: { kind: 'arrival' },
+    pendingDirection: { kind: 'arrived' },
     rerouting: { ...state.rerouting, request: null, hasFailed: false },
     coaching: { ...state.coaching, queuedPrompts: [] },
   };

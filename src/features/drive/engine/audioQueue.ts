@@ -52,10 +52,20 @@ export function isSuspended(
   return retryAtMs !== null && timeMs < retryAtMs;
 }
 
-/** Any direction stops a prompt. Only a final direction stops another direction. */
+/**
+ * Any direction stops a prompt. Only a final direction stops another direction, and not one whose
+ * "then" is already announcing the same step.
+ */
 export function canStartDirection(
   { current }: AudioQueue,
   direction: Direction,
 ): boolean {
-  return current?.item.type !== 'direction' || direction.kind === 'final';
+  if (current?.item.type !== 'direction') {
+    return true;
+  }
+  const playing = current.item.direction;
+  return (
+    direction.kind === 'final' &&
+    !(playing.kind === 'final' && playing.thenStep === direction.step)
+  );
 }

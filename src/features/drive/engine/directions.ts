@@ -1,7 +1,5 @@
-import { MPS_PER_MPH } from '../../../shared/utils/units';
 import { PASSED_MARGIN_M } from './approach';
 import { getPlayingPrompt } from './audioQueue';
-import { getSpeedLimitMph } from './indexedRoute';
 import { isMoving } from './motion';
 import { findQueuedPrompt } from './promptQueue';
 import {
@@ -11,6 +9,7 @@ import {
   getLookaheadSpeedMps,
   getManeuverDistanceM,
   getNextManeuver,
+  getPlanningSpeedMps,
   getPreviousManeuver,
   getTimeToFinalS,
   isJunction,
@@ -22,8 +21,8 @@ import type { Approach, Direction, DriveState } from './types';
 const THEN_INTERVAL_S = 10;
 /** With less time than this, the final direction would cut an advance direction off. */
 const MIN_ADVANCE_TIME_S = 7;
-/** A driver who has just turned is about to speed up to this, or to the limit if it is lower. */
-const TOWN_SPEED_MPH = 30;
+/** A manoeuvre this close to the start is announced before anything else. */
+const IMMEDIATE_MANEUVER_DISTANCE_M = 20;
 /** Two advance directions closer than this sound like a repeat. */
 const MIN_ADVANCE_SPACING_M = 400;
 /** Leaves room for the manoeuvre-done prompt and its clearance. */
@@ -71,6 +70,7 @@ function scheduleFinal(state: DriveState): ScheduledDirection {
       kind: 'final',
       step,
       previousStep: getPreviousManeuver(state).step,
+      distanceM: getManeuverDistanceM(state),
       thenStep: isFollowingClose ? following.step : null,
     },
     dueInS: getTimeToFinalS(state, speedMps),
@@ -91,15 +91,6 @@ function scheduleRoundaboutExit(state: DriveState): ScheduledDirection | null {
     direction: { kind: 'roundabout_exit', step },
     dueInS: timeToExitS - ROUNDABOUT_EXIT_LEAD_S,
   };
-}
-
-function getPlanningSpeedMps(state: DriveState): number {
-  const limitMph =
-    getSpeedLimitMph(state.route, state.tracking.progressM) ?? TOWN_SPEED_MPH;
-  return Math.max(
-    getLookaheadSpeedMps(state),
-    Math.min(limitMph, TOWN_SPEED_MPH) * MPS_PER_MPH,
-  );
 }
 
 /**
@@ -157,7 +148,11 @@ function scheduleAdvance(state: DriveState): ScheduledDirection | null {
 
 function scheduleFollow(state: DriveState): ScheduledDirection | null {
   const { isFollowSpoken, startedAtMs } = state.approach;
-  if (isFollowSpoken || getDistanceToAdvanceM(state) < MIN_FOLLOW_DISTANCE_M) {
+  if (
+    isFollowSpoken ||
+    !isMoving(state.motion) ||
+    getDistanceToAdvanceM(state) < MIN_FOLLOW_DISTANCE_M
+  ) {
     return null;
   }
   return {
@@ -214,7 +209,12 @@ function isGuiding(state: DriveState): boolean {
 
 /** A driver who has not set off hears the start prompt before any direction. */
 function isHeldForStartPrompt(state: DriveState): boolean {
+  const isManeuverImmediate =
+    state.tracking.hasJoined &&
+    !state.approach.isFinalSpoken &&
+    getManeuverDistanceM(state) <= IMMEDIATE_MANEUVER_DISTANCE_M;
   return (
+    !isManeuverImmediate &&
     !isMoving(state.motion) &&
     !state.isMuted &&
     (getPlayingPrompt(state.audio)?.category === 'start' ||
@@ -251,7 +251,7 @@ export function getTimeToDirectionS(state: DriveState): number {
 }
 
 export function selectDueDirection(state: DriveState): Direction | null {
-  if (state.pendingDirection?.kind === 'arrival') {
+  if (state.pendingDirection?.kind === 'arrived') {
     return state.pendingDirection;
   }
   const { hasJoined, isDiverging } = state.tracking;

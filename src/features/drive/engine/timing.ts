@@ -19,6 +19,8 @@ export const EXIT_PROMPT_DISTANCE_M = 1.5 * METRES_PER_MILE;
 export const EXIT_PROMPT_EXPIRY_M = 0.5 * METRES_PER_MILE;
 
 const MIN_LOOKAHEAD_SPEED_MPS = 5;
+const TOWN_SPEED_MPH = 30;
+const TYPICAL_CLIP_DURATION_S = 6;
 const FINAL_LEAD_S = 6;
 const MIN_FINAL_DISTANCE_M = 50;
 const EXIT_FINAL_DISTANCE_M = 300 * METRES_PER_YARD;
@@ -31,6 +33,16 @@ const JUNCTION_PROMPT_LEAD_S = FINAL_LEAD_S + PROMPT_CLEARANCE_S + 1;
 
 export function getLookaheadSpeedMps({ motion }: DriveState): number {
   return Math.max(motion?.speedMps ?? 0, MIN_LOOKAHEAD_SPEED_MPS);
+}
+
+/** The speed that a driver who has just turned or set off is about to reach. */
+export function getPlanningSpeedMps(state: DriveState): number {
+  const limitMph =
+    getSpeedLimitMph(state.route, state.tracking.progressM) ?? TOWN_SPEED_MPH;
+  return Math.max(
+    getLookaheadSpeedMps(state),
+    Math.min(limitMph, TOWN_SPEED_MPH) * MPS_PER_MPH,
+  );
 }
 
 export function getNextManeuver({ route, approach }: DriveState): Maneuver {
@@ -131,6 +143,9 @@ export function isJunctionPromptTriggered(state: DriveState): boolean {
     state.coaching.promptedManeuverIndex < state.approach.maneuverIndex &&
     // Prompts to slow down make no sense to a driver who is standing still.
     isMoving(state.motion) &&
-    getManeuverDistanceM(state) <= getJunctionPromptDistanceM(state)
+    getManeuverDistanceM(state) <= getJunctionPromptDistanceM(state) &&
+    // Otherwise the driver speeds up and the final direction cuts the clip off.
+    getTimeToFinalS(state, getPlanningSpeedMps(state)) >=
+      TYPICAL_CLIP_DURATION_S
   );
 }

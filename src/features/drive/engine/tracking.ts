@@ -72,11 +72,14 @@ export function matchFix(
 function smoothProgressM(
   progressM: number,
   matchedM: number,
-  previous: Motion,
+  previous: Motion | null,
   motion: Motion,
 ): number {
   if (!isMoving(motion) && !isMoving(previous)) {
     return matchedM - progressM > MAX_STATIONARY_DRIFT_M ? matchedM : progressM;
+  }
+  if (!previous) {
+    return matchedM;
   }
   const predictedM = progressM + estimateTravelM(previous, motion);
   const errorM = matchedM - predictedM;
@@ -154,10 +157,12 @@ export function trackFix(
 
   switch (classifyDeviation(tracking, motion, projection)) {
     case 'on_route': {
-      const offsetM =
-        previous && hasJoined
-          ? smoothProgressM(progressM, projection.offsetM, previous, motion)
-          : projection.offsetM;
+      const offsetM = smoothProgressM(
+        progressM,
+        projection.offsetM,
+        hasJoined ? previous : null,
+        motion,
+      );
       return moveToOffset(line, tracking, Math.max(progressM, offsetM));
     }
     case 'diverging':

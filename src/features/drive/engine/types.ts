@@ -14,9 +14,15 @@ export type Direction =
   | { kind: 'join_route'; step: Step }
   | { kind: 'follow'; step: Step; distanceM: number }
   | { kind: 'advance'; step: Step; previousStep: Step; distanceM: number }
-  | { kind: 'final'; step: Step; previousStep: Step; thenStep: Step | null }
+  | {
+      kind: 'final';
+      step: Step;
+      previousStep: Step;
+      distanceM: number;
+      thenStep: Step | null;
+    }
   | { kind: 'roundabout_exit'; step: Step }
-  | { kind: 'arrival' }
+  | { kind: 'arrived' }
   | { kind: 'notice'; notice: Notice };
 
 /** A recorded clip. The controller chooses the voice and the wording. */
@@ -135,7 +141,7 @@ export interface DriveState {
   isGpsLost: boolean;
   lastGpsNoticeAtMs: number | null;
   /** Spoken once the channel is free. */
-  pendingDirection: Extract<Direction, { kind: 'arrival' | 'notice' }> | null;
+  pendingDirection: Extract<Direction, { kind: 'arrived' | 'notice' }> | null;
   motion: Motion | null;
   /** Consecutive fixes that agree with each other but not with `motion`. */
   outliers: { fix: LocationFix; count: number } | null;

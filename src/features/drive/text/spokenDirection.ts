@@ -11,7 +11,11 @@ import {
 import { formatSpokenName, formatSpokenRoadRef } from './spokenRoadNames';
 
 /** At 150 words a minute, this fits the 8 s before the prompt that follows an advance direction. */
-const MAX_WORD_COUNT = 18;
+const MAX_ADVANCE_WORD_COUNT = 18;
+/** Ends at about the junction, 6 s on. */
+const MAX_FINAL_WORD_COUNT = 16;
+/** A motorway exit's final direction is too early to mean "here" beyond this distance. */
+const MAX_UNSTATED_DISTANCE_M = 200;
 
 type Advance = Extract<Direction, { kind: 'advance' }>;
 type Final = Extract<Direction, { kind: 'final' }>;
@@ -70,6 +74,9 @@ function appendRoad(action: string, step: Step, previousStep?: Step): string {
   const isSameRoad = previousStep && road === formatRoad(previousStep);
   if (!road || (isSlipRoad && isSameRoad)) {
     return action;
+  }
+  if (isSlipRoad) {
+    return i18n.t('directions.spoken.forRoad', { action, road });
   }
   return isSameRoad && step.maneuver !== 'merge'
     ? i18n.t('directions.spoken.toStayOn', { action, road })
@@ -137,29 +144,52 @@ function formatLaneHint({ lanes }: Step): string | null {
     : i18n.t('directions.spoken.lanes.two', { side });
 }
 
-/** Returns the first of `wordings` that is short enough, else `fallback`. */
-function chooseWording(wordings: string[], fallback: string): string {
-  return (
-    wordings.find(text => text.split(' ').length <= MAX_WORD_COUNT) ?? fallback
-  );
+function chooseWording(
+  full: string,
+  brief: string,
+  maxWordCount: number,
+): string {
+  return full.split(' ').length <= maxWordCount ? full : brief;
+}
+
+function prependDistance(instruction: string, distanceM: number): string {
+  return i18n.t('directions.spoken.inDistance', {
+    distance: formatSpokenDistance(distanceM),
+    instruction,
+  });
 }
 
 function formatAdvance({ step, previousStep, distanceM }: Advance): string {
-  const distance = formatSpokenDistance(distanceM);
-  const formatAtDistance = (instruction: string) =>
-    formatSentence(
-      i18n.t('directions.spoken.inDistance', { distance, instruction }),
-    );
-  const full = formatAtDistance(formatManeuverWithRoad(step, previousStep));
-  const brief = formatAtDistance(formatManeuver(step));
+  // A lane hint is never dropped: it is worth more than the prompt that it may delay.
   const laneHint = formatLaneHint(step);
-  // A lane is worth more to a nervous driver than the junction prompt that it may displace.
-  return laneHint
-    ? chooseWording([`${full} ${laneHint}`], `${brief} ${laneHint}`)
-    : chooseWording([full], brief);
+  const complete = (instruction: string) => {
+    const sentence = formatSentence(prependDistance(instruction, distanceM));
+    return laneHint ? `${sentence} ${laneHint}` : sentence;
+  };
+  return chooseWording(
+    complete(formatManeuverWithRoad(step, previousStep)),
+    complete(formatManeuver(step)),
+    MAX_ADVANCE_WORD_COUNT,
+  );
 }
 
-function formatFinal({ step, previousStep, thenStep }: Final): string {
+function formatThenManeuver(step: Step, thenStep: Step): string {
+  const action = formatBareAction(thenStep);
+  if (step.roundabout && thenStep.maneuver === 'mini_roundabout') {
+    return i18n.t('directions.spoken.atNextMiniRoundabout', { action });
+  }
+  if (step.roundabout && thenStep.maneuver === 'roundabout') {
+    return i18n.t('directions.spoken.atNextRoundabout', { action });
+  }
+  return formatManeuver(thenStep);
+}
+
+function formatFinal({
+  step,
+  previousStep,
+  distanceM,
+  thenStep,
+}: Final): string {
   if (step.maneuver === 'arrive') {
     const side = formatSide(step);
     return formatSentence(
@@ -168,18 +198,20 @@ function formatFinal({ step, previousStep, thenStep }: Final): string {
         : i18n.t('directions.spoken.arriveAhead'),
     );
   }
-  const appendThen = (first: string) =>
-    formatSentence(
-      thenStep
-        ? i18n.t('directions.spoken.then', {
-            first,
-            second: formatManeuver(thenStep),
-          })
-        : first,
+  const complete = (instruction: string) => {
+    const first =
+      step.maneuver === 'motorway_exit' && distanceM > MAX_UNSTATED_DISTANCE_M
+        ? prependDistance(instruction, distanceM)
+        : instruction;
+    const second = thenStep && formatThenManeuver(step, thenStep);
+    return formatSentence(
+      second ? i18n.t('directions.spoken.then', { first, second }) : first,
     );
+  };
   return chooseWording(
-    [appendThen(formatManeuverWithRoad(step, previousStep))],
-    appendThen(formatManeuver(step)),
+    complete(formatManeuverWithRoad(step, previousStep)),
+    complete(formatManeuver(step)),
+    MAX_FINAL_WORD_COUNT,
   );
 }
 
@@ -208,7 +240,7 @@ export function formatSpokenDirection(direction: Direction): string {
       return formatSentence(
         appendRoad(i18n.t('directions.spoken.leaveRoundabout'), direction.step),
       );
-    case 'arrival':
+    case 'arrived':
       return i18n.t('directions.spoken.arrived');
     case 'notice':
       return i18n.t(`directions.spoken.notice.${direction.notice}`);
