@@ -29,7 +29,7 @@ class SegmentFlag(IntEnum):
     LIT = 1 << 5
     BUILT_UP = 1 << 6
     UNPAVED = 1 << 7
-    PRIVATE = 1 << 8  # Includes access for residents, customers or deliveries only.
+    PRIVATE = 1 << 8  # Includes access for residents or customers only, and timed closures.
     FORD = 1 << 9
     DRIVEWAY = 1 << 10  # Includes parking aisles, alleys and drive-throughs.
 

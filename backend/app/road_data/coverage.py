@@ -5,7 +5,6 @@ import heapq
 import numpy as np
 
 from app.geo import Point
-from app.road_data.codes import RoadRank, SegmentFlag
 from app.road_data.graph import RoadGraph
 from app.road_data.osm_reader import Settlement
 from app.road_data.spatial_index import find_road_positions
@@ -18,11 +17,7 @@ SETTLEMENT_RADIUS_M = 1_000
 def find_coverage(graph: RoadGraph, settlements: list[Settlement]) -> Coverage:
     """Return a public street in the largest settlement, or else in the largest component."""
     segments, labels = graph.segments, graph.components.label
-    is_street = (
-        (segments.rank > RoadRank.SERVICE)
-        & (segments.rank < RoadRank.MOTORWAY)
-        & (segments.flags & SegmentFlag.PRIVATE == 0)
-    )
+    is_street = segments.find_public_streets()
     candidates = []
     for settlement in heapq.nlargest(CANDIDATE_SETTLEMENT_COUNT, settlements):
         nearby = find_road_positions(graph, settlement.lat, settlement.lng, SETTLEMENT_RADIUS_M)

@@ -12,7 +12,7 @@ from typing import Any, Self, get_type_hints
 import numpy as np
 from numpy.typing import NDArray
 
-from app.road_data.codes import NO_TEXT
+from app.road_data.codes import NO_TEXT, RoadRank, SegmentFlag
 from app.road_data.geometry import (
     BoolArray,
     FloatArray,
@@ -61,6 +61,11 @@ class Segments:
     length_m: FloatArray
     duration_s: FloatArray  # Off-peak.
     congestion_factor: FloatArray  # Multiplies `duration_s` in a peak period.
+
+    def find_public_streets(self) -> BoolArray:
+        """Return which segments a trip would ordinarily start or end on."""
+        is_street: BoolArray = (self.rank > RoadRank.SERVICE) & (self.rank < RoadRank.MOTORWAY)
+        return is_street & (self.flags & SegmentFlag.PRIVATE == 0)
 
 
 @dataclass(frozen=True)
@@ -171,13 +176,13 @@ class RoadGraph:
 
     def get_reverse_segment(self, segment: int) -> int:
         """Return the same edge in the other direction, or NO_SEGMENT on a one-way road."""
-        column = int(self.segments.is_forward[segment])
-        return int(self.edges.segments[self.segments.edge[segment], column])
+        column = int(self.segments.is_forward.item(segment))
+        return self.edges.segments.item(self.segments.edge.item(segment), column)
 
     def get_segment_geometry(self, segment: int) -> tuple[FloatArray, FloatArray]:
         """Return the coordinates in driving order and their distances from the segment's start."""
-        edge = self.segments.edge[segment]
-        points = slice(self.edges.point_offsets[edge], self.edges.point_offsets[edge + 1])
+        edge, offsets = self.segments.edge.item(segment), self.edges.point_offsets
+        points = slice(offsets.item(edge), offsets.item(edge + 1))
         coordinates = self.edges.coordinates[points]
         distances_m = self.edges.point_distances_m[points]
         if self.segments.is_forward[segment]:

@@ -20,11 +20,12 @@ from app.road_data.manifest import FORMAT_VERSION, Manifest, describe_sources
 from app.road_data.osm_reader import read_extracts
 from app.road_data.osrm_datasets import build_datasets
 from app.road_data.weights import DATASETS
+from app.routing.calibration import calibrate_detour_tolerance
 from app.search.indexing import build_search_index, delete_search_indexes
 
 type StageReporter = Callable[[str], None]
 
-STAGE_COUNT = 5 + len(DATASETS)
+STAGE_COUNT = 6 + len(DATASETS)
 
 
 def _ignore_stage(description: str) -> None:
@@ -109,7 +110,9 @@ def build_version(
 
     build_datasets(graph, version_directory, report_stage)
     manifest.save(version_directory)
-    store.load_road_data(version_directory)
+    report_stage("Calibrating detours on sample trips")
+    tolerance = calibrate_detour_tolerance(store.load_road_data(version_directory))
+    manifest.model_copy(update={"detour_tolerance": tolerance}).save(version_directory)
 
 
 def switch_version(directory: Path, version_id: str) -> None:

@@ -1,6 +1,6 @@
 """Decides whether one turn is announced, and as what."""
 
-from app.road_data.codes import DirectionCode, ManeuverCode, RoadRank, SegmentFlag
+from app.road_data.codes import DirectionCode, ManeuverCode, RoadRank
 from app.road_data.junctions import MAX_MERGE_ANGLE_DEG, MIN_TURN_ANGLE_DEG, Arm, Junction
 
 type Maneuver = tuple[ManeuverCode, DirectionCode]
@@ -38,10 +38,7 @@ def count_roundabout_exits(junction: Junction, source: Arm, target: Arm) -> int:
         return 0
     angle_deg = source.compute_angle_deg(target)
     passed_count = sum(
-        arm.has_outbound
-        and not arm.is_ring
-        and not (arm.rank == RoadRank.SERVICE and arm.flags & SegmentFlag.PRIVATE)
-        and source.compute_angle_deg(arm) < angle_deg
+        arm.has_outbound and not arm.is_ring and source.compute_angle_deg(arm) < angle_deg
         for arm in junction.list_other_arms(source, target)
     )
     return passed_count + (not target.is_ring)
@@ -92,10 +89,13 @@ def _classify_turn(junction: Junction, source: Arm, target: Arm) -> Maneuver:
     if is_ahead:
         if rivals:
             return ManeuverCode.FORK, _get_side(source, target, rivals)
-        if junction.is_major and not is_through and source.importance < target.importance:
+        if not junction.is_major or is_through:
+            return SILENT
+        if source.importance < target.importance:
             return ManeuverCode.TURN, direction
-        if junction.is_major and not is_through and source.importance > target.importance:
-            main_road = [arm for arm in streets if arm in junction.priority_arms]
+        # Carrying straight on leaves the main road where that bends away.
+        main_road = [arm for arm in streets if arm in junction.priority_arms and arm.has_outbound]
+        if main_road and source.importance > target.importance:
             return ManeuverCode.FORK, _get_side(source, target, main_road)
         return SILENT
     is_dominant = is_through and all(arm.importance < target.importance for arm in streets)
@@ -120,7 +120,7 @@ def _is_rival(source: Arm, target: Arm, branch: Arm, is_through: bool) -> bool:
     )
     if is_through and is_lesser_road:
         return extra_angle_deg < -MIN_DISTINCT_ANGLE_DEG and not branch.is_link
-    return extra_angle_deg < MIN_DISTINCT_ANGLE_DEG or branch.importance > target.importance
+    return extra_angle_deg < MIN_DISTINCT_ANGLE_DEG or branch.rank > target.rank
 
 
 def _get_side(source: Arm, target: Arm, branches: list[Arm]) -> DirectionCode:

@@ -10,7 +10,7 @@ from pydantic import BaseModel
 from app.routing.schemas import Coverage
 
 # Increase this when the arrays, their classification or the weights change.
-FORMAT_VERSION = 1
+FORMAT_VERSION = 3
 MANIFEST_NAME = "manifest.json"
 
 
@@ -24,6 +24,7 @@ class Manifest(BaseModel):
     sources: list[SourceFile]
     coverage: Coverage
     road_length_km: int
+    detour_tolerance: float = 1.0
 
     @classmethod
     def load(cls, version_directory: Path) -> Self:

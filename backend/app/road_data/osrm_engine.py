@@ -58,7 +58,8 @@ class OsrmEngine:
                 return None
             raise
         # A negative or out-of-range index into an OSRM array aborts the interpreter.
-        return np.fromiter(result["routes"][0]["legs"][0]["annotation"]["nodes"], dtype=np.int64)
+        nodes = result["routes"][0]["legs"][0]["annotation"]["nodes"]
+        return np.fromiter(nodes, dtype=np.float64, count=len(nodes)).astype(np.int64)
 
 
 def load_osrm(dataset_path: Path) -> osrm.OSRM:

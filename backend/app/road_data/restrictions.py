@@ -31,6 +31,7 @@ def apply_restrictions(
             else:
                 first_segment = int(turns.from_segment[turn_indexes[0]])
                 sequences.add((first_segment, *turns.to_segment[turn_indexes].tolist()))
+    _allow_forced_u_turns(segments, turns)
     sequences.update(_mark_two_step_u_turns(segments, turns))
     return _pack_sequences(sequences)
 
@@ -85,6 +86,13 @@ class _RestrictionResolver:
 
     def _list_turns(self, segment: int) -> range:
         return range(self._turns.offsets[segment], self._turns.offsets[segment + 1])
+
+
+def _allow_forced_u_turns(segments: Segments, turns: Turns) -> None:
+    """A road whose every exit is forbidden is a dead end, where a driver has to turn round."""
+    exit_counts = np.bincount(turns.from_segment[turns.is_legal], minlength=len(segments.edge))
+    is_reversal = segments.edge[turns.from_segment] == segments.edge[turns.to_segment]
+    turns.is_legal[is_reversal & (exit_counts[turns.from_segment] == 0)] = True
 
 
 def _mark_two_step_u_turns(segments: Segments, turns: Turns) -> Iterator[SegmentSequence]:

@@ -26,8 +26,8 @@ class RoadPosition(NamedTuple):
 
     segment: int
     offset_m: float  # From the segment's start.
-    distance_m: float  # From the query point.
-    bearing_deg: float  # Of travel.
+    distance_m: float = 0  # From the query point.
+    bearing_deg: float = 0  # Of travel.
 
 
 def build_grid(edges: Edges) -> Grid:

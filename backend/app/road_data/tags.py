@@ -52,6 +52,10 @@ METRIC_LIMITS_MPH = {"32": 20, "48": 30, "64": 40, "96": 60, "97": 60, "112": 70
 MPH_PATTERN = re.compile(r"([1-9][0-9]?)\s*mph")
 METERS_PATTERN = re.compile(r"([0-9]{1,3}(?:[.,][0-9]+)?)\s*m?")
 FEET_PATTERN = re.compile(r"([0-9]{1,3})\s*(?:'|ft)\s*(?:([0-9]{1,2})\s*(?:\"|in))?")
+# A recurring closure names a time of day. One that also names a year is a record of roadworks.
+TIMED_CLOSURE_PATTERN = re.compile(
+    r"(?:no|private|destination|permit|delivery)\s*@(?![^@]*20[0-9]{2})[^@]*[0-9]:[0-9]{2}"
+)
 UK_REF_PATTERN = re.compile(r"[ABM][0-9]{1,4}(?:\(M\))?")
 
 
@@ -90,7 +94,7 @@ def parse_segment_flags(tags: Tags, direction: Direction, is_one_way: bool) -> i
         SegmentFlag.DUAL_CARRIAGEWAY: is_one_way and has_dual_tag,
         SegmentFlag.LIT: tags.get("lit", "no") not in ("no", "disused"),
         SegmentFlag.UNPAVED: tags.get("surface") in UNPAVED_SURFACES,
-        SegmentFlag.PRIVATE: _get_access(tags, direction) == "private",
+        SegmentFlag.PRIVATE: _get_access(tags, direction) == "private" or _has_timed_closure(tags),
         SegmentFlag.FORD: tags.get("ford", "no") != "no",
         SegmentFlag.DRIVEWAY: tags.get("service") in DRIVEWAY_SERVICES,
     }
@@ -157,6 +161,12 @@ def _get_access(tags: Tags, direction: Direction | None = None) -> str | None:
                 return "yes"
             return "private" if values & PRIVATE_ACCESS else "no"
     return None
+
+
+def _has_timed_closure(tags: Tags) -> bool:
+    """Whether cars are barred at some hours, as at a bus gate or on a school street."""
+    values = (tags.get(f"{mode}:conditional") for mode in (*CAR_MODES, "access"))
+    return any(TIMED_CLOSURE_PATTERN.search(value) for value in values if value)
 
 
 def _is_blocking_barrier(tags: Tags) -> bool:

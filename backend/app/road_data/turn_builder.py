@@ -25,18 +25,17 @@ U_TURN_DURATION_S = 20.0
 def build_turns(
     topology: Topology, edge_segments: IndexArray, nodes: Nodes, segments: Segments
 ) -> Turns:
-    """Every turn is legal here except through a barrier and a U-turn where the road continues."""
+    """Until `apply_restrictions` runs, every turn is legal but a reversal or one at a barrier."""
     values = array("i")
     for junction in _iterate_junctions(topology, edge_segments, nodes):
         targets = [arm for arm in junction.arms if arm.has_outbound]
         for source in (arm for arm in junction.arms if arm.has_inbound):
             for target in targets:
-                is_dead_end = junction.is_barrier or targets == [source]
                 values.extend(
                     (
                         source.inbound_segment,
                         target.outbound_segment,
-                        (source is target) == is_dead_end,
+                        source is not target and not junction.is_barrier,
                         round(source.compute_angle_deg(target)),
                         classify_stress(junction, source, target),
                         *classify_maneuver(junction, source, target),

@@ -1,16 +1,17 @@
-"""Keeps the low-stress path within the limit on extra time."""
+"""Decides which of the low-stress path's detours are worth their time on this trip."""
 
 from dataclasses import dataclass
 from itertools import pairwise
 
 import numpy as np
 
-from app.road_data.geometry import FloatArray
 from app.routing.path import RoadPath
 from app.routing.stress_events import list_stress_events
 
-MAX_EXTRA_TIME_RATIO = 0.5
-MIN_EXTRA_TIME_ALLOWANCE_S = 300
+# Each pair is a share of the fastest duration and a fixed time. The greater applies.
+MAX_EXTRA_TIME_RATIO, MAX_EXTRA_TIME_S = 0.5, 300
+EVENT_VALUE_RATIO, EVENT_VALUE_S = 0.3, 150
+NEGLIGIBLE_EXTRA_TIME_S = 60
 # Durations are rounded in the response, and the limit must hold for the rounded values.
 ROUNDING_MARGIN_S = 2
 
@@ -22,34 +23,62 @@ class Detour:
     fastest: slice
     low_stress: slice
     extra_time_s: float
-    avoided_event_count: int
+    benefit_s: float
 
 
-def limit_extra_time(low_stress: RoadPath, fastest: RoadPath, is_peak_period: bool) -> RoadPath:
-    """Return `fastest` with as many of the detours of `low_stress` as the allowance pays for.
+@dataclass(frozen=True)
+class RunningCosts:
+    """The totals before each position of a path, then for the whole path."""
 
-    Taking detours one by one keeps most of the benefit on a trip where all of them are too slow.
+    duration_s: list[float]
+    stress_s: list[float]
+
+    def sum_range(self, start: int, end: int) -> tuple[float, float]:
+        return self.duration_s[end] - self.duration_s[start], self.stress_s[end] - self.stress_s[
+            start
+        ]
+
+
+def limit_extra_time(
+    low_stress: RoadPath, fastest: RoadPath, is_peak_period: bool, tolerance: float
+) -> RoadPath:
+    """Return `low_stress`, or else `fastest` with those of its detours that pay for themselves.
+
+    The dataset has one weight for an event, but minutes matter more on a short trip than on a long
+    one. Choosing detours one by one keeps most of the benefit where all of them are too slow.
+    `tolerance`, at most 1, scales both the limit and the value of an event.
     """
+    if np.array_equal(low_stress.segments, fastest.segments):
+        return low_stress
     fastest_s = fastest.compute_duration_s(is_peak_period)
-    allowance_s = max(MAX_EXTRA_TIME_RATIO * fastest_s, MIN_EXTRA_TIME_ALLOWANCE_S)
-    allowance_s -= ROUNDING_MARGIN_S
-    if low_stress.compute_duration_s(is_peak_period) <= fastest_s + allowance_s:
+    extra_time_s = low_stress.compute_duration_s(is_peak_period) - fastest_s
+    if extra_time_s <= tolerance * NEGLIGIBLE_EXTRA_TIME_S:
+        return low_stress
+    limit_s = max(MAX_EXTRA_TIME_RATIO * fastest_s, MAX_EXTRA_TIME_S) - ROUNDING_MARGIN_S
+    allowance_s = tolerance * limit_s
+    event_value_s = tolerance * max(EVENT_VALUE_RATIO * fastest_s, EVENT_VALUE_S)
+    totals, fastest_totals = (
+        _accumulate_costs(path, is_peak_period, event_value_s) for path in (low_stress, fastest)
+    )
+    if extra_time_s <= min(allowance_s, fastest_totals.stress_s[-1] - totals.stress_s[-1]):
         return low_stress
 
-    detours = _list_detours(low_stress, fastest, is_peak_period)
-    useful_detours = (detour for detour in detours if detour.avoided_event_count > 0)
+    detours = _list_detours(low_stress, fastest, totals, fastest_totals)
+    worthwhile = [detour for detour in detours if detour.extra_time_s <= detour.benefit_s]
     chosen: list[Detour] = []
     path = fastest
-    for detour in sorted(useful_detours, key=lambda d: d.extra_time_s / d.avoided_event_count):
+    for detour in sorted(worthwhile, key=lambda d: d.extra_time_s / max(d.benefit_s, 1)):
         candidate = _splice_detours(low_stress, fastest, [*chosen, detour])
-        extra_time_s = candidate.compute_duration_s(is_peak_period) - fastest_s
-        if extra_time_s <= allowance_s and candidate.is_legal():
+        is_affordable = candidate.compute_duration_s(is_peak_period) <= fastest_s + allowance_s
+        if is_affordable and candidate.is_legal():
             chosen.append(detour)
             path = candidate
     return path
 
 
-def _list_detours(low_stress: RoadPath, fastest: RoadPath, is_peak_period: bool) -> list[Detour]:
+def _list_detours(
+    low_stress: RoadPath, fastest: RoadPath, totals: RunningCosts, fastest_totals: RunningCosts
+) -> list[Detour]:
     fastest_positions = {segment: index for index, segment in enumerate(fastest.segments.tolist())}
     shared = [(-1, -1)]
     for position, segment in enumerate(low_stress.segments.tolist()):
@@ -57,25 +86,26 @@ def _list_detours(low_stress: RoadPath, fastest: RoadPath, is_peak_period: bool)
             shared.append((fastest_positions[segment], position))
     shared.append((len(fastest.segments), len(low_stress.segments)))
 
-    fastest_costs, low_stress_costs = (
-        _compute_costs(path, is_peak_period) for path in (fastest, low_stress)
-    )
     detours = []
     for (fastest_start, start), (fastest_end, end) in pairwise(shared):
         if fastest_end - fastest_start > 1 or end - start > 1:
-            extra_time_s, extra_event_count = low_stress_costs[max(start, 0) : end].sum(
-                axis=0
-            ) - fastest_costs[max(fastest_start, 0) : fastest_end].sum(axis=0)
+            # The shared segment before a detour carries the turn into it.
+            duration_s, stress_s = totals.sum_range(max(start, 0), end)
+            fastest_s, fastest_stress_s = fastest_totals.sum_range(
+                max(fastest_start, 0), fastest_end
+            )
             ranges = (slice(fastest_start + 1, fastest_end), slice(start + 1, end))
-            detours.append(Detour(*ranges, extra_time_s, -round(extra_event_count)))
+            detours.append(Detour(*ranges, duration_s - fastest_s, fastest_stress_s - stress_s))
     return detours
 
 
-def _compute_costs(path: RoadPath, is_peak_period: bool) -> FloatArray:
-    """Return rows of duration and event count, for each segment with the turn at its end."""
-    turns = np.array([event.position - 1 for event in list_stress_events(path)], dtype=np.int64)
-    event_counts = np.bincount(turns, minlength=len(path.segments))
-    return np.column_stack((path.compute_durations_s(is_peak_period), event_counts))
+def _accumulate_costs(path: RoadPath, is_peak_period: bool, event_value_s: float) -> RunningCosts:
+    """Stress is the value of the events, plus the time spent on single-track roads."""
+    durations_s = path.get_durations_s(is_peak_period)
+    stress_s = durations_s * path.is_single_track
+    for event in list_stress_events(path):
+        stress_s[event.position - 1] += event_value_s
+    return RunningCosts([0, *durations_s.cumsum().tolist()], [0, *stress_s.cumsum().tolist()])
 
 
 def _splice_detours(low_stress: RoadPath, fastest: RoadPath, detours: list[Detour]) -> RoadPath:

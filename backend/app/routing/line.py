@@ -17,7 +17,7 @@ class Line:
 
     def get_location(self, position: int) -> Point:
         lat, lng = self.coordinates[self.indexes[position]].tolist()
-        return Point(lat=round(lat, 6), lng=round(lng, 6))
+        return Point(lat=lat, lng=lng)
 
     def compute_bearings_deg(self, *spans_m: tuple[float, float]) -> list[float]:
         """Return the bearing of each chord, given as two distances along the line."""
@@ -41,7 +41,7 @@ def trace_line(path: RoadPath) -> Line:
     ends_m = np.array([0, path.distances_m[-1]])
     first = min(int(distances_m.searchsorted(0, side="right")), len(distances_m) - 1) - 1
     last = min(max(int(distances_m.searchsorted(ends_m[1])), first + 1), len(distances_m) - 1)
-    coordinates[[first, last]] = interpolate_coordinates(coordinates, distances_m, ends_m)
+    coordinates[[first, last]] = interpolate_coordinates(coordinates, distances_m, ends_m).round(6)
     distances_m[[first, last]] = ends_m
     node_indexes = np.flatnonzero(~is_new) - np.arange(1, len(path.segments)) - first
     return Line(

@@ -5,7 +5,7 @@ from functools import cached_property
 
 import numpy as np
 
-from app.road_data.codes import RoadRank
+from app.road_data.codes import RoadRank, SegmentFlag
 from app.road_data.geometry import BoolArray, FloatArray, IndexArray
 from app.road_data.graph import RoadGraph
 
@@ -44,19 +44,18 @@ class RoadPath:
         is_motorway: BoolArray = self.graph.segments.rank[self.segments] == RoadRank.MOTORWAY
         return is_motorway
 
-    def compute_durations_s(self, is_peak_period: bool) -> FloatArray:
+    @cached_property
+    def is_single_track(self) -> BoolArray:
+        flags = self.graph.segments.flags[self.segments]
+        is_single_track: BoolArray = flags & SegmentFlag.SINGLE_TRACK != 0
+        return is_single_track
+
+    def get_durations_s(self, is_peak_period: bool) -> FloatArray:
         """Return the time on each segment, including the turn at its end."""
-        table = self.graph.segments
-        durations_s = (
-            table.duration_s[self.segments] * self.lengths_m / table.length_m[self.segments]
-        )
-        if is_peak_period:
-            durations_s *= table.congestion_factor[self.segments]
-        durations_s[:-1] += self.graph.turns.duration_s[self.turns]
-        return durations_s
+        return self._peak_durations_s if is_peak_period else self._off_peak_durations_s
 
     def compute_duration_s(self, is_peak_period: bool) -> float:
-        return float(self.compute_durations_s(is_peak_period).sum())
+        return float(self.get_durations_s(is_peak_period).sum())
 
     def is_legal(self) -> bool:
         return bool(self.graph.turns.is_legal[self.turns].all()) and not (
@@ -67,3 +66,18 @@ class RoadPath:
         """Return this path reached by `segments`, starting at `start_offset_m` along the first."""
         joined = np.array([*segments, *self.segments], dtype=self.segments.dtype)
         return RoadPath(self.graph, joined, start_offset_m, self.end_offset_m)
+
+    @cached_property
+    def _off_peak_durations_s(self) -> FloatArray:
+        return self._compute_durations_s(1.0)
+
+    @cached_property
+    def _peak_durations_s(self) -> FloatArray:
+        return self._compute_durations_s(self.graph.segments.congestion_factor[self.segments])
+
+    def _compute_durations_s(self, congestion_factors: FloatArray | float) -> FloatArray:
+        table = self.graph.segments
+        driven_fractions = self.lengths_m / table.length_m[self.segments]
+        durations_s = table.duration_s[self.segments] * driven_fractions * congestion_factors
+        durations_s[:-1] += self.graph.turns.duration_s[self.turns]
+        return durations_s

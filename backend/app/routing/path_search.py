@@ -84,15 +84,15 @@ def _find_direct_path(
 def _create_waypoint(graph: RoadGraph, position: RoadPosition, is_directed: bool) -> Waypoint:
     coordinates, distances_m = graph.get_segment_geometry(position.segment)
     index = min(max(int(distances_m.searchsorted(position.offset_m)), 1), len(distances_m) - 1)
-    if distances_m[index] - distances_m[index - 1] < WAYPOINT_MARGIN_M:
+    if distances_m.item(index) - distances_m.item(index - 1) < WAYPOINT_MARGIN_M:
         # At the precision of the coordinates, a very short piece has no reliable bearing.
         index = int(np.diff(distances_m).argmax()) + 1
     start_m, end_m = distances_m[index - 1 : index + 1].tolist()
     margin = min(WAYPOINT_MARGIN_M / (end_m - start_m), 0.5)
     fraction = min(max((position.offset_m - start_m) / (end_m - start_m), margin), 1 - margin)
-    start, end = coordinates[index - 1], coordinates[index]
-    lat, lng = (start + (end - start) * fraction).tolist()
-    return Waypoint(lat, lng, float(compute_bearings_deg(start, end)) if is_directed else None)
+    piece = coordinates[index - 1 : index + 1]
+    lat, lng = (start + (end - start) * fraction for start, end in piece.T.tolist())
+    return Waypoint(lat, lng, float(compute_bearings_deg(*piece)) if is_directed else None)
 
 
 def _is_connected(graph: RoadGraph, segments: IndexArray) -> bool:

@@ -6,7 +6,7 @@ from itertools import islice
 
 import numpy as np
 
-from app.road_data.codes import ManeuverCode, RoadRank, StressFlag
+from app.road_data.codes import ManeuverCode, RoadRank, SegmentFlag, StressFlag
 from app.road_data.graph import RoadGraph
 from app.road_data.spatial_index import RoadPosition
 from app.routing.path import RoadPath
@@ -28,9 +28,10 @@ def find_onward_path(
     lead = list_committed_segments(graph, origin, speed_mps)
     if search.excludes_motorways:
         is_motorway = graph.segments.rank[lead] == RoadRank.MOTORWAY
-        if is_motorway[0]:
-            return _leave_motorway(search, origin, lead, destination) or _leave_motorway(
-                search, origin, lead[:1], destination
+        if entry := _find_forced_motorway_entry(graph, origin.segment):
+            committed = max(lead, entry, key=len)
+            return _leave_motorway(search, origin, committed, destination) or _leave_motorway(
+                search, origin, entry, destination
             )
         lead = lead[: int(is_motorway.argmax())] if is_motorway.any() else lead
     path = _continue_path(search, origin, lead, destination)
@@ -77,12 +78,25 @@ def _continue_path(
         end_offset_m = get_offset_m(graph, destination, segment)
         if end_offset_m is not None and (position > 0 or end_offset_m >= origin.offset_m):
             return RoadPath(graph, np.array(lead[: position + 1]), origin.offset_m, end_offset_m)
-    start = RoadPosition(lead[-1], graph.segments.length_m.item(lead[-1]) / 2, 0, 0)
+    start = RoadPosition(lead[-1], graph.segments.length_m.item(lead[-1]) / 2)
     rest = search.find_path(start, destination, is_directed=True)
     if rest is None:
         return None
     path = rest.prepend_segments(lead[:-1], origin.offset_m)
     return path if path.is_legal() else None
+
+
+def _find_forced_motorway_entry(graph: RoadGraph, segment: int) -> list[int]:
+    """Return the run from `segment` onto a motorway if the driver has no other way, else []."""
+    segments = [segment]
+    while graph.segments.rank[segments[-1]] != RoadRank.MOTORWAY:
+        turns = graph.list_legal_turns(segments[-1])
+        if len(turns) != 1 or not graph.segments.flags[segments[-1]] & SegmentFlag.ONE_WAY:
+            return []
+        if (target := graph.turns.to_segment.item(turns[0])) in segments:
+            return []
+        segments.append(target)
+    return segments
 
 
 def _leave_motorway(
@@ -106,7 +120,8 @@ def _leave_motorway(
 def _iterate_motorway_exits(graph: RoadGraph, lead: list[int]) -> Iterator[tuple[float, list[int]]]:
     """Yield, nearest first, each extension of `lead` that ends on its first other road."""
     is_motorway = graph.segments.rank[lead] == RoadRank.MOTORWAY
-    queue = [(0.0, lead if is_motorway.all() else lead[: int(is_motorway.argmin()) + 1])]
+    exit_positions = np.flatnonzero(is_motorway[:-1] & ~is_motorway[1:]) + 1
+    queue = [(0.0, lead[: exit_positions[0] + 1] if len(exit_positions) else lead)]
     visited: set[int] = set()
     while queue:
         distance_m, segments = heapq.heappop(queue)

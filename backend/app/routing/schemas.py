@@ -4,12 +4,23 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
 
-from pydantic import AwareDatetime, BaseModel, Field
+from pydantic import AfterValidator, AwareDatetime, BaseModel, Field
 
 from app.geo import Point
 
 HeadingDegrees = Annotated[float, Field(ge=0, le=360, allow_inf_nan=False)]
 SpeedMps = Annotated[float, Field(ge=0, le=100, allow_inf_nan=False)]
+DEPARTURE_YEARS = range(1970, 2200)
+
+
+def validate_departure_time(departure_time: datetime) -> datetime:
+    """Refuse the years at which converting the time zone or adding a duration overflows."""
+    if departure_time.year not in DEPARTURE_YEARS:
+        raise ValueError(f"year must be from {DEPARTURE_YEARS[0]} to {DEPARTURE_YEARS[-1]}")
+    return departure_time
+
+
+DepartureTime = Annotated[AwareDatetime, AfterValidator(validate_departure_time)]
 
 
 class RoutePreference(StrEnum):
@@ -142,7 +153,7 @@ class RouteRequest(BaseModel):
     route_preference: RoutePreference = RoutePreference.LOW_STRESS
     heading_deg: HeadingDegrees | None = Field(default=None, description="Set on a reroute.")
     speed_mps: SpeedMps | None = Field(default=None, description="Set on a reroute.")
-    departure_time: AwareDatetime | None = None
+    departure_time: DepartureTime | None = None
     has_approved_instructor: bool = Field(
         default=False, description="Lifts a provisional licence's motorway exclusion."
     )

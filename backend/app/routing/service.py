@@ -46,7 +46,9 @@ def plan_path(
         return fastest
     low_stress_search = replace(search, dataset=dataset._replace(is_low_stress=True))
     low_stress = _find_path(low_stress_search, request, ends)
-    return fastest if low_stress is None else limit_extra_time(low_stress, fastest, is_peak)
+    if low_stress is None:
+        return fastest
+    return limit_extra_time(low_stress, fastest, is_peak, road_data.manifest.detour_tolerance)
 
 
 def _find_fastest_path(search: PathSearch, request: RouteRequest) -> tuple[Ends, RoadPath]:

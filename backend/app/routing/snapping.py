@@ -17,6 +17,7 @@ MOTORWAY_PENALTY_M = 30
 # For a moving car: a road at right angles counts as 45 m further away.
 HEADING_PENALTY_M_PER_DEG = 0.5
 MAX_HEADING_PENALTY_M = 60
+MAX_FIX_ERROR_M = 40
 
 
 def snap_point(
@@ -54,9 +55,10 @@ def _compute_cost_m(
     rank = graph.segments.rank.item(position.segment)
     cost_m = position.distance_m + SERVICE_ROAD_PENALTY_M * (rank == RoadRank.SERVICE)
     if heading_deg is not None:
-        # The car is already on some road, whether or not it should be.
         difference_deg = abs(normalize_angle_deg(position.bearing_deg - heading_deg))
-        return cost_m + min(difference_deg * HEADING_PENALTY_M_PER_DEG, MAX_HEADING_PENALTY_M)
+        cost_m += min(difference_deg * HEADING_PENALTY_M_PER_DEG, MAX_HEADING_PENALTY_M)
+        if position.distance_m <= MAX_FIX_ERROR_M:
+            return cost_m  # The car may already be on this road, whether or not it should be.
     if graph.segments.flags.item(position.segment) & SegmentFlag.PRIVATE:
         cost_m += PRIVATE_ROAD_PENALTY_M
     if rank == RoadRank.MOTORWAY:

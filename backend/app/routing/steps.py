@@ -14,6 +14,9 @@ from app.routing.path import RoadPath
 from app.routing.schemas import ManeuverType, RoadClass, Step, TurnDirection
 
 ROAD_CLASSES = {rank.value: RoadClass[rank.name] for rank in RoadRank}
+MANEUVER_TYPES = {
+    code: ManeuverType[code.name] for code in ManeuverCode if code.name in ManeuverType.__members__
+}
 CONNECTOR_FLAGS = SegmentFlag.LINK | SegmentFlag.ROUNDABOUT
 # An unnamed piece of road this short belongs to the junction, so the road beyond it is named.
 MAX_UNNAMED_LENGTH_M = 60
@@ -64,8 +67,18 @@ def _build_step(
     table, texts = graph.segments, graph.texts
     road = path.segments.item(instruction.road_position)
     road_name, road_ref = get_road_label(path, instruction.road_position, end)
-    step = Step(
-        maneuver=ManeuverType.DEPART if position == 0 else ManeuverType.ARRIVE,
+    is_junction = instruction.code != ManeuverCode.NONE
+    junction_ref, destinations, turn_lanes, arm_count = None, None, None, 0
+    if is_junction:
+        approach = path.segments.item(position - 1)
+        node = table.to_node.item(approach)
+        junction_ref = texts.get_text(graph.nodes.junction_ref_id.item(node))
+        destinations = texts.get_text(table.destinations_id.item(road))
+        turn_lanes = texts.get_text(table.turn_lanes_id.item(approach))
+        arm_count = _count_arms(path, instruction, node)
+    end_maneuver = ManeuverType.DEPART if position == 0 else ManeuverType.ARRIVE
+    return Step(
+        maneuver=MANEUVER_TYPES[instruction.code] if is_junction else end_maneuver,
         direction=TURN_DIRECTIONS[instruction.direction],
         location=line.get_location(position),
         start_idx=line.indexes[position],
@@ -75,27 +88,16 @@ def _build_step(
         road_class=ROAD_CLASSES[table.rank.item(road)],
         road_name=road_name,
         road_ref=road_ref,
-        junction_ref=None,
-        destinations=[],
-        arm_count=0,
+        junction_ref=junction_ref,
+        destinations=_split_destinations(destinations) if destinations else [],
+        arm_count=arm_count,
         roundabout=instruction.roundabout,
-        lanes=[],
+        lanes=build_lanes(turn_lanes, instruction.direction),
     )
-    if instruction.code == ManeuverCode.NONE:
-        return step
-    approach = path.segments.item(position - 1)
-    node = table.to_node.item(approach)
-    destinations = texts.get_text(table.destinations_id.item(road)) or ""
-    turn_lanes = texts.get_text(table.turn_lanes_id.item(approach))
-    return step.model_copy(
-        update={
-            "maneuver": ManeuverType[instruction.code.name],
-            "junction_ref": texts.get_text(graph.nodes.junction_ref_id.item(node)),
-            "destinations": [name.strip() for name in destinations.split(";") if name.strip()],
-            "arm_count": _count_arms(path, instruction, node),
-            "lanes": build_lanes(turn_lanes, instruction.direction),
-        }
-    )
+
+
+def _split_destinations(destinations: str) -> list[str]:
+    return [name.strip() for name in destinations.split(";") if name.strip()]
 
 
 def _count_arms(path: RoadPath, instruction: Instruction, node: int) -> int:

@@ -1,0 +1,216 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+
+from app.routing.errors import NoRouteError, OutsideCoverageError
+from app.routing.traffic import is_peak_period
+from tests.road_networks import (
+    PEAK_TIME,
+    Network,
+    create_crossroads,
+    list_event_types,
+    list_road_names,
+    plan_trip,
+)
+
+CALMEST = {"route_preference": "low_stress"}
+
+
+def add_lane_with_bypass(network, start_m, lane_length_m, bypass_offset_m):
+    """Add a single-track lane along y = 0, and a B-road that bows north between its ends."""
+    end_m = start_m + lane_length_m
+    network.add_way("unclassified", (start_m, 0), (end_m, 0), name="Narrow Lane", lanes="1")
+    bow = ((start_m, 0), (start_m, bypass_offset_m), (end_m, bypass_offset_m), (end_m, 0))
+    network.add_way("secondary", *bow, name="Wide Road", maxspeed="30 mph")
+    network.add_way("unclassified", (start_m - 200, 0), (start_m, 0))
+    return network.add_way("unclassified", (end_m, 0), (end_m + 200, 0))
+
+
+def create_parallel_roads(**direct_road_tags):
+    """Direct Road runs along y = 0. Back Road is a little longer, between the same two points."""
+    network = Network().add_way("tertiary", (-200, 0), (0, 0), name="West Road")
+    network.add_way("tertiary", (2000, 0), (2200, 0), name="East Road")
+    network.add_way("tertiary", (0, 0), (1000, 350), (2000, 0), name="Back Road", maxspeed="30 mph")
+    tags = {"name": "Direct Road", "maxspeed": "30 mph", **direct_road_tags}
+    return network.add_way("tertiary", (0, 0), (1000, 0), (2000, 0), **tags)
+
+
+def plan_parallel_trip(road_data, **options):
+    return plan_trip(road_data, (-100, 0), (2100, 0), **options)
+
+
+def is_direct(route):
+    return route.distance_m < 2250
+
+
+def test_calmest_takes_a_ten_minute_b_road_over_a_six_minute_lane(import_network):
+    road_data = import_network(add_lane_with_bypass(Network(), 0, 2500, 1950))
+
+    fastest = plan_trip(road_data, (-5, 0), (2505, 0))
+    calmest = plan_trip(road_data, (-5, 0), (2505, 0), **CALMEST)
+
+    assert (round(fastest.duration_s / 60), list_event_types(fastest)) == (6, ["single_track_road"])
+    assert (round(calmest.duration_s / 60), list_road_names(calmest)[1]) == (10, "Wide Road")
+
+
+def test_calmest_keeps_the_lane_when_the_detour_exceeds_the_limit(import_network):
+    road_data = import_network(add_lane_with_bypass(Network(), 0, 2500, 2600))
+
+    calmest = plan_trip(road_data, (-100, 0), (2600, 0), **CALMEST)
+
+    assert list_event_types(calmest) == ["single_track_road"]
+
+
+def test_calmest_takes_one_of_two_detours_when_both_exceed_the_limit(import_network):
+    network = add_lane_with_bypass(Network(), 0, 1000, 1300)
+    road_data = import_network(add_lane_with_bypass(network, 1400, 1000, 1400))
+
+    fastest = plan_trip(road_data, (-100, 0), (2500, 0))
+    calmest = plan_trip(road_data, (-100, 0), (2500, 0), **CALMEST)
+
+    assert (len(fastest.stress_events), len(calmest.stress_events)) == (2, 1)
+    assert calmest.duration_s - fastest.duration_s <= 300
+
+
+def test_calmest_turns_right_at_signals_instead_of_across_traffic(import_network):
+    network = Network().add_way("primary", (-400, 0), (0, 0), (900, 0))
+    network.add_way("tertiary", (0, -600), (0, -300), (0, 0), name="Direct Road")
+    network.add_way("tertiary", (0, -300), (-200, -280), (-400, 0), name="Signal Road")
+    network.add_way("primary", (-900, 0), (-400, 0))
+    network.add_node((-400, 0), {"highway": "traffic_signals"})
+    road_data = import_network(network)
+
+    fastest = plan_trip(road_data, (0, -500), (800, 0))
+    calmest = plan_trip(road_data, (0, -500), (800, 0), **CALMEST)
+
+    assert list_event_types(fastest) == ["right_turn_across_traffic"]
+    assert list_event_types(calmest) == []
+
+
+@pytest.mark.parametrize(
+    "tags",
+    [
+        {"access": "destination"},
+        {"motor_vehicle": "no"},
+        {"motor_vehicle__conditional": "no @ (Mo-Fr 07:00-19:00)"},
+        {"ford": "yes"},
+        {"oneway": "-1"},
+    ],
+)
+def test_restricted_road_is_not_used_as_a_shortcut(import_network, tags):
+    assert not is_direct(plan_parallel_trip(import_network(create_parallel_roads(**tags))))
+
+
+def test_destination_on_a_private_road_is_reached(import_network):
+    road_data = import_network(create_parallel_roads(access="private"))
+
+    assert plan_trip(road_data, (-100, 0), (1000, 0)).steps[-1].road_name == "Direct Road"
+
+
+def test_bollard_blocks_a_road(import_network):
+    network = create_parallel_roads()
+    network.add_node((1000, 0), {"barrier": "bollard"})
+
+    assert not is_direct(plan_parallel_trip(import_network(network)))
+
+
+@pytest.mark.parametrize(
+    ("tags", "via", "to_name", "expected"),
+    [
+        ({"restriction": "no_straight_on"}, (0, 0), "Direct Road", False),
+        ({"restriction": "only_left_turn"}, (0, 0), "Back Road", False),
+        (
+            {"restriction:conditional": "no_straight_on @ (07:00-10:00)"},
+            (0, 0),
+            "Direct Road",
+            False,
+        ),
+        ({"restriction": "no_straight_on"}, "Direct Road", "East Road", False),
+        ({"restriction:hgv": "no_straight_on"}, (0, 0), "Direct Road", True),
+        ({"restriction": "no_straight_on", "except": "psv;motorcar"}, (0, 0), "Direct Road", True),
+    ],
+)
+def test_turn_restriction_is_obeyed_if_it_binds_cars(import_network, tags, via, to_name, expected):
+    network = create_parallel_roads()
+    network.add_restriction(tags, "West Road", via, to_name)
+
+    assert is_direct(plan_parallel_trip(import_network(network))) == expected
+
+
+def test_ferry_is_not_a_driving_route(import_network):
+    network = (
+        Network().add_way("primary", (0, 0), (500, 0)).add_way("primary", (3000, 0), (3500, 0))
+    )
+    network.add_road([(500, 0), (3000, 0)], {"route": "ferry", "motor_vehicle": "yes"})
+
+    with pytest.raises(NoRouteError):
+        plan_trip(import_network(network), (100, 0), (3400, 0))
+
+
+def test_destination_by_an_isolated_car_park_snaps_to_a_connected_road(import_network):
+    network = create_crossroads().add_way("service", (200, 60), (300, 60))
+
+    route = plan_trip(import_network(network), (-400, 0), (250, 58))
+
+    assert route.steps[-1].road_name == "Main Road"
+
+
+def test_coverage_ends_500_m_from_the_nearest_road(import_network):
+    road_data = import_network(create_crossroads())
+
+    assert plan_trip(road_data, (-400, 0), (990, 0)).distance_m == pytest.approx(900, abs=2)
+    with pytest.raises(OutsideCoverageError):
+        plan_trip(road_data, (-400, 0), (1010, 0))
+
+
+class TestTraffic:
+    @pytest.fixture(scope="class")
+    def busy_road(self, import_network):
+        network = create_parallel_roads(lanes="4")
+        network.add_node((1000, 0), {"highway": "traffic_signals"})
+        return import_network(network)
+
+    def test_busy_road_is_avoided_in_a_peak_period(self, busy_road):
+        route = plan_parallel_trip(busy_road, avoid_traffic=True, departure_time=PEAK_TIME)
+
+        assert not is_direct(route)
+
+    def test_toggle_has_no_effect_off_peak(self, busy_road):
+        assert is_direct(plan_parallel_trip(busy_road, avoid_traffic=True))
+
+    def test_eta_includes_the_peak_delay_with_the_toggle_off(self, busy_road):
+        off_peak = plan_parallel_trip(busy_road)
+        peak = plan_parallel_trip(busy_road, departure_time=PEAK_TIME)
+
+        assert (peak.polyline, peak.is_peak_period) == (off_peak.polyline, True)
+        assert peak.duration_s > off_peak.duration_s
+        assert peak.eta == PEAK_TIME + timedelta(seconds=peak.duration_s)
+
+    @pytest.mark.parametrize(("daily_flow", "expected"), [(2_000, True), (30_000, False)])
+    def test_count_point_decides_how_busy_its_road_is(
+        self, import_network, tmp_path, daily_flow, expected
+    ):
+        csv_path = tmp_path / "aadf.csv"
+        csv_path.write_text(
+            "count_point_id,year,road_name,latitude,longitude,all_motor_vehicles\n"
+            f"1,2025,A5,52.0,-0.985,{daily_flow}\n"
+        )
+        road_data = import_network(create_parallel_roads(ref="A5"), csv_path)
+
+        route = plan_parallel_trip(road_data, avoid_traffic=True, departure_time=PEAK_TIME)
+
+        assert is_direct(route) == expected
+
+    @pytest.mark.parametrize(
+        ("utc_time", "expected"),
+        [
+            ("2027-01-11 06:59", False),
+            ("2027-01-11 07:00", True),
+            ("2027-01-11 19:00", False),
+            ("2027-07-12 06:00", True),  # 07:00 British Summer Time.
+            ("2027-01-09 09:59", False),  # A Saturday.
+            ("2027-01-09 16:59", True),
+        ],
+    )
+    def test_peak_period_follows_uk_local_time(self, utc_time, expected):
+        assert is_peak_period(datetime.fromisoformat(utc_time).replace(tzinfo=UTC)) == expected
