@@ -94,3 +94,20 @@ test('plans from a chosen start when location is denied', async ({
   await expect(getVisibleText(page, 'Starting from Ryde.')).toBeVisible();
   await waitForRoute(page);
 });
+
+test('times out a route request that gets no reply, and can retry it', async ({
+  account,
+  app,
+  page,
+}) => {
+  await app.stallRequests('/route');
+  await app.open({ account });
+  await openRoutePreview(page, ISLAND_HOSPITAL);
+  await expect(getVisibleText(page, 'Finding a calm route')).toBeVisible();
+
+  await expect(getVisibleText(page, 'taking longer')).toBeVisible();
+  await app.restoreRequests();
+  await getButton(page, 'Try again').click();
+
+  await waitForRoute(page);
+});

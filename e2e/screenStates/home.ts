@@ -61,7 +61,10 @@ export const states: ScreenState[] = [
   {
     name: 'offline-and-denied',
     async arrange({ account, app, page, simulator }) {
-      await app.open({ account, locationPermission: 'denied' });
+      await Promise.all([
+        page.waitForResponse('**/route/coverage'),
+        app.open({ account, locationPermission: 'denied' }),
+      ]);
       await expect(getVisibleText(page, 'No drives yet')).toBeVisible();
       await simulator.updateSettings({ isOnline: false });
       await expect(getVisibleText(page, /offline/i)).toBeVisible();

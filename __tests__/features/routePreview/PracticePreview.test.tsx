@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { ExposureProgressScreen } from '../../../src/features/exposure/screens/ExposureProgressScreen';
 import type { Profile } from '../../../src/shared/api/types';
 import { buildDrive } from '../../support/accountFixtures';
 import { createErrorResponse } from '../../support/fakeServer';
@@ -22,7 +23,8 @@ async function renderRepeatPreview({
   });
   await renderApp({
     seed: { profile, drives: [drive] },
-    arrange({ server }) {
+    arrange({ platform, server }) {
+      platform.locationPermissions.status = 'granted';
       server.addRoute('POST /route/practice/repeat', ({ body }) => {
         repeatRequests.push(body);
         return LOOP;
@@ -92,4 +94,15 @@ test('offers Premium for a level that a lapsed subscriber repeats', async () => 
   await renderRepeatPreview({ level: 2 });
 
   expect(await screen.findByLabelText('See Premium')).toBeOnTheScreen();
+});
+
+test('leads to Exposure Progress once a practice drive is saved', async () => {
+  await renderRepeatPreview();
+  await waitForRoute();
+  await pressControl('Start');
+  await pressControl('End drive');
+
+  await pressControl('Save drive');
+
+  expect(screen.UNSAFE_queryByType(ExposureProgressScreen)).not.toBeNull();
 });

@@ -29,7 +29,7 @@ export function LaneGuidance({ lanes }: Props) {
         >
           <ArrowGraphic
             shapes={getLaneShapes(indications)}
-            size={32}
+            size={36}
             color={is_valid ? 'text' : 'textSecondary'}
           />
         </View>

@@ -92,7 +92,8 @@ export function ManeuverPanel() {
 }
 
 const styles = StyleSheet.create({
-  panel: { borderRadius: radii.xl, overflow: 'hidden' },
+  // On the shortest screens the panel gives way, so that End stays reachable.
+  panel: { flexShrink: 1, borderRadius: radii.xl, overflow: 'hidden' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

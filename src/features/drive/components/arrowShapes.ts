@@ -152,12 +152,12 @@ export function getArrowShape(step: Step): ArrowShape {
 
 // These share one stem, so that a lane's indications can be drawn together.
 const LANE_SLIGHT_RIGHT = {
-  path: 'M32 59V48Q32 42 37 37L47 27',
-  head: { x: 47, y: 27, bearingDeg: 45 },
+  path: 'M32 59V57Q32 51 38 47L50 38',
+  head: { x: 50, y: 38, bearingDeg: 53 },
 };
 const LANE_RIGHT = {
-  path: 'M32 59V46Q32 36 42 36H50',
-  head: { x: 50, y: 36, bearingDeg: 90 },
+  path: 'M32 59V50Q32 40 42 40H50',
+  head: { x: 50, y: 40, bearingDeg: 90 },
 };
 const LANE_SHAPES: Record<TurnDirection, ArrowShape> = {
   straight: STRAIGHT,

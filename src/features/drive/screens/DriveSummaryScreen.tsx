@@ -105,17 +105,17 @@ export function DriveSummaryScreen({
         <>
           <SummaryHeading drive={drive} isFromHistory={isFromHistory} />
           <SummaryStats drive={drive} />
+          {isPractice && !drive.completed && (
+            <IconNote
+              icon="information-outline"
+              text={t('summary.practiceNotCounted')}
+            />
+          )}
           {repeatParams && (
             <Chip
               icon="repeat"
               label={t('summary.repeat')}
               onPress={() => saveReview(() => openRoutePreview(repeatParams))}
-            />
-          )}
-          {isPractice && !drive.completed && (
-            <IconNote
-              icon="information-outline"
-              text={t('summary.practiceNotCounted')}
             />
           )}
           <Controller

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useLocationPermission } from '../../../shared/hooks/useLocationPermission';
 import { useDriveController } from '../../drive/hooks/useDriveController';
@@ -24,11 +24,13 @@ export function useDriveStart() {
       return;
     }
     controller.startDrive(plan);
-    // The preview goes, and with it an instructor confirmation that was for this drive only.
-    navigation.reset({
-      index: 1,
-      routes: [{ name: 'Home' }, { name: 'Drive' }],
-    });
+    // Only Home stays under Drive, so an instructor confirmation cannot be used twice.
+    navigation.dispatch(({ routes }) =>
+      CommonActions.reset({
+        index: 1,
+        routes: [...routes.slice(0, 1), { name: 'Drive' }],
+      }),
+    );
   }
 
   function startRouteSimulation(plan: DrivePlan) {

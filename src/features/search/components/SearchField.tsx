@@ -85,8 +85,5 @@ const styles = StyleSheet.create({
     minHeight: 50,
     color: colors.text,
     fontSize: typography.heading.fontSize,
-    // The pill's border already shows the focus.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../../shared/api/getErrorMessage';
 import type { Point } from '../../../shared/api/types';
 import { Banner } from '../../../shared/components/Banner';
+import { LoadErrorMessage } from '../../../shared/components/LoadErrorMessage';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { StatusMessage } from '../../../shared/components/StatusMessage';
 import type { Destination } from '../../../shared/types/navigation';
@@ -24,12 +24,10 @@ export function SearchResults({ search, hasSavedPlaces, ...listProps }: Props) {
   }
   if (search.status === 'error') {
     return (
-      <StatusMessage
-        icon="cloud-alert-outline"
-        tone="textSecondary"
+      <LoadErrorMessage
         title={t('search.error')}
-        message={getErrorMessage(search.error)}
-        action={{ label: t('common.retry'), onPress: () => search.refetch() }}
+        error={search.error}
+        onRetry={() => search.refetch()}
       />
     );
   }
