@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -30,9 +31,11 @@ export function ListRow({
   trailingLabel,
   onPress,
 }: Props) {
+  // Large text needs the icon's room, or long words break.
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <IconBadge icon={icon} tone={tone} />}
+      {icon && !isLargeText && <IconBadge icon={icon} tone={tone} />}
       <View style={styles.text}>
         {!!overline && (
           <AppText variant="label" color="textSecondary">

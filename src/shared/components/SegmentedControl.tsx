@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -18,6 +19,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onValueChange,
 }: Props<Value>) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.field}>
       <View>
@@ -28,7 +30,11 @@ export function SegmentedControl<Value extends string>({
           </AppText>
         )}
       </View>
-      <View role="radiogroup" aria-label={label} style={styles.track}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.track, isLargeText && styles.stacked]}
+      >
         {options.map(option => {
           const isSelected = option.value === value;
           return (
@@ -59,11 +65,11 @@ const styles = StyleSheet.create({
   field: { gap: 12 },
   track: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     padding: spacing.xs,
     borderRadius: radii.xl + 2,
     backgroundColor: colors.background,
   },
+  stacked: { flexDirection: 'column' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -49,9 +49,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.xs,
     marginVertical: -spacing.sm,
   },
-  links: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  link: { alignItems: 'center', justifyContent: 'center' },
+  links: { flexDirection: 'row', alignItems: 'center' },
+  link: { justifyContent: 'center', paddingHorizontal: 6 },
 });

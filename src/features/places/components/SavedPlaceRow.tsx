@@ -19,9 +19,9 @@ const MIN_WIDTH_FOR_ICON = 360;
 
 export function SavedPlaceRow({ place, onOpen, onRename, onDelete }: Props) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const { label } = place;
-  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
+  const hasIcon = width >= MIN_WIDTH_FOR_ICON;
   return (
     <Card hasPadding={false} style={styles.card}>
       <View style={styles.place}>

@@ -7,6 +7,7 @@ import { PremiumBadge } from '../../../shared/components/PremiumBadge';
 import { SelectionMark } from '../../../shared/components/SelectionMark';
 import { Touchable } from '../../../shared/components/Touchable';
 import { spacing } from '../../../shared/constants/theme';
+import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import type { Voice } from '../../../shared/voices';
 
 type Props = {
@@ -27,6 +28,7 @@ export function VoiceCard({
   onTogglePreview,
 }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const labelParts = [name, accent, ...(isLocked ? [t('common.premium')] : [])];
   return (
     <Card isSelected={isSelected} hasPadding={false} style={styles.card}>
@@ -41,7 +43,7 @@ export function VoiceCard({
         label={labelParts.join(', ')}
         aria-checked={isSelected}
         onPress={onSelect}
-        style={styles.choice}
+        style={[styles.choice, isLargeText && isLocked && styles.stacked]}
       >
         <View style={styles.text}>
           <AppText variant="bodyStrong">{name}</AppText>
@@ -70,5 +72,6 @@ const styles = StyleSheet.create({
     paddingLeft: 12,
     paddingRight: spacing.md,
   },
-  text: { flex: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
