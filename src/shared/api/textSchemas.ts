@@ -2,14 +2,14 @@ import { z } from 'zod';
 import { i18n } from '../../i18n';
 
 export const MAX_LABEL_LENGTH = 40;
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 
 function normalizeText(text: string): string {
   return text.trim().normalize('NFC');
 }
 
 /** Counts Unicode code points after trimming and NFC, as the server does. */
-export function countCharacters(text: string): number {
+function countCharacters(text: string): number {
   return Array.from(normalizeText(text)).length;
 }
 

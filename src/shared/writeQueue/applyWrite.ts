@@ -51,7 +51,7 @@ export function applyWriteToDrives(drives: Drive[], write: Write): Drive[] {
 }
 
 /** The server applies the same rule, and its answer replaces this one. */
-export function getExposureCompletion(drive: Drive): ExposureCompletion | null {
+function getExposureCompletion(drive: Drive): ExposureCompletion | null {
   const hasCoveredRoute =
     drive.planned_distance_m > 0 &&
     drive.distance_m * 100 >= drive.planned_distance_m * MIN_COMPLETION_PERCENT;

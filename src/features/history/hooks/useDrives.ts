@@ -26,7 +26,6 @@ export function useDrives() {
     drives,
     ...getLoadStatus(query, drives.length),
     hasNextPage: query.hasNextPage,
-    isFetchingNextPage: query.isFetchingNextPage,
     nextPageError: query.isFetchNextPageError ? query.error : null,
     fetchNextPage: query.fetchNextPage,
   };
