@@ -73,8 +73,10 @@ export async function findLowRenderedContrast(
     screenshotUrl,
   ] as const);
   return samples.flatMap(({ text, foreground, background }) => {
+    // An invisible input, as behind the sign-in code's boxes, shows no text.
+    const isTransparent = foreground[3] === 0;
     const ratio = getContrastRatio(foreground, background);
-    return ratio < MIN_CONTRAST_RATIO
+    return !isTransparent && ratio < MIN_CONTRAST_RATIO
       ? [`color-contrast: "${text}" has a ratio of ${ratio.toFixed(2)}`]
       : [];
   });
