@@ -11,7 +11,6 @@ import {
   ISLAND_HOSPITAL,
   openRoutePreview,
   selectFastestRoute,
-  startFastestDrive,
 } from '../support/trips';
 
 type Context = Fixtures & { page: Page };
@@ -29,7 +28,7 @@ async function startIslandDrive(
   hour = NIGHT_HOUR,
 ) {
   await app.open({ account, speedMph: 24, timeMs: getTimeMsAtHour(hour) });
-  await startFastestDrive(page, ISLAND_HOSPITAL);
+  return startDriveAndGetRoute(page, ISLAND_HOSPITAL);
 }
 
 async function startMotorwayNetworkDrive(
@@ -59,6 +58,18 @@ const driveStates: ScreenState[] = [
       await startIslandDrive(context);
       await context.simulator.driveUntil({ routeDistanceM: 1500 });
       await context.simulator.advanceUntil({ audioStarts: 'junction' });
+    },
+  },
+  {
+    name: 'roundabout',
+    async arrange(context) {
+      const route = await startIslandDrive(context);
+      const { startOffsetM } = findManeuver(
+        route,
+        'roundabout',
+        route.line.lengthM - 600,
+      );
+      await skipTo(context, startOffsetM - 50);
     },
   },
   {

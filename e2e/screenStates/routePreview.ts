@@ -1,5 +1,12 @@
 import type { Page } from '@playwright/test';
+import { unwrapResponse } from '../../src/shared/api/unwrapResponse';
+import { decodePolyline } from '../../src/shared/utils/geo';
 import { expect, type Fixtures } from '../support/fixtures';
+import {
+  createGpxTrack,
+  importGpxFile,
+  openExposure,
+} from '../support/practice';
 import type { ScreenState } from '../support/screenStates';
 import {
   BEYOND_MOTORWAY,
@@ -114,6 +121,28 @@ export const states: ScreenState[] = [
     async arrange({ account, app, page }) {
       await app.open({ account });
       await openPracticePreview(page);
+      await waitForRoute(page);
+    },
+  },
+  {
+    name: 'imported',
+    async arrange({ account, app, page }) {
+      const { polyline } = await unwrapResponse(
+        account.api.POST('/route', {
+          body: {
+            origin: { lat: 50.6917, lng: -1.3138 },
+            destination: { lat: 50.7109, lng: -1.3013 },
+            avoid_motorways: false,
+            avoid_traffic: false,
+          },
+        }),
+      );
+      await app.open({ account });
+      await openExposure(page);
+      await importGpxFile(
+        page,
+        createGpxTrack('Newport test route 3', decodePolyline(polyline)),
+      );
       await waitForRoute(page);
     },
   },

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ExposureProgressScreen } from '../../../src/features/exposure/screens/ExposureProgressScreen';
 import type { Profile } from '../../../src/shared/api/types';
 import { buildDrive } from '../../support/accountFixtures';
@@ -61,8 +61,9 @@ test('sends a new seed for each different loop', async () => {
 
   await pressControl('Build a different one');
   await pressControl('Build a different one');
+  await waitForRoute();
 
-  await waitFor(() => expect(buildRequests).toHaveLength(2));
+  expect(buildRequests).toHaveLength(2);
   expect(buildRequests[0]?.seed).not.toBe(buildRequests[1]?.seed);
 });
 

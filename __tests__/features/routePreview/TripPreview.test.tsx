@@ -11,7 +11,6 @@ import {
 } from '../../support/tripFixtures';
 
 const OTHER_ROUTE = buildRoute({ duration_s: 420 }, 80);
-const neverRespond = () => new Promise(() => {});
 
 test('shows one card when both preferences give the same route', async () => {
   await renderTripPreview();
@@ -35,15 +34,20 @@ test('starts the route whose card is selected', async () => {
 });
 
 test('disables Start until the route for a changed toggle arrives', async () => {
+  let releaseReply = () => {};
+  const heldReply = new Promise(resolve => {
+    releaseReply = () => resolve(OTHER_ROUTE);
+  });
   await renderTripPreview({
-    respond: request =>
-      request.avoid_motorways ? neverRespond() : buildRoute(),
+    respond: request => (request.avoid_motorways ? heldReply : buildRoute()),
   });
   await waitForRoute();
 
   await pressControl('Avoid motorways');
 
   expect(screen.getByLabelText('Start')).toBeDisabled();
+  releaseReply();
+  await waitForRoute();
 });
 
 test('keeps Start disabled when the request for a changed toggle fails', async () => {

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LocationPermissionBanner } from '../../../shared/components/LocationPermissionBanner';
+import { MapScreen } from '../../../shared/components/MapScreen';
 import { MapSheet } from '../../../shared/components/MapSheet';
 import { OfflineBanner } from '../../../shared/components/OfflineBanner';
-import { colors, spacing } from '../../../shared/constants/theme';
+import { spacing } from '../../../shared/constants/theme';
 import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import { useLayoutHeight } from '../../../shared/hooks/useLayoutHeight';
 import { ExposureCard } from '../../exposure/components/ExposureCard';
@@ -28,11 +29,6 @@ export function HomeScreen() {
     () => ({ ...insets, top: headerHeight, bottom: sheetHeight }),
     [headerHeight, insets, sheetHeight],
   );
-  const safeArea = {
-    paddingTop: insets.top + spacing.sm,
-    paddingLeft: insets.left + spacing.md,
-    paddingRight: insets.right + spacing.md,
-  };
 
   // On a short screen these go in the sheet, where they can scroll.
   const banners = (
@@ -43,12 +39,16 @@ export function HomeScreen() {
   );
 
   return (
-    <View style={styles.screen}>
-      <HomeMap padding={mapPadding} />
-      <View onLayout={handleHeaderLayout} style={[styles.header, safeArea]}>
-        <HomeSearchBar />
-        {!isCompact && banners}
-      </View>
+    <MapScreen
+      map={<HomeMap padding={mapPadding} />}
+      header={
+        <>
+          <HomeSearchBar />
+          {!isCompact && banners}
+        </>
+      }
+      onHeaderLayout={handleHeaderLayout}
+    >
       <MapSheet
         isExpanded={isExpanded}
         onExpandedChange={setIsExpanded}
@@ -66,17 +66,11 @@ export function HomeScreen() {
         )}
       </MapSheet>
       <ResumeDriveDialog />
-    </View>
+    </MapScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: {
-    flex: 1,
-    justifyContent: 'space-between',
-    backgroundColor: colors.background,
-  },
-  header: { gap: spacing.sm, pointerEvents: 'box-none' },
   sheetBanners: { gap: spacing.sm, paddingTop: 6 },
   details: { gap: spacing.xs, paddingTop: 14 },
 });

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Point, Route } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
+import { MapScreen } from '../../../shared/components/MapScreen';
 import { MapSheet } from '../../../shared/components/MapSheet';
-import { colors, spacing } from '../../../shared/constants/theme';
+import { spacing } from '../../../shared/constants/theme';
 import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { useLayoutHeight } from '../../../shared/hooks/useLayoutHeight';
 import type { DrivePlan } from '../../drive/types';
@@ -38,7 +38,6 @@ export function RoutePreviewLayout({
 }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const [sheetHeight, handleSheetLayout] = useLayoutHeight();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -46,11 +45,6 @@ export function RoutePreviewLayout({
   const [calmRatingBefore, setCalmRatingBefore] = useState<number | null>(null);
   const { destination } = planFields;
   const isStepListVisible = isExpanded && route !== undefined;
-  const safeArea = {
-    paddingTop: insets.top + spacing.sm,
-    paddingLeft: insets.left + spacing.md,
-    paddingRight: insets.right + spacing.md,
-  };
 
   function setStepListVisible(isVisible: boolean) {
     setIsExpanded(isVisible && route !== undefined);
@@ -58,23 +52,28 @@ export function RoutePreviewLayout({
   }
 
   return (
-    <View style={styles.screen}>
-      <RouteMap
-        route={route}
-        alternativeRoute={alternativeRoute}
-        destination={destination.point}
-        focusedPoint={focusedPoint}
-        sheetHeight={sheetHeight}
-      />
-      <View style={[styles.mapButtons, safeArea]}>
-        <IconButton
-          icon="chevron-left"
-          variant="overlay"
-          label={t('common.back')}
-          onPress={navigation.goBack}
+    <MapScreen
+      map={
+        <RouteMap
+          route={route}
+          alternativeRoute={alternativeRoute}
+          destination={destination.point}
+          focusedPoint={focusedPoint}
+          sheetHeight={sheetHeight}
         />
-        {mapAction}
-      </View>
+      }
+      header={
+        <View style={styles.mapButtons}>
+          <IconButton
+            icon="chevron-left"
+            variant="overlay"
+            label={t('common.back')}
+            onPress={navigation.goBack}
+          />
+          {mapAction}
+        </View>
+      }
+    >
       <MapSheet
         isExpanded={isStepListVisible}
         onExpandedChange={setStepListVisible}
@@ -139,16 +138,11 @@ export function RoutePreviewLayout({
           </>
         )}
       </MapSheet>
-    </View>
+    </MapScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: {
-    flex: 1,
-    justifyContent: 'space-between',
-    backgroundColor: colors.background,
-  },
   mapButtons: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -25,10 +25,11 @@ export function useDriveStart() {
     }
     controller.startDrive(plan);
     // Only Home stays under Drive, so an instructor confirmation cannot be used twice.
-    navigation.dispatch(({ routes }) =>
+    navigation.dispatch(state =>
       CommonActions.reset({
+        ...state,
         index: 1,
-        routes: [...routes.slice(0, 1), { name: 'Drive' }],
+        routes: [...state.routes.slice(0, 1), { name: 'Drive' }],
       }),
     );
   }
