@@ -20,6 +20,7 @@ from app.live_updates.hub import LiveUpdateHub
 from app.live_updates.router import router as live_updates_router
 from app.logs import AccessLogMiddleware, configure_logging
 from app.places.router import router as places_router
+from app.practice.router import router as practice_router
 from app.profiles.router import router as profiles_router
 from app.request_limits import BodyLimitMiddleware, ConcurrencyLimitMiddleware
 from app.road_data.store import RoadDataStore
@@ -59,6 +60,7 @@ def create_api() -> FastAPI:
     app.include_router(search_router)
     app.include_router(places_router)
     app.include_router(routing_router)
+    app.include_router(practice_router)
     app.include_router(drives_router)
     app.include_router(billing_router)
     app.include_router(account_router)

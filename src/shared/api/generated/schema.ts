@@ -219,6 +219,117 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/route/practice": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Create Practice Route
+         * @description Build a loop within a level's limits.
+         *
+         *     Errors: `premium_required`, `instructor_required`, `outside_coverage`,
+         *     `practice_route_not_found`.
+         */
+        post: operations["create_practice_route"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/route/practice/repeat": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Repeat Practice Route
+         * @description Rebuild an earlier loop, if it still meets its level.
+         *
+         *     Errors: `premium_required`, `instructor_required`, `invalid_polyline`,
+         *     `practice_route_not_found`.
+         */
+        post: operations["repeat_practice_route"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/route/practice/availability": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Level Availability
+         * @description Say for each level whether its roads exist near a point, which need not be on a road.
+         */
+        get: operations["list_level_availability"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/route/rejoin": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Rejoin Route
+         * @description Route back onto a practice loop or an imported route, and along it to its end.
+         *
+         *     Errors: `instructor_required`, `invalid_polyline`, `outside_coverage`, `no_route`.
+         */
+        post: operations["rejoin_route"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/route/import": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Import Route
+         * @description Match a GPX 1.0 or 1.1 track or route to the roads.
+         *
+         *     Errors: `gpx_invalid`, `gpx_empty`, `gpx_has_entities`, `gpx_too_large`, `gpx_too_many_points`,
+         *     `gpx_too_long`, `gpx_off_road`, `instructor_required`.
+         */
+        post: operations["import_route"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/drives": {
         parameters: {
             query?: never;
@@ -387,6 +498,19 @@ export interface components {
              * @description The raw nonce. The token holds its SHA-256.
              */
             nonce: string;
+        };
+        /** Body_import_route */
+        Body_import_route: {
+            /**
+             * File
+             * Format: binary
+             */
+            file: string;
+            /**
+             * Has Approved Instructor
+             * @default false
+             */
+            has_approved_instructor?: boolean;
         };
         /**
          * Coverage
@@ -602,6 +726,12 @@ export interface components {
              */
             status: "ok";
         };
+        /** ImportedRoute */
+        ImportedRoute: {
+            /** Name */
+            name: string | null;
+            route: components["schemas"]["Route"];
+        };
         /** Lane */
         Lane: {
             /** Indications */
@@ -611,6 +741,13 @@ export interface components {
              * @description Whether the manoeuvre can be made from this lane.
              */
             is_valid: boolean;
+        };
+        /** LevelAvailability */
+        LevelAvailability: {
+            /** Level */
+            level: number;
+            /** Has Roads Nearby */
+            has_roads_nearby: boolean;
         };
         /**
          * LicenceType
@@ -657,6 +794,19 @@ export interface components {
             lat: number;
             /** Lng */
             lng: number;
+        };
+        /** PracticeRouteRequest */
+        PracticeRouteRequest: {
+            /** Level */
+            level: number;
+            origin: components["schemas"]["Point"];
+            /** Seed */
+            seed?: number | null;
+            /**
+             * Has Approved Instructor
+             * @default false
+             */
+            has_approved_instructor?: boolean;
         };
         /**
          * ProductId
@@ -721,6 +871,44 @@ export interface components {
              * @description A StoreKit 2 signed transaction (JWS), or a Google Play purchase token.
              */
             proof: string;
+        };
+        /** RejoinRouteRequest */
+        RejoinRouteRequest: {
+            origin: components["schemas"]["Point"];
+            /** Heading Deg */
+            heading_deg?: number | null;
+            /** Speed Mps */
+            speed_mps?: number | null;
+            /**
+             * Remaining Polyline
+             * @description The planned line not yet driven.
+             */
+            remaining_polyline: string;
+            /**
+             * Level
+             * @description Null for an imported route.
+             */
+            level: number | null;
+            /**
+             * Has Approved Instructor
+             * @default false
+             */
+            has_approved_instructor?: boolean;
+        };
+        /** RepeatRouteRequest */
+        RepeatRouteRequest: {
+            /** Level */
+            level: number;
+            /**
+             * Polyline
+             * @description A practice route from an earlier response.
+             */
+            polyline: string;
+            /**
+             * Has Approved Instructor
+             * @default false
+             */
+            has_approved_instructor?: boolean;
         };
         /**
          * RoadClass
@@ -1531,6 +1719,215 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Coverage"];
+                };
+            };
+            /** @description The request was refused. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The request can be retried. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_practice_route: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PracticeRouteRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Route"];
+                };
+            };
+            /** @description The request was refused. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The request can be retried. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    repeat_practice_route: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RepeatRouteRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Route"];
+                };
+            };
+            /** @description The request was refused. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The request can be retried. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_level_availability: {
+        parameters: {
+            query: {
+                lat: number;
+                lng: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LevelAvailability"][];
+                };
+            };
+            /** @description The request was refused. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The request can be retried. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    rejoin_route: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RejoinRouteRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Route"];
+                };
+            };
+            /** @description The request was refused. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The request can be retried. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    import_route: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["Body_import_route"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportedRoute"];
                 };
             };
             /** @description The request was refused. */

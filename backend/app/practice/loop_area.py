@@ -1,0 +1,82 @@
+"""The roads that a level permits around an origin, and where a loop on them can start."""
+
+from dataclasses import dataclass
+from functools import partial
+
+import numpy as np
+from scipy.sparse.csgraph import connected_components
+
+from app.geo import Point
+from app.practice.levels import ExposureLevel
+from app.practice.preferences import PREFERENCES
+from app.practice.road_rules import find_permitted_segments, find_permitted_turns
+from app.practice.search_graph import SearchGraph, build_search_graph
+from app.road_data.codes import RoadRank, SegmentFlag
+from app.road_data.geometry import IndexArray
+from app.road_data.graph import RoadGraph
+from app.road_data.spatial_index import RoadPosition, find_nearby_segments, find_road_positions
+
+# Further out, a loop keeps to through roads, which also bounds the search in a large city.
+RESIDENTIAL_RADIUS_M = 4_000
+# The origin's own street may be one that the level excludes.
+MAX_START_DISTANCE_M = 300
+# A start this far from a junction has an unambiguous first and last road.
+START_MARGIN_M = 10
+NO_STOPPING_FLAGS = SegmentFlag.ROUNDABOUT | SegmentFlag.LINK | SegmentFlag.DUAL_CARRIAGEWAY
+
+
+@dataclass(frozen=True)
+class LoopStart:
+    """One point of one edge. A loop may leave and return in either direction."""
+
+    offset_m_by_segment: dict[int, float]
+    vertices: IndexArray
+
+
+def build_loop_graph(graph: RoadGraph, level: ExposureLevel, origin: Point) -> SearchGraph:
+    radius_m = PREFERENCES[level.level].search_radius_m
+    segments = find_nearby_segments(graph, origin.lat, origin.lng, radius_m)
+    segments = segments[find_permitted_segments(graph, level, segments)]
+    if radius_m > RESIDENTIAL_RADIUS_M:
+        near_segments = find_nearby_segments(graph, origin.lat, origin.lng, RESIDENTIAL_RADIUS_M)
+        is_through_road = graph.segments.rank[segments] > RoadRank.RESIDENTIAL
+        segments = segments[is_through_road | np.isin(segments, near_segments)]
+    return build_search_graph(graph, segments, partial(find_permitted_turns, graph, level))
+
+
+def find_loop_start(
+    search_graph: SearchGraph, level: ExposureLevel, origin: Point
+) -> LoopStart | None:
+    """Return the nearest point from which enough road for a loop can be reached and left."""
+    graph, segments = search_graph.graph, search_graph.vertex_segments
+    if len(search_graph.arc_turns) == 0:
+        return None
+    unit_weights = np.ones(len(search_graph.arc_turns))
+    _, labels = connected_components(search_graph.build_matrix(unit_weights), connection="strong")
+    durations_s = np.bincount(labels, graph.segments.duration_s[segments])
+    is_large = (durations_s >= level.min_duration_s / 2) & (np.bincount(labels) > 1)
+    core_vertices = np.flatnonzero(is_large[labels])
+    if len(core_vertices) == 0:
+        return None
+    can_depart = np.isfinite(search_graph.search_to(core_vertices, unit_weights).costs)
+    can_arrive = np.isfinite(search_graph.search_from(core_vertices, unit_weights).costs)
+    usable_edges = np.intersect1d(
+        graph.segments.edge[segments[can_depart]], graph.segments.edge[segments[can_arrive]]
+    )
+    for position in find_road_positions(graph, origin.lat, origin.lng, MAX_START_DISTANCE_M):
+        is_usable = graph.segments.edge[position.segment] in usable_edges
+        if is_usable and not graph.segments.flags[position.segment] & NO_STOPPING_FLAGS:
+            return _create_start(search_graph, position)
+    return None
+
+
+def _create_start(search_graph: SearchGraph, position: RoadPosition) -> LoopStart:
+    graph = search_graph.graph
+    length_m = graph.segments.length_m.item(position.segment)
+    margin_m = min(START_MARGIN_M, length_m / 2)
+    offset_m = min(max(position.offset_m, margin_m), length_m - margin_m)
+    offset_m_by_segment = {
+        position.segment: offset_m,
+        graph.get_reverse_segment(position.segment): length_m - offset_m,
+    }
+    return LoopStart(offset_m_by_segment, search_graph.find_vertices(list(offset_m_by_segment)))

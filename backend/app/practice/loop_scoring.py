@@ -1,0 +1,60 @@
+"""Ranks loops that are within their level's limits. A lower cost is a better loop."""
+
+import numpy as np
+
+from app.practice.loop_features import Feature
+from app.practice.repetition import compute_repeated_share, find_repeated_positions
+from app.road_data.codes import ManeuverCode
+from app.road_data.geometry import FloatArray
+from app.routing.path import RoadPath
+
+ROUNDNESS_WEIGHT = 1.5
+DURATION_WEIGHT = 0.8
+REPETITION_WEIGHT = 4.0
+SPUR_WEIGHT = 0.5
+# Two legs that share less of a plateau than this meet in a detour round a block.
+MIN_PLATEAU_SHARE = 0.08
+CROSSING_COST = 0.15
+# A junction prompt needs this much road after the manoeuvre before it.
+MIN_COACHED_APPROACH_M = 250
+MIN_COACHED_JUNCTION_COUNT = 2
+UNCOACHED_JUNCTION_COST = 1.0
+
+
+def estimate_costs(
+    features: FloatArray, plateau_durations_s: FloatArray, target_duration_s: float
+) -> FloatArray:
+    """Score every candidate by its summed features."""
+    durations_s, lengths_m = features[:, Feature.DURATION_S], features[:, Feature.LENGTH_M]
+    # 1 for a circle, and 0 for an out-and-back drive or a figure of eight.
+    roundness = np.sqrt(4 * np.pi * np.abs(features[:, Feature.SIGNED_AREA_M2])) / lengths_m
+    costs: FloatArray = (
+        features[:, Feature.WEIGHT_S] / durations_s
+        - ROUNDNESS_WEIGHT * roundness
+        + DURATION_WEIGHT * np.abs(durations_s / target_duration_s - 1)
+        + REPETITION_WEIGHT * features[:, Feature.REPEATED_M] / lengths_m
+        + SPUR_WEIGHT * np.maximum(1 - plateau_durations_s / durations_s / MIN_PLATEAU_SHARE, 0)
+    )
+    return costs
+
+
+def compute_layout_cost(path: RoadPath) -> float:
+    """Score what depends on the order of the roads, and so cannot be summed along a tree."""
+    uncoached_count = max(MIN_COACHED_JUNCTION_COUNT - _count_coached_junctions(path), 0)
+    return (
+        REPETITION_WEIGHT * compute_repeated_share(path)
+        + CROSSING_COST * _count_crossings(path)
+        + UNCOACHED_JUNCTION_COST * uncoached_count
+    )
+
+
+def _count_coached_junctions(path: RoadPath) -> int:
+    positions = np.flatnonzero(path.graph.turns.maneuver[path.turns] != ManeuverCode.NONE) + 1
+    approaches_m = np.diff(np.take(path.distances_m, positions), prepend=0)
+    return int(np.count_nonzero(approaches_m >= MIN_COACHED_APPROACH_M))
+
+
+def _count_crossings(path: RoadPath) -> int:
+    """Count the times that the path arrives by a new road at a junction that it has passed."""
+    nodes = path.graph.segments.to_node[path.segments[:-1]][~find_repeated_positions(path)[:-1]]
+    return len(nodes) - len(np.unique(nodes))

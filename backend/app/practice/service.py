@@ -1,0 +1,124 @@
+"""Builds, repeats, rejoins and imports routes that follow a fixed line."""
+
+from app.billing.errors import PremiumRequiredError
+from app.clock import get_current_time
+from app.map_matching.errors import LineOffRoadError, LineTooLongError
+from app.map_matching.matcher import match_line
+from app.map_matching.observations import PLANNED_LINE, RECORDED_LINE
+from app.practice.errors import (
+    GpxOffRoadError,
+    GpxTooLongError,
+    InstructorRequiredError,
+    InvalidPolylineError,
+    PracticeRouteNotFoundError,
+)
+from app.practice.gpx import read_gpx
+from app.practice.levels import LEVELS, ExposureLevel
+from app.practice.loop_search import TRY_COUNT, find_loop
+from app.practice.rejoin import find_rejoin_path
+from app.practice.schemas import (
+    ImportedRoute,
+    PracticeRouteRequest,
+    RejoinRouteRequest,
+    RepeatRouteRequest,
+)
+from app.practice.validation import list_violations
+from app.profiles.models import Profile
+from app.road_data.graph import RoadGraph
+from app.routing.errors import NoRouteError
+from app.routing.licence import may_use_motorways
+from app.routing.path import RoadPath
+from app.routing.polyline import decode_polyline
+from app.routing.route_builder import build_route
+from app.routing.schemas import Route
+from app.routing.service import DEFAULT_SPEED_MPS
+from app.routing.snapping import snap_point
+
+
+def plan_practice_route(graph: RoadGraph, request: PracticeRouteRequest, profile: Profile) -> Route:
+    level = _authorize_level(request, profile)
+    # Raises OutsideCoverageError, which another start point nearby would not fix.
+    snap_point(graph, request.origin)
+    path = find_loop(graph, level, request.origin, request.seed)
+    if path is None:
+        raise PracticeRouteNotFoundError(
+            f"No loop from origin met level {level.level} in {TRY_COUNT} tries."
+        )
+    return build_route(path, get_current_time())
+
+
+def repeat_practice_route(graph: RoadGraph, request: RepeatRouteRequest, profile: Profile) -> Route:
+    """The roads may have changed since the loop was built, so it is validated again."""
+    level = _authorize_level(request, profile)
+    path = _match_polyline(graph, request.polyline)
+    if path is None:
+        raise PracticeRouteNotFoundError("polyline does not follow the current roads.")
+    if violations := list_violations(path, level):
+        raise PracticeRouteNotFoundError(
+            f"polyline breaks level {level.level}: {', '.join(violations)}."
+        )
+    return build_route(path, get_current_time())
+
+
+def rejoin_route(graph: RoadGraph, request: RejoinRouteRequest, profile: Profile) -> Route:
+    """Premium is not checked: a subscription that lapses must not interrupt a drive."""
+    line = _match_polyline(graph, request.remaining_polyline)
+    if line is None:
+        raise NoRouteError("remaining_polyline does not follow the current roads.")
+    if line.is_motorway.any():
+        _authorize_motorway(profile, request.has_approved_instructor)
+    origin = snap_point(graph, request.origin, request.heading_deg)
+    speed_mps = DEFAULT_SPEED_MPS if request.speed_mps is None else request.speed_mps
+    path = find_rejoin_path(
+        line,
+        origin,
+        speed_mps=None if request.heading_deg is None else speed_mps,
+        level=None if request.level is None else LEVELS[request.level],
+    )
+    if path is None:
+        raise NoRouteError("No road connects origin to remaining_polyline.")
+    return build_route(path, get_current_time())
+
+
+def import_gpx_route(
+    graph: RoadGraph, content: bytes, profile: Profile, has_approved_instructor: bool
+) -> ImportedRoute:
+    line = read_gpx(content)
+    try:
+        path = match_line(graph, line.coordinates, RECORDED_LINE)
+    except LineOffRoadError as error:
+        raise GpxOffRoadError(str(error)) from None
+    except LineTooLongError as error:
+        raise GpxTooLongError(str(error)) from None
+    if path.is_motorway.any():
+        _authorize_motorway(profile, has_approved_instructor)
+    return ImportedRoute(name=line.name, route=build_route(path, get_current_time()))
+
+
+def _authorize_level(
+    request: PracticeRouteRequest | RepeatRouteRequest, profile: Profile
+) -> ExposureLevel:
+    level = LEVELS[request.level]
+    if level.premium and not profile.is_premium:
+        raise PremiumRequiredError(f"level {level.level} needs a premium subscription.")
+    if level.allow_motorway:
+        _authorize_motorway(profile, request.has_approved_instructor)
+    return level
+
+
+def _authorize_motorway(profile: Profile, has_approved_instructor: bool) -> None:
+    if not may_use_motorways(profile.licence_type, has_approved_instructor):
+        raise InstructorRequiredError(
+            "A provisional licence needs has_approved_instructor for a route with a motorway."
+        )
+
+
+def _match_polyline(graph: RoadGraph, polyline: str) -> RoadPath | None:
+    try:
+        coordinates = decode_polyline(polyline)
+    except ValueError as error:
+        raise InvalidPolylineError(f"{error}.") from None
+    try:
+        return match_line(graph, coordinates, PLANNED_LINE)
+    except (LineOffRoadError, LineTooLongError):
+        return None
