@@ -54,10 +54,6 @@ export function buildStep(overrides: Partial<Step> = {}): Step {
   };
 }
 
-function getRingLengthM({ maneuver, ringLengthM }: Leg): number {
-  return ringLengthM ?? (maneuver === 'roundabout' ? ROUNDABOUT_PATH_M : 0);
-}
-
 /** Builds a route as the server would return it. */
 export function buildRoute(
   legs: readonly Leg[],
@@ -108,19 +104,19 @@ export function buildRoute(
       limitMph,
       isMotorway,
       stressEventType,
-      ringLengthM: _,
+      ringLengthM = leg.maneuver === 'roundabout' ? ROUNDABOUT_PATH_M : 0,
       ...fields
     } = leg;
     const startIndex = getLastIndex();
     const location = getItem(points, startIndex);
     const angleDeg = TURN_ANGLES_DEG[leg.direction ?? 'straight'];
     bearingDeg += angleDeg / 2;
-    extendLine(getRingLengthM(leg));
+    extendLine(ringLengthM);
     const exitIndex = getLastIndex();
     bearingDeg += angleDeg / 2;
     extendLine(lengthM);
 
-    const distanceM = lengthM + getRingLengthM(leg);
+    const distanceM = lengthM + ringLengthM;
     const step = buildStep({
       maneuver: startIndex === 0 ? 'depart' : 'turn',
       location,

@@ -82,7 +82,10 @@ export function createTestController({
   const savedDrives: Drive[] = [];
   const interruptions = createInterruptionGate();
   const account: DriveAccount = {
-    apiClient: createApiClient(platform),
+    // Lazy, because Node's `Request` needs WebAssembly, which `--jitless` turns off.
+    get apiClient() {
+      return createApiClient(platform);
+    },
     storage,
     async saveDrive(drive) {
       savedDrives.push(drive);

@@ -102,6 +102,26 @@ describe('arrival', () => {
     expect(runner.state.hasArrived).toBe(false);
   });
 
+  it('happens in a car park beside the destination', () => {
+    const runner = driveToOffset(straightRoad, 960);
+
+    continueWith(runner, listStraightFixes(getPoint(965, 55), 90, 0, 20));
+
+    expect(runner.state.hasArrived).toBe(true);
+  });
+
+  it('does not happen during a wait at a junction 20 m before the destination', () => {
+    const route = buildRoute([
+      { lengthM: 1000 },
+      { direction: 'left', lengthM: 15 },
+    ]);
+    const runner = driveToOffset(route, 995, { speedMps: 5 });
+
+    continueWith(runner, listStraightFixes(getPoint(995), 0, 0, 40));
+
+    expect(runner.state.hasArrived).toBe(false);
+  });
+
   it('is not preceded by a reroute while the driver looks for a parking space', () => {
     const runner = driveToOffset(straightRoad, 960);
 
@@ -207,6 +227,17 @@ describe('bad fixes', () => {
     const runner = new EngineRunner(leftTurnRoute).feedFixes(fixes);
 
     expect(runner.state.totals).toEqual(driveRoute(leftTurnRoute).state.totals);
+  });
+
+  it('keeps guiding when vague fixes put the vehicle 50 m from the road', () => {
+    const runner = driveToOffset(leftTurnRoute, 300);
+
+    continueWith(
+      runner,
+      listStraightFixes(getPoint(310, 50), 0, MPH_30, 50, { accuracyM: 65 }),
+    );
+
+    expect(runner.utterances.at(-1)?.kind).toBe('final');
   });
 
   it('guides from positions alone when the device reports no speed or heading', () => {

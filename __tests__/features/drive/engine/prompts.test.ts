@@ -25,6 +25,19 @@ describe('the start prompt', () => {
     expect(listKinds(runner)).toEqual(['start', 'follow']);
   });
 
+  it('gives way to a turn in the first 20 m', () => {
+    const route = buildRoute([
+      { lengthM: 10 },
+      { direction: 'left', lengthM: 1000 },
+    ]);
+
+    const runner = new EngineRunner(route).feedFixes(
+      listStraightFixes(getPoint(0), 0, 0, 15),
+    );
+
+    expect(listKinds(runner)).toEqual(['final', 'start']);
+  });
+
   it('follows the first direction when the car is moving', () => {
     expect(listKinds(driveToOffset(leftTurnRoute, 200))).toEqual([
       'follow',
@@ -159,6 +172,16 @@ describe('the manoeuvre-done prompt', () => {
     expect(driveThrough(...legs).listUtterances('manoeuvre_done')).toHaveLength(
       1,
     );
+  });
+
+  it('does not tell a driver on a slip road to relax', () => {
+    const runner = driveThrough({
+      maneuver: 'roundabout',
+      lengthM: 2000,
+      isMotorway: true,
+    });
+
+    expect(listKinds(runner)).not.toContain('manoeuvre_done');
   });
 
   it('does not follow a simple turn', () => {

@@ -78,6 +78,7 @@ describe('distances', () => {
     [46, '50 yards'],
     [183, '200 yards'],
     [402, 'a quarter of a mile'],
+    [590, '600 yards'],
     [805, 'half a mile'],
     [1207, 'three quarters of a mile'],
     [1609, 'one mile'],

@@ -40,7 +40,8 @@ function hasReachedDestination(state: DriveState): boolean {
     (state.tracking.hasJoined &&
       (isOnLastStep || isParked) &&
       getRemainingDistanceM(state) <= radiusM) ||
-    (isParked && isNearDestination(state, PARKED_RADIUS_M))
+    (isParked && isNearDestination(state, PARKED_RADIUS_M)) ||
+    (isParked && state.tracking.isDiverging && isInParkingArea(state))
   );
 }
 

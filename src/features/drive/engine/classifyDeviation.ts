@@ -51,7 +51,9 @@ export function classifyDeviation(
   const isReversed =
     headingErrorDeg >= REVERSED_HEADING_DEG &&
     tracking.progressM - offsetM + distanceM > REVERSED_DISTANCE_M;
-  if (distanceM <= OFF_ROUTE_DISTANCE_M && !isReversed) {
+  // A vague fix that could be on the line keeps directions going, as between tall buildings.
+  const toleranceM = Math.max(OFF_ROUTE_DISTANCE_M, motion.fix.accuracyM);
+  if (distanceM <= toleranceM && !isReversed) {
     return distanceM > ALIGNED_DISTANCE_M &&
       headingErrorDeg > ALIGNED_HEADING_DEG
       ? 'diverging'

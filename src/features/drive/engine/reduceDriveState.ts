@@ -74,7 +74,7 @@ function listEffects(before: DriveState, after: DriveState): DriveEffect[] {
   const started = after.audio.current;
   if (stopped !== started) {
     if (stopped) {
-      effects.push({ type: 'stop_audio', audioId: stopped.id });
+      effects.push({ type: 'stop_audio' });
     }
     effects.push(
       started

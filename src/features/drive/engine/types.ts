@@ -167,7 +167,7 @@ export type DriveEvent = DriveInput & { timestampMs: number };
 
 export type DriveEffect =
   | { type: 'play_audio'; audioId: number; item: AudioItem }
-  | { type: 'stop_audio'; audioId: number }
+  | { type: 'stop_audio' }
   | { type: 'release_audio_focus' }
   | { type: 'request_route'; request: RerouteRequest }
   | { type: 'route_applied' }

@@ -8,10 +8,12 @@ export interface DisplayDistance {
 }
 
 const MAX_DISPLAYED_YARDS = 500;
-const MAX_SPOKEN_YARDS = 420;
+const MAX_SPOKEN_YARDS = 750;
+const QUARTER_MILE_YARDS = 440;
+const QUARTER_MILE_TOLERANCE_YARDS = 30;
 
 function roundYards(yards: number): number {
-  const increment = yards < 100 ? 10 : 50;
+  const increment = yards < 100 ? 10 : yards < 500 ? 50 : 100;
   return Math.round(yards / increment) * increment;
 }
 
@@ -33,14 +35,15 @@ export function formatStepDistance(distanceM: number): string {
 export function formatSpokenDistance(distanceM: number): string {
   const yards = distanceM / METRES_PER_YARD;
   const miles = distanceM / METRES_PER_MILE;
-  if (yards <= MAX_SPOKEN_YARDS) {
+  if (Math.abs(yards - QUARTER_MILE_YARDS) <= QUARTER_MILE_TOLERANCE_YARDS) {
+    return i18n.t('directions.spoken.distance.quarterMile');
+  }
+  if (yards < MAX_SPOKEN_YARDS) {
     return i18n.t('directions.spoken.distance.yards', {
       yards: Math.max(10, roundYards(yards)),
     });
   }
-  if (miles < 0.375) {
-    return i18n.t('directions.spoken.distance.quarterMile');
-  }
+
   if (miles < 0.625) {
     return i18n.t('directions.spoken.distance.halfMile');
   }

@@ -72,7 +72,8 @@ function appendRoad(action: string, step: Step, previousStep?: Step): string {
     });
   }
   const isSameRoad = previousStep && road === formatRoad(previousStep);
-  if (!road || (isSlipRoad && isSameRoad)) {
+  // At a roundabout the exit already says it all, and the number would come up again and again.
+  if (!road || (isSameRoad && (isSlipRoad || step.roundabout))) {
     return action;
   }
   if (isSlipRoad) {
