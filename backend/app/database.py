@@ -5,7 +5,8 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import Engine, make_url
+from pydantic import BaseModel
+from sqlalchemy import Engine, Executable, make_url
 from sqlmodel import Session, create_engine
 
 POOL_SIZE = 10
@@ -31,6 +32,15 @@ def create_database_engine(url: str) -> Engine:
 
 def open_session(engine: Engine) -> Session:
     return Session(engine, expire_on_commit=False)
+
+
+def fetch_models[Model: BaseModel](
+    session: Session, statement: Executable, model: type[Model]
+) -> list[Model]:
+    """Read rows straight into a response model, which for long lists is quicker than the ORM."""
+    result = session.connection().execute(statement)
+    names = list(result.keys())
+    return [model.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
 
 
 async def get_session(request: Request) -> AsyncIterator[Session]:

@@ -84,7 +84,5 @@ class DrivePage(BaseModel):
 
 
 class ExposureCompletionPublic(BaseModel):
-    model_config = ConfigDict(from_attributes=True)
-
     level: LevelNumber
     drive_id: UUID

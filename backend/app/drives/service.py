@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select, tuple_
 
+from app.database import fetch_models
 from app.drives.cursor import decode_cursor, encode_cursor
 from app.drives.models import Drive, ExposureCompletion
 from app.drives.schemas import DrivePage, DrivePublic, DriveUpsert, ExposureCompletionPublic
@@ -24,7 +25,7 @@ def get_drive_page(
         statement = statement.where(sort_key < decode_cursor(cursor))
     if is_practice_only:
         statement = statement.where(col(Drive.exposure_level).is_not(None))
-    drives = [DrivePublic.model_validate(drive) for drive in session.exec(statement)]
+    drives = fetch_models(session, statement, DrivePublic)
     next_cursor = encode_cursor(drives[limit - 1]) if len(drives) > limit else None
     return DrivePage(items=drives[:limit], next_cursor=next_cursor)
 
@@ -62,4 +63,4 @@ def list_completions(session: Session, user_id: UUID) -> list[ExposureCompletion
         .where(ExposureCompletion.user_id == user_id)
         .order_by(col(ExposureCompletion.level), col(ExposureCompletion.drive_id))
     )
-    return [ExposureCompletionPublic.model_validate(row) for row in session.exec(statement)]
+    return fetch_models(session, statement, ExposureCompletionPublic)

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, func, select
 
+from app.database import fetch_models
 from app.errors import ApiError, NotFoundError
 from app.places.models import SavedPlace
 from app.places.schemas import SavedPlaceCreate, SavedPlacePublic
@@ -20,7 +21,7 @@ def list_places(session: Session, user_id: UUID) -> list[SavedPlacePublic]:
         .where(SavedPlace.user_id == user_id)
         .order_by(col(SavedPlace.created_at), col(SavedPlace.id))
     )
-    return [SavedPlacePublic.model_validate(place) for place in session.exec(statement)]
+    return fetch_models(session, statement, SavedPlacePublic)
 
 
 def get_place(session: Session, user_id: UUID, saved_place_id: UUID) -> SavedPlace:
