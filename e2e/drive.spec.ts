@@ -11,6 +11,7 @@ import {
   startFastestDrive,
 } from './support/trips';
 
+const FIX_INTERVAL_MS = 1000;
 const MINUTE_MS = 60_000;
 
 /** A clip starts on the first fix past its trigger, so up to a second's travel late. */
@@ -76,7 +77,7 @@ test('stops a quiet check-in the moment that a direction falls due', async ({
   });
 });
 
-test('answers a deviation with the calm clip, a new route and one more reroute', async ({
+test('answers three fixes 60 m off the route with the calm clip, a new route and one more reroute', async ({
   account,
   app,
   page,
@@ -85,11 +86,13 @@ test('answers a deviation with the calm clip, a new route and one more reroute',
   await app.open({ account });
   await startFastestDrive(page, ISLAND_HOSPITAL);
   await simulator.driveUntil({ routeDistanceM: 800 });
+  const plannedLine = await simulator.getRouteLine();
 
   await simulator.deviate(60);
-  await simulator.advanceUntil({ event: 'route_changed' });
-  await simulator.driveToDestination();
+  await simulator.advanceClock(3 * FIX_INTERVAL_MS);
 
+  expect(await simulator.getRouteLine()).not.toEqual(plannedLine);
+  await simulator.driveToDestination();
   expect(await simulator.getAudioLog('reroute')).toHaveLength(1);
   const transcript = (await simulator.getAudioLog()).map(({ text }) => text);
   expect(transcript.join(' ')).not.toMatch(/recalculat/i);

@@ -64,12 +64,8 @@ const driveStates: ScreenState[] = [
     name: 'roundabout',
     async arrange(context) {
       const route = await startIslandDrive(context);
-      const { startOffsetM } = findManeuver(
-        route,
-        'roundabout',
-        route.line.lengthM - 600,
-      );
-      await skipTo(context, startOffsetM - 50);
+      const { startOffsetM } = findManeuver(route, 'roundabout');
+      await context.simulator.driveUntil({ routeDistanceM: startOffsetM - 40 });
     },
   },
   {

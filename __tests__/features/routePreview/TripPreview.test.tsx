@@ -1,13 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { decodePolyline } from '../../../src/shared/utils/geo';
 import { createErrorResponse } from '../../support/fakeServer';
-import { pressControl } from '../../support/renderApp';
+import { enterText, pressControl } from '../../support/renderApp';
 import { renderTripPreview, waitForRoute } from '../../support/renderTrip';
 import {
   buildRoute,
   buildStressEvents,
   emitFix,
   getMapProps,
+  ORIGIN,
 } from '../../support/tripFixtures';
 
 const OTHER_ROUTE = buildRoute({ duration_s: 420 }, 80);
@@ -133,4 +134,36 @@ test('does not round a short motorway stretch down to zero', async () => {
   await renderTripPreview({ respond: () => buildRoute({ motorway_m: 60 }) });
 
   expect(await screen.findByText('0.1 mi')).toBeOnTheScreen();
+});
+
+test('says when the time includes typical peak traffic', async () => {
+  await renderTripPreview({
+    respond: () => buildRoute({ is_peak_period: true }),
+  });
+
+  expect(await screen.findByText(/^Usually busy now/)).toBeOnTheScreen();
+});
+
+test('saves the destination under its own name', async () => {
+  const { account, server } = await renderTripPreview();
+  server.addRoute('GET /places/search', () => [
+    {
+      ...ORIGIN,
+      place_id: 'poi:2',
+      name: 'Castle',
+      address: 'Newport',
+      kind: 'leisure',
+    },
+  ]);
+  await pressControl('Back');
+  await pressControl('Where to?');
+  await enterText('Where to?', 'castle');
+  await pressControl(/^Castle/);
+
+  await pressControl('Save this place');
+  await pressControl('Save');
+
+  await waitFor(() =>
+    expect([...account.places.values()].at(-1)?.label).toBe('Castle'),
+  );
 });

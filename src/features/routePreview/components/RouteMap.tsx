@@ -40,8 +40,13 @@ export function RouteMap({
     () => alternativeRoute && decodePolyline(alternativeRoute.polyline),
     [alternativeRoute],
   );
+  // The margins keep the route clear of the buttons and the attribution.
   const padding = useMemo(
-    () => ({ ...insets, top: insets.top + spacing.lg, bottom: sheetHeight }),
+    () => ({
+      ...insets,
+      top: insets.top + spacing.lg,
+      bottom: sheetHeight + spacing.sm,
+    }),
     [insets, sheetHeight],
   );
 

@@ -9,7 +9,6 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { MapScreen } from '../../../shared/components/MapScreen';
 import { MapSheet } from '../../../shared/components/MapSheet';
 import { spacing } from '../../../shared/constants/theme';
-import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { useLayoutHeight } from '../../../shared/hooks/useLayoutHeight';
 import type { DrivePlan } from '../../drive/types';
 import { ExpectedRatingButton } from './ExpectedRatingButton';
@@ -38,7 +37,6 @@ export function RoutePreviewLayout({
 }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
   const [sheetHeight, handleSheetLayout] = useLayoutHeight();
   const [isExpanded, setIsExpanded] = useState(false);
   const [focusedPoint, setFocusedPoint] = useState<Point | null>(null);
@@ -78,7 +76,7 @@ export function RoutePreviewLayout({
         isExpanded={isStepListVisible}
         onExpandedChange={setStepListVisible}
         handleLabel={t('routePreview.steps.sheet')}
-        maxHeight={isLargeText ? '78%' : '68%'}
+        maxHeight="68%"
         onLayout={handleSheetLayout}
         header={
           isStepListVisible && (
