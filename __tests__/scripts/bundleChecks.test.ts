@@ -58,6 +58,14 @@ test.each([
     'assets/voices/raw',
   ],
   [
+    'an unlinked framework',
+    checkXcodeProject,
+    'project.pbxproj',
+    /\w+ \/\* CallKit.framework in Frameworks \*\/,/,
+    '',
+    'CallKit.framework',
+  ],
+  [
     'a missing icon',
     checkXcodeProject,
     'Contents.json',

@@ -13,6 +13,7 @@ const SOURCES_PHASE = 'PBXSourcesBuildPhase';
 const RESOURCES_PHASE = 'PBXResourcesBuildPhase';
 const FONT_PACKAGE =
   'node_modules/@react-native-vector-icons/material-design-icons';
+const IMPLICITLY_LINKED_MODULES = ['SteadywaySpecs', 'UIKit'];
 
 const PHASES_BY_EXTENSION: Record<string, string> = {
   '.swift': SOURCES_PHASE,
@@ -74,6 +75,19 @@ function checkReferences(files: ProjectFiles): string[] {
   ];
 }
 
+/** Swift links the frameworks that it imports. Objective-C++ does not. */
+function checkLinkedFrameworks(files: ProjectFiles): string[] {
+  const project = files.readText(PROJECT_PATH);
+  const source = files
+    .listFiles(IOS_SOURCE_DIRECTORY, /\.mm$/)
+    .map(files.readText)
+    .join('\n');
+  return findMatches(source, /#import <(\w+)\/\1\.h>/g)
+    .filter(name => !IMPLICITLY_LINKED_MODULES.includes(name))
+    .filter(name => !project.includes(`${name}.framework in Frameworks */,`))
+    .map(name => `The Xcode target does not link ${name}.framework.`);
+}
+
 function checkAssetCatalog(files: ProjectFiles): string[] {
   const imagePaths = files.listFiles(IOS_SOURCE_DIRECTORY, /\.png$/);
   const listedPaths = files
@@ -119,6 +133,7 @@ function checkInfoPlistReferences(files: ProjectFiles): string[] {
 export function checkXcodeProject(files: ProjectFiles): string[] {
   return [
     ...checkReferences(files),
+    ...checkLinkedFrameworks(files),
     ...checkAssetCatalog(files),
     ...checkInfoPlistReferences(files),
   ];

@@ -19,6 +19,7 @@ import { createDeviceBackgroundTask } from './device/deviceBackgroundTask';
 import { createDeviceKeepAwake } from './device/deviceKeepAwake';
 import { systemClock as clock } from './device/systemClock';
 import { deviceDocumentPicker, deviceFileExporter } from './files/deviceFiles';
+import { addLocationServicesCheck } from './location/addLocationServicesCheck';
 import { createDeviceLocationPermissions } from './location/deviceLocationPermissions';
 import { createDeviceLocationProvider } from './location/deviceLocationProvider';
 import { GoogleMapView } from './map/GoogleMapView';
@@ -28,6 +29,7 @@ import type { PlatformServices } from './PlatformServices';
 import NativeAudioFocus from './specs/NativeAudioFocus';
 import NativeBilling from './specs/NativeBilling';
 import NativeDriveService from './specs/NativeDriveService';
+import NativeLocationServices from './specs/NativeLocationServices';
 import { keychainStorage } from './storage/keychainStorage';
 
 /** Starts crash reporting and creates the phone's adapters. Call it once. */
@@ -55,7 +57,7 @@ export function createDevicePlatform(): PlatformServices {
     fetch: request => fetch(request),
     createWebSocket: url => new WebSocket(url),
     appleSignIn: deviceAppleSignIn,
-    audioFocus: createDeviceAudioFocus(NativeAudioFocus),
+    audioFocus: createDeviceAudioFocus(NativeAudioFocus, clock),
     audioPlayer: createDeviceAudioPlayer(Sound, os, clock),
     backgroundTask: createDeviceBackgroundTask(
       NativeDriveService ?? null,
@@ -74,7 +76,9 @@ export function createDevicePlatform(): PlatformServices {
     fileExporter: deviceFileExporter,
     keepAwake: createDeviceKeepAwake(KeepAwake, appVisibility),
     keyValueStorage,
-    locationPermissions,
+    locationPermissions: NativeLocationServices
+      ? addLocationServicesCheck(locationPermissions, NativeLocationServices)
+      : locationPermissions,
     locationProvider,
     networkMonitor: createDeviceNetworkMonitor(NetInfo, apiBaseUrl),
     secureStorage: keychainStorage,

@@ -6,7 +6,8 @@ export type AudioInterruption = { isInterrupted: boolean };
 export interface Spec extends TurboModule {
   /** Ducks other apps' audio. Resolves to false if the system refuses. */
   requestFocus(): Promise<boolean>;
-  abandonFocus(): void;
+  /** Resolves to false if the system refuses, as iOS does while audio is still stopping. */
+  abandonFocus(): Promise<boolean>;
   readonly onInterruption: CodegenTypes.EventEmitter<AudioInterruption>;
 }
 
