@@ -37,8 +37,12 @@ async function captureScreen(
   nameSuffix = '',
 ): Promise<Capture> {
   const name = `${size.width}x${size.height}${nameSuffix}`;
-  await page.setViewportSize(size);
-  await waitForLayout(page);
+  // A new size changes the safe-area insets, and a change of padding alone fires no
+  // `onLayout` in a browser. The second resize makes every panel measure itself again.
+  for (const width of [size.width + 1, size.width]) {
+    await page.setViewportSize({ ...size, width });
+    await waitForLayout(page);
+  }
   await expect(page.locator('[data-drawing]:visible')).toHaveCount(0, {
     timeout: 60_000,
   });

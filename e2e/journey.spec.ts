@@ -1,4 +1,9 @@
 import { generateEmailAddress, waitForSignInCode } from './support/account';
+import {
+  completeOnboarding,
+  enterSignInCode,
+  submitEmailAddress,
+} from './support/accountScreens';
 import { expect, test } from './support/fixtures';
 import {
   getButton,
@@ -18,23 +23,20 @@ test('a new driver signs in, drives to a place on the island and finds the drive
   page,
   simulator,
 }) => {
+  test.slow(
+    true,
+    'The map is drawn for the whole drive, in software without a GPU.',
+  );
   await app.open({ locationPermission: 'undetermined', speedMph: 25 });
 
   await test.step('sign in with the emailed code', async () => {
     const email = generateEmailAddress();
-    await page.getByRole('textbox', { name: 'Email address' }).fill(email);
-    await getButton(page, 'Continue').click();
-    await page
-      .getByRole('textbox', { name: 'Sign-in code' })
-      .fill(await waitForSignInCode(email));
+    await submitEmailAddress(page, email);
+    await enterSignInCode(page, await waitForSignInCode(email));
   });
 
   await test.step('finish onboarding', async () => {
-    await expect(getVisibleText(page, 'First, your location')).toBeVisible();
-    await getButton(page, 'Continue').click();
-    await expect(getVisibleText(page, 'Choose your voice')).toBeVisible();
-    await getButton(page, 'Continue').click();
-    await getButton(page, 'Finish').click();
+    await completeOnboarding(page);
     await expect(getVisibleText(page, 'No drives yet')).toBeVisible();
   });
 

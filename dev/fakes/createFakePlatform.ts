@@ -44,7 +44,11 @@ const unsignedIssuer: Issuer = {
     store: 'app_store',
     proof: `${productId}:${accountId}`,
   }),
-  issueAppleCredential: async nonce => ({identityToken: 'unsigned-identity-token', authorizationCode: 'unsigned-authorization-code', nonce}),
+  issueAppleCredential: async nonce => ({
+    identityToken: 'unsigned-identity-token',
+    authorizationCode: 'unsigned-authorization-code',
+    nonce,
+  }),
 };
 
 async function rejectRequest(request: Request): Promise<Response> {

@@ -4,7 +4,7 @@ import type { DeviceState } from '../../dev/preview/simulator/deviceState';
 import type { TestAccount } from './account';
 import { API_BASE_URL } from './server';
 
-interface LaunchOptions extends Partial<DeviceState> {
+export interface LaunchOptions extends Partial<DeviceState> {
   /** Opens the app signed in to this account. */
   account?: TestAccount;
 }
