@@ -1,4 +1,5 @@
 // The phone's real adapters, except for a simulated location and the fake store.
+import '../../src/platform/polyfills';
 import { Alert, AppRegistry, DevSettings } from 'react-native';
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
