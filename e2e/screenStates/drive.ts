@@ -63,9 +63,10 @@ const driveStates: ScreenState[] = [
   {
     name: 'roundabout',
     async arrange(context) {
-      const route = await startIslandDrive(context);
+      const route = await startMotorwayNetworkDrive(context, BEYOND_BYPASS);
       const { startOffsetM } = findManeuver(route, 'roundabout');
-      await context.simulator.driveUntil({ routeDistanceM: startOffsetM - 40 });
+      await context.simulator.updateSettings({ speedMph: 28 });
+      await skipTo(context, startOffsetM - 180);
     },
   },
   {

@@ -167,3 +167,16 @@ test('saves the destination under its own name', async () => {
     expect([...account.places.values()].at(-1)?.label).toBe('Castle'),
   );
 });
+
+test('does not start when location was switched off after the preview opened', async () => {
+  const { platform } = await renderTripPreview();
+  await waitForRoute();
+  platform.locationPermissions.status = 'denied';
+
+  await pressControl('Start');
+
+  expect(
+    await screen.findByText('Turn on location to drive.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByLabelText('End drive')).toBeNull();
+});

@@ -7,19 +7,21 @@ import type { DrivePlan } from '../../drive/types';
 export function useDriveStart() {
   const navigation = useNavigation();
   const controller = useDriveController();
-  const { status, requestPermission } = useLocationPermission();
+  const { status, refreshStatus, requestPermission } = useLocationPermission();
   const [wasStartBlocked, setWasStartBlocked] = useState(false);
 
   async function startDrive(plan: DrivePlan) {
+    // Android's location switch can change without the app leaving the foreground.
+    const currentStatus = await refreshStatus();
     // A second press during the transition would end this drive and start another.
     if (!navigation.isFocused()) {
       return;
     }
-    if (status !== 'granted') {
-      // Even if the driver now allows it, the route must first be planned from their position.
-      if (status === 'undetermined') {
-        await requestPermission();
-      }
+    if (currentStatus === 'undetermined') {
+      await requestPermission();
+    }
+    // If location has only now been allowed, the route must first be planned from it.
+    if (status !== 'granted' || currentStatus !== 'granted') {
       setWasStartBlocked(true);
       return;
     }
