@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Annotated, Literal, Self
 
 from limits import parse_many
-from pydantic import AfterValidator, FilePath, SecretStr, field_validator, model_validator
+from pydantic import AfterValidator, Field, FilePath, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 BACKEND_DIRECTORY = Path(__file__).resolve().parent.parent
@@ -32,6 +32,8 @@ def validate_rate_limit(value: str) -> str:
     return value
 
 
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+\w+)?://")]
+RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
 RateLimitExpression = Annotated[str, AfterValidator(validate_rate_limit)]
 
 
@@ -45,12 +47,12 @@ class StorageSettings(BaseSettings):
         hide_input_in_errors=True,
     )
 
-    database_url: str
+    database_url: DatabaseUrl
     road_data_directory: Path = DEFAULT_ROAD_DATA_DIRECTORY
 
 
 class Settings(StorageSettings):
-    redis_url: str
+    redis_url: RedisUrl
     redis_key_prefix: str = "steadyway"
     token_secret: SecretStr
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
@@ -62,11 +64,21 @@ class Settings(StorageSettings):
     smtp_password: SecretStr | None = None
     email_sender: str = "Steadyway <sign-in@steadyway.uk>"
 
-    email_rate_limit: RateLimitExpression = "5/15 minutes;20/day"
-    sign_in_rate_limit: RateLimitExpression = "30/minute;300/hour"
-    account_rate_limit: RateLimitExpression = "200/10 seconds"
-    practice_rate_limit: RateLimitExpression = "60/minute"
-    billing_rate_limit: RateLimitExpression = "20/minute"
+    email_rate_limit: DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+\w+)?://")]
+RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
+RateLimitExpression = "5/15 minutes;20/day"
+    sign_in_rate_limit: DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+\w+)?://")]
+RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
+RateLimitExpression = "30/minute;300/hour"
+    account_rate_limit: DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+\w+)?://")]
+RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
+RateLimitExpression = "200/10 seconds"
+    practice_rate_limit: DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+\w+)?://")]
+RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
+RateLimitExpression = "60/minute"
+    billing_rate_limit: DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+\w+)?://")]
+RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
+RateLimitExpression = "20/minute"
     max_concurrent_requests: int = 128
 
     app_bundle_id: str = "uk.steadyway.app"

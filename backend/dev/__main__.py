@@ -4,6 +4,7 @@ import sys
 
 import typer
 import uvicorn
+from pydantic import ValidationError
 
 from app.config import BACKEND_DIRECTORY
 from dev.prerequisites import (
@@ -19,10 +20,19 @@ cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
 # Each command imports its own implementation, so that it does not wait for the others' imports.
 
 
+def load_settings() -> DevSettings:
+    try:
+        return DevSettings()
+    except ValidationError as error:
+        detail = error.errors()[0]
+        variable_name = str(detail["loc"][0]).upper() if detail["loc"] else "A setting"
+        raise MissingPrerequisiteError(f"{variable_name} is invalid. {detail['msg']}") from error
+
+
 @cli.command("prepare")
 def prepare_environment() -> None:
     """Create and migrate the database, and import the road data if it has changed."""
-    settings = DevSettings()
+    settings = load_settings()
     require_redis(settings.redis_url)
     require_database(settings.database_url)
 
@@ -34,7 +44,7 @@ def prepare_environment() -> None:
 @cli.command("api")
 def start_api(reload: bool = False) -> None:
     """Serve the API with the SMTP catcher and the dev routes."""
-    settings = DevSettings()
+    settings = load_settings()
     require_free_port(settings.api_port, "API_PORT")
     require_free_port(settings.smtp_port, "SMTP_PORT")
     uvicorn.run(
@@ -54,7 +64,7 @@ def start_worker() -> None:
     """Run the background tasks."""
     from dev.worker import run_worker
 
-    run_worker(DevSettings())
+    run_worker(load_settings())
 
 
 if __name__ == "__main__":

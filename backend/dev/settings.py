@@ -9,7 +9,7 @@ from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import NoDecode
 from sqlalchemy import make_url
 
-from app.config import BACKEND_DIRECTORY, RateLimitExpression, Settings
+from app.config import BACKEND_DIRECTORY, DatabaseUrl, RateLimitExpression, RedisUrl, Settings
 from dev.database import DEFAULT_REDIS_URL, get_default_database_url
 
 LOOPBACK_HOST = "127.0.0.1"
@@ -29,8 +29,8 @@ def load_token_secret() -> SecretStr:
 
 
 class DevSettings(Settings):
-    database_url: str = Field(default_factory=get_default_database_url)
-    redis_url: str = DEFAULT_REDIS_URL
+    database_url: DatabaseUrl = Field(default_factory=get_default_database_url)
+    redis_url: RedisUrl = DEFAULT_REDIS_URL
     # One prefix per database keeps two local servers from sharing a task queue.
     redis_key_prefix: str = Field(
         default_factory=lambda fields: make_url(fields["database_url"]).database or "steadyway"

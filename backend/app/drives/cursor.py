@@ -5,7 +5,6 @@ from uuid import UUID
 
 from app.drives.schemas import MIN_TIMESTAMP, DrivePublic
 
-CURSOR_PATTERN = r"^[0-9]{1,16}_[0-9a-f]{32}$"
 MICROSECOND = timedelta(microseconds=1)
 
 
@@ -14,6 +13,6 @@ def encode_cursor(drive: DrivePublic) -> str:
 
 
 def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
-    """Decode a cursor that matches `CURSOR_PATTERN`."""
+    """Decode a cursor that `DriveListParameters` has validated."""
     microseconds, drive_id = cursor.split("_")
     return MIN_TIMESTAMP + int(microseconds) * MICROSECOND, UUID(drive_id)

@@ -6,9 +6,14 @@ from fastapi import APIRouter, Path, Query
 from app.auth.dependencies import CurrentProfileDep
 from app.database import SessionDep
 from app.drives import service
-from app.drives.cursor import CURSOR_PATTERN
 from app.drives.models import Drive
-from app.drives.schemas import DrivePage, DrivePublic, DriveUpsert, ExposureCompletionPublic
+from app.drives.schemas import (
+    DriveListParameters,
+    DrivePage,
+    DrivePublic,
+    DriveUpsert,
+    ExposureCompletionPublic,
+)
 from app.live_updates.schemas import Resource
 from app.writes.dependencies import AccountWriteDep
 
@@ -19,14 +24,12 @@ DriveId = Annotated[UUID, Path(alias="id")]
 
 @router.get("/drives")
 def list_drives(
+    parameters: Annotated[DriveListParameters, Query()],
     profile: CurrentProfileDep,
     session: SessionDep,
-    limit: Annotated[int, Query(ge=1, le=100)] = 30,
-    cursor: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
-    is_practice_only: bool = False,
 ) -> DrivePage:
-    """List drives, newest first. `cursor` is the previous page's `next_cursor`."""
-    return service.get_drive_page(session, profile.id, limit, cursor, is_practice_only)
+    """List drives, newest first."""
+    return service.get_drive_page(session, profile.id, **parameters.model_dump())
 
 
 @router.post("/drives")

@@ -78,6 +78,18 @@ class DrivePublic(DriveUpsert):
     )
 
 
+class DriveListParameters(BaseModel):
+    model_config = ConfigDict(extra="forbid")
+
+    limit: int = Field(default=30, ge=1, le=100)
+    cursor: str | None = Field(
+        default=None,
+        pattern=r"^[0-9]{1,16}_[0-9a-f]{32}$",
+        description="The previous page's `next_cursor`.",
+    )
+    is_practice_only: bool = False
+
+
 class DrivePage(BaseModel):
     items: list[DrivePublic]
     next_cursor: str | None = Field(description="Null on the last page.")
