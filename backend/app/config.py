@@ -64,21 +64,11 @@ class Settings(StorageSettings):
     smtp_password: SecretStr | None = None
     email_sender: str = "Steadyway <sign-in@steadyway.uk>"
 
-    email_rate_limit: DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+\w+)?://")]
-RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
-RateLimitExpression = "5/15 minutes;20/day"
-    sign_in_rate_limit: DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+\w+)?://")]
-RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
-RateLimitExpression = "30/minute;300/hour"
-    account_rate_limit: DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+\w+)?://")]
-RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
-RateLimitExpression = "200/10 seconds"
-    practice_rate_limit: DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+\w+)?://")]
-RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
-RateLimitExpression = "60/minute"
-    billing_rate_limit: DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+\w+)?://")]
-RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
-RateLimitExpression = "20/minute"
+    email_rate_limit: RateLimitExpression = "5/15 minutes;20/day"
+    sign_in_rate_limit: RateLimitExpression = "30/minute;300/hour"
+    account_rate_limit: RateLimitExpression = "200/10 seconds"
+    practice_rate_limit: RateLimitExpression = "60/minute"
+    billing_rate_limit: RateLimitExpression = "20/minute"
     max_concurrent_requests: int = 128
 
     app_bundle_id: str = "uk.steadyway.app"
