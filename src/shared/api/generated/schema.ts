@@ -339,7 +339,7 @@ export interface paths {
         };
         /**
          * List Drives
-         * @description List drives, newest first. `cursor` is the previous page's `next_cursor`.
+         * @description List drives, newest first.
          */
         get: operations["list_drives"];
         put?: never;
@@ -1954,6 +1954,7 @@ export interface operations {
         parameters: {
             query?: {
                 limit?: number;
+                /** @description The previous page's `next_cursor`. */
                 cursor?: string | null;
                 is_practice_only?: boolean;
             };
