@@ -108,3 +108,20 @@ def create_dual_carriageway():
     network = Network()
     network.add_way("trunk", (-1000, 10), (0, 10), (1000, 10), **tags)
     return network.add_way("trunk", (1000, -10), (0, -10), (-1000, -10), **tags)
+
+
+def create_parallel_roads(**direct_road_tags):
+    """Direct Road runs along y = 0. Back Road is a little longer, between the same two points."""
+    network = Network().add_way("tertiary", (-200, 0), (0, 0), name="West Road")
+    network.add_way("tertiary", (2000, 0), (2200, 0), name="East Road")
+    network.add_way("tertiary", (0, 0), (1000, 350), (2000, 0), name="Back Road", maxspeed="30 mph")
+    tags = {"name": "Direct Road", "maxspeed": "30 mph", **direct_road_tags}
+    return network.add_way("tertiary", (0, 0), (1000, 0), (2000, 0), **tags)
+
+
+def plan_parallel_trip(road_data, **options):
+    return plan_trip(road_data, (-100, 0), (2100, 0), **options)
+
+
+def is_direct(route):
+    return route.distance_m < 2250

@@ -10,7 +10,7 @@ from pydantic import BaseModel
 from app.routing.schemas import Coverage
 
 # Increase this when the arrays, their classification or the weights change.
-FORMAT_VERSION = 3
+FORMAT_VERSION = 4
 MANIFEST_NAME = "manifest.json"
 
 

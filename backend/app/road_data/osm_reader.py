@@ -95,7 +95,7 @@ def _read_extract(extract_path: Path, roads: OsmRoads, seen_way_hashes: set[int]
             _read_node(entity, roads)
         elif isinstance(entity, Way) and entity.tags.get("highway") in osm_tags.HIGHWAYS:
             way_count += _read_way(entity, roads, seen_way_hashes)
-        elif isinstance(entity, Relation) and entity.tags.get("type", "").startswith("restriction"):
+        elif isinstance(entity, Relation) and entity.tags.get("type") == "restriction":
             roads.restrictions.extend(_parse_restrictions(entity))
     return way_count
 

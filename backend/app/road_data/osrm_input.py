@@ -55,8 +55,8 @@ def convert_to_segments(graph: RoadGraph, osrm_node_ids: IndexArray) -> IndexArr
         starts != first_nodes,
         np.where(ends < node_count, ends == first_nodes, ends < starts),
     )
-    # NumPy converts a narrower index array each time that it is used.
-    return graph.edges.segments[edges, is_backward.astype(np.intp)].astype(np.intp)
+    segments: IndexArray = graph.edges.segments[edges, is_backward.astype(np.intp)]
+    return segments.astype(np.intp)  # NumPy converts a narrower index array at every use.
 
 
 def write_network(graph: RoadGraph, node_ids: IndexArray, output_path: Path) -> None:

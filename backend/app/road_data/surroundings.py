@@ -87,7 +87,7 @@ def _compute_run_lengths_m(topology: Topology, edges: IndexArray) -> FloatArray:
     # The two sides of a traffic island meet at both ends, and so form a cycle of twice its length.
     shares = np.where(cycles[starts] == cycles[ends], 0.5, 1.0)
     run_lengths_m = np.bincount(runs[starts], topology.compute_lengths_m()[edges] * shares)
-    return run_lengths_m[runs[starts]].astype(np.float64)
+    return np.asarray(run_lengths_m[runs[starts]], dtype=np.float64)
 
 
 def _sample_edges(

@@ -109,7 +109,8 @@ def look_up_values(values_by_id: Mapping[int, int], osm_ids: IndexArray) -> Inde
         return np.zeros(len(osm_ids), dtype=np.int32)
     keys, values = np.array(sorted(values_by_id.items())).T
     indexes = np.minimum(keys.searchsorted(osm_ids), len(keys) - 1)
-    return np.where(keys[indexes] == osm_ids, values[indexes], 0).astype(np.int32)
+    found_values: IndexArray = np.where(keys[indexes] == osm_ids, values[indexes], 0)
+    return found_values.astype(np.int32)
 
 
 def _merge_points(roads: OsmRoads) -> tuple[IndexArray, FloatArray, IndexArray]:

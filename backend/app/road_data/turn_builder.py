@@ -100,11 +100,9 @@ def _estimate_durations_s(
 ) -> FloatArray:
     sharpness = 13 * np.abs(angles_deg) / 180
     bias = np.where(angles_deg >= 0, TURN_BIAS, 1 / TURN_BIAS)
-    durations_s = MAX_TURN_DURATION_S / (1 + np.exp(6.5 * bias - sharpness / bias))
+    durations_s: FloatArray = MAX_TURN_DURATION_S / (1 + np.exp(6.5 * bias - sharpness / bias))
     crosses_oncoming = (angles_deg > 0) & (maneuvers != ManeuverCode.NONE)
     durations_s += crosses_oncoming * ONCOMING_TRAFFIC_DURATION_S / (1 + np.exp(3.25 - sharpness))
-    return np.where(
-        maneuvers == ManeuverCode.U_TURN,
-        MAX_TURN_DURATION_S + U_TURN_DURATION_S,
-        durations_s * is_junction,
-    )
+    durations_s[~is_junction] = 0
+    durations_s[maneuvers == ManeuverCode.U_TURN] = MAX_TURN_DURATION_S + U_TURN_DURATION_S
+    return durations_s

@@ -38,10 +38,10 @@ SLIP_ROAD_WEIGHT_S = 30.0
 MANEUVER_WEIGHT_S = 3.0
 
 # Low-stress datasets. The multipliers stop detours through estates, car parks and lanes.
-STRESS_EVENT_WEIGHT_S = 240.0
+STRESS_EVENT_WEIGHT_S = 220.0
 LOW_STRESS_RANK_MULTIPLIERS = {
     RoadRank.SERVICE: 5.0,
-    RoadRank.RESIDENTIAL: 1.8,
+    RoadRank.RESIDENTIAL: 2.0,
     RoadRank.UNCLASSIFIED: 1.2,
 }
 LOW_STRESS_SINGLE_TRACK_MULTIPLIER = 2.0

@@ -4,6 +4,7 @@ Where hard junctions are dense, the same weights cost far more time than where t
 mean extra time is a promise to drivers, so each import finds the tolerance that keeps it.
 """
 
+from bisect import bisect_left
 from collections.abc import Iterator
 
 import numpy as np
@@ -20,8 +21,8 @@ from app.routing.path_search import PathSearch
 # The promise is 15% over a conventional router. The margin covers sampling error, and the little
 # time that the fastest dataset itself spends on avoiding U-turns and car parks.
 MAX_MEAN_EXTRA_TIME_RATIO = 0.12
-TOLERANCES = (1.0, 0.9, 0.8, 0.7, 0.6, 0.5, 0.4, 0.3)
-TRIP_COUNT = 500
+TOLERANCES = [percent / 100 for percent in range(30, 101, 5)]
+TRIP_COUNT = 800
 TRIP_DISTANCES_M = (2_000, 30_000)
 POSITION_COUNT = 5_000
 # A smaller network has too few distinct trips for a mean to say anything.
@@ -31,18 +32,19 @@ MIN_ROAD_LENGTH_KM = 300
 def calibrate_detour_tolerance(road_data: RoadData) -> float:
     """Return the highest tolerance whose mean extra time on seeded trips is within the limit."""
     if road_data.manifest.road_length_km < MIN_ROAD_LENGTH_KM:
-        return TOLERANCES[0]
+        return TOLERANCES[-1]
     path_pairs = list(_iterate_path_pairs(road_data))
-    for tolerance in TOLERANCES:
-        extra_time_ratios = [
+
+    def exceeds_limit(tolerance: float) -> bool:
+        extra_time_ratio_sum = sum(
             limit_extra_time(low_stress, fastest, False, tolerance).compute_duration_s(False)
             / fastest.compute_duration_s(False)
             - 1
             for low_stress, fastest in path_pairs
-        ]
-        if sum(extra_time_ratios) <= MAX_MEAN_EXTRA_TIME_RATIO * len(path_pairs):
-            return tolerance
-    return TOLERANCES[-1]
+        )
+        return extra_time_ratio_sum > MAX_MEAN_EXTRA_TIME_RATIO * len(path_pairs)
+
+    return TOLERANCES[max(bisect_left(TOLERANCES, True, key=exceeds_limit) - 1, 0)]
 
 
 def draw_street_positions(

@@ -10,7 +10,7 @@ from app.routing.stress_events import list_stress_events
 
 # Each pair is a share of the fastest duration and a fixed time. The greater applies.
 MAX_EXTRA_TIME_RATIO, MAX_EXTRA_TIME_S = 0.5, 300
-EVENT_VALUE_RATIO, EVENT_VALUE_S = 0.3, 150
+EVENT_VALUE_RATIO, EVENT_VALUE_S = 0.25, 130
 NEGLIGIBLE_EXTRA_TIME_S = 60
 # Durations are rounded in the response, and the limit must hold for the rounded values.
 ROUNDING_MARGIN_S = 2

@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from app.clock import get_current_time
 from app.profiles.schemas import LicenceType
+from app.road_data.codes import SegmentFlag
 from app.road_data.graph import RoadGraph
 from app.road_data.spatial_index import RoadPosition
 from app.road_data.store import RoadData
@@ -75,16 +76,20 @@ def _iterate_ends(graph: RoadGraph, request: RouteRequest, allows_motorway: bool
 
     The nearest road may be cut off: behind bollards, or a one-way road that leaves the data.
     """
-    yield (
-        snap_point(graph, request.origin, request.heading_deg, allows_motorway),
-        snap_point(graph, request.destination, None, allows_motorway),
-    )
-    origins, destinations = (
-        _group_by_component(graph, rank_positions(graph, point, heading_deg, allows_motorway))
-        for point, heading_deg in (
-            (request.origin, request.heading_deg),
-            (request.destination, None),
+    best_origin = snap_point(graph, request.origin, request.heading_deg, allows_motorway)
+    yield best_origin, snap_point(graph, request.destination, None, allows_motorway)
+
+    is_dual = graph.segments.flags[best_origin.segment] & SegmentFlag.DUAL_CARRIAGEWAY
+    if request.heading_deg is not None and is_dual:
+        # The next nearest road is the opposite carriageway, which a moving car cannot be put on.
+        origin_candidates = [(0.0, best_origin)]
+    else:
+        origin_candidates = rank_positions(
+            graph, request.origin, request.heading_deg, allows_motorway
         )
+    origins = _group_by_component(graph, origin_candidates)
+    destinations = _group_by_component(
+        graph, rank_positions(graph, request.destination, None, allows_motorway)
     )
     pairs = sorted(
         (origin_cost_m + destination_cost_m, origin, destination)

@@ -1,6 +1,13 @@
 import pytest
 
-from tests.road_networks import Network, list_event_types, list_road_names, plan_trip
+from app.routing.errors import NoRouteError
+from tests.road_networks import (
+    Network,
+    create_dual_carriageway,
+    list_event_types,
+    list_road_names,
+    plan_trip,
+)
 
 DESTINATION = (-100, 200)
 MPS_AT_45_MPH = 20.1
@@ -97,3 +104,10 @@ def test_heading_chooses_the_road_under_a_flyover(import_network):
 
 def test_start_80_m_from_a_road_begins_on_that_road(ladder):
     assert plan_trip(ladder, (200, -80), DESTINATION).steps[0].road_name == "Main Road"
+
+
+def test_moving_car_is_never_moved_to_the_opposite_carriageway(import_network):
+    road_data = import_network(create_dual_carriageway())
+
+    with pytest.raises(NoRouteError):
+        plan_trip(road_data, (500, 10), (200, -10), heading_deg=90)
