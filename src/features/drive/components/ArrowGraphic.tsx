@@ -18,26 +18,28 @@ export function ArrowGraphic({ shapes, size, color }: Props) {
         height={size}
         viewBox={`0 0 ${ARROW_VIEW_SIZE} ${ARROW_VIEW_SIZE}`}
       >
-        {shapes.map(({ path, head, contextPath, isMirrored }, index) => (
-          <G
-            key={index}
-            transform={isMirrored ? MIRROR_TRANSFORM : undefined}
-            fill="none"
-            stroke={colors[color]}
-            strokeWidth={STROKE_WIDTH}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          >
-            {!!contextPath && <Path d={contextPath} opacity={0.28} />}
-            <Path d={path} />
-            <Path
-              d={HEAD_PATH}
-              transform={`translate(${head.x} ${head.y}) rotate(${head.bearingDeg})`}
-              fill={colors[color]}
-              strokeWidth={2.5}
-            />
-          </G>
-        ))}
+        {shapes.map(
+          ({ path, head, contextPath, isMirrored, weight = 1 }, index) => (
+            <G
+              key={index}
+              transform={isMirrored ? MIRROR_TRANSFORM : undefined}
+              fill="none"
+              stroke={colors[color]}
+              strokeWidth={STROKE_WIDTH * weight}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            >
+              {!!contextPath && <Path d={contextPath} opacity={0.28} />}
+              <Path d={path} />
+              <Path
+                d={HEAD_PATH}
+                transform={`translate(${head.x} ${head.y}) rotate(${head.bearingDeg}) scale(${weight})`}
+                fill={colors[color]}
+                strokeWidth={2.5}
+              />
+            </G>
+          ),
+        )}
       </Svg>
     </View>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import type { MapCamera, MapPadding } from '../../../platform/map/MapView';
 import { usePlatform } from '../../../platform/PlatformContext';
+import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import { createRouteMarkers } from '../../../shared/utils/createRouteMarkers';
 import { useDriveStore } from '../hooks/useDriveStore';
 import { getFollowZoom, getMapTheme } from './mapAppearance';
@@ -12,14 +13,15 @@ type Props = { padding: MapPadding };
 export function DriveMap({ padding }: Props) {
   const { t } = useTranslation();
   const { MapView, clock } = usePlatform();
+  const isCompact = useIsCompactHeight();
   const routeLine = useDriveStore(view => view.routeLine);
   const stressEvents = useDriveStore(view => view.stressEvents);
   const vehicle = useDriveStore(view => view.vehicle);
   const speedZoom = useDriveStore(({ speedMph }) =>
-    speedMph === null ? null : getFollowZoom(speedMph),
+    speedMph === null ? null : getFollowZoom(speedMph, isCompact),
   );
   // An unknown speed, as in a tunnel, keeps the last zoom.
-  const [zoom, setZoom] = useState(getFollowZoom(0));
+  const [zoom, setZoom] = useState(getFollowZoom(0, isCompact));
   if (speedZoom !== null && speedZoom !== zoom) {
     setZoom(speedZoom);
   }

@@ -1,13 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Step } from '../../../shared/api/types';
 import { Icon } from '../../../shared/components/Icon';
-import { colors, radii, spacing } from '../../../shared/constants/theme';
+import {
+  colors,
+  radii,
+  spacing,
+  type ColorName,
+} from '../../../shared/constants/theme';
 import { useDriveStore } from '../hooks/useDriveStore';
 import { ManeuverIcon } from './ManeuverIcon';
 import { panelStyles } from './panelStyles';
 
 const PIN_SIZE = 26;
 const TRACK_WIDTH = 4;
+const ICON_SIZE = 18;
+
+/** A roundabout's own arrow is too detailed to read at this size. */
+function PinIcon({ step, color }: { step: Step; color: ColorName }) {
+  return step.maneuver === 'roundabout' ||
+    step.maneuver === 'mini_roundabout' ? (
+    <Icon name="rotate-right" size={ICON_SIZE} color={color} />
+  ) : (
+    <ManeuverIcon step={step} size={ICON_SIZE} color={color} />
+  );
+}
 
 export function RouteTimeline() {
   const { t } = useTranslation();
@@ -35,11 +52,7 @@ export function RouteTimeline() {
               { bottom: `${routeFraction * 100}%` },
             ]}
           >
-            <ManeuverIcon
-              step={step}
-              size={18}
-              color={hasStressEvent ? 'caution' : 'text'}
-            />
+            <PinIcon step={step} color={hasStressEvent ? 'caution' : 'text'} />
           </View>
         ))}
       </View>

@@ -12,6 +12,8 @@ export interface ArrowShape {
   /** Roads that the route does not take. */
   contextPath?: string;
   isMirrored?: boolean;
+  /** Scales the stroke and the arrowhead, for a shape with fine detail. */
+  weight?: number;
 }
 
 const STRAIGHT = { path: 'M32 59V19', head: { x: 32, y: 19, bearingDeg: 0 } };
@@ -117,6 +119,7 @@ function getRoundaboutShape({ roundabout, direction }: Step): ArrowShape {
       formatClockwiseArc(exitAngleDeg, 360),
       ...passedExits,
     ].join(''),
+    weight: 0.8,
   };
 }
 
