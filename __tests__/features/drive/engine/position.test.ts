@@ -102,6 +102,15 @@ describe('arrival', () => {
     expect(runner.state.hasArrived).toBe(false);
   });
 
+  it('happens when the destination is on a roundabout', () => {
+    const route = buildRoute([
+      { lengthM: 500 },
+      { maneuver: 'roundabout', lengthM: 0 },
+    ]);
+
+    expect(driveToOffset(route, 535).state.hasArrived).toBe(true);
+  });
+
   it('happens in a car park beside the destination', () => {
     const runner = driveToOffset(straightRoad, 960);
 

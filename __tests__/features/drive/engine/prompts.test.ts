@@ -184,6 +184,18 @@ describe('the manoeuvre-done prompt', () => {
     expect(listKinds(runner)).not.toContain('manoeuvre_done');
   });
 
+  it('does not take the moment of the next junction prompt', () => {
+    const route = buildRoute([
+      { lengthM: 1000 },
+      { maneuver: 'roundabout', lengthM: 440, limitMph: 30 },
+      { direction: 'left', lengthM: 300 },
+    ]);
+
+    const runner = driveRoute(route, { speedMps: 15.5 });
+
+    expect(runner.listUtterances('junction')).toHaveLength(2);
+  });
+
   it('does not follow a simple turn', () => {
     expect(listKinds(driveRoute(leftTurnRoute))).not.toContain(
       'manoeuvre_done',

@@ -1,4 +1,8 @@
 import { buildStep } from '../../../../dev/driveHarness/buildRoute';
+import {
+  maneuverSchema,
+  turnDirectionSchema,
+} from '../../../../src/features/drive/controller/checkpointSchemas';
 import type { Direction } from '../../../../src/features/drive/engine/types';
 import { formatSpokenDistance } from '../../../../src/features/drive/text/distanceText';
 import { formatSpokenDirection } from '../../../../src/features/drive/text/spokenDirection';
@@ -158,31 +162,8 @@ describe('a spoken direction', () => {
 });
 
 describe('every direction', () => {
-  const maneuvers = [
-    'turn',
-    'end_of_road',
-    'fork',
-    'roundabout',
-    'mini_roundabout',
-    'slip_road',
-    'merge',
-    'motorway_join',
-    'motorway_exit',
-    'u_turn',
-    'arrive',
-  ] as const;
-  const turnDirections = [
-    'straight',
-    'slight_left',
-    'left',
-    'sharp_left',
-    'slight_right',
-    'right',
-    'sharp_right',
-    'u_turn',
-  ] as const;
-  const steps = maneuvers.flatMap(maneuver =>
-    turnDirections.flatMap(direction =>
+  const steps = maneuverSchema.options.flatMap(maneuver =>
+    turnDirectionSchema.options.flatMap(direction =>
       [null, 'Forest Road'].map(name =>
         buildStep({
           maneuver,

@@ -9,7 +9,7 @@ const text = z.string().nullable();
 const point = z.object({ lat: z.number(), lng: z.number() });
 const indexRange = z.object({ start_idx: index, end_idx: index });
 
-const turnDirection = z.enum([
+export const turnDirectionSchema = z.enum([
   'straight',
   'slight_left',
   'left',
@@ -20,22 +20,24 @@ const turnDirection = z.enum([
   'u_turn',
 ]);
 
+export const maneuverSchema = z.enum([
+  'depart',
+  'turn',
+  'end_of_road',
+  'fork',
+  'roundabout',
+  'mini_roundabout',
+  'slip_road',
+  'merge',
+  'motorway_join',
+  'motorway_exit',
+  'u_turn',
+  'arrive',
+]);
+
 const step = z.object({
-  maneuver: z.enum([
-    'depart',
-    'turn',
-    'end_of_road',
-    'fork',
-    'roundabout',
-    'mini_roundabout',
-    'slip_road',
-    'merge',
-    'motorway_join',
-    'motorway_exit',
-    'u_turn',
-    'arrive',
-  ]),
-  direction: turnDirection,
+  maneuver: maneuverSchema,
+  direction: turnDirectionSchema,
   location: point,
   start_idx: index,
   distance_m: quantity,
@@ -59,7 +61,10 @@ const step = z.object({
     .object({ exit_number: index, exit_angle_deg: z.number(), exit_idx: index })
     .nullable(),
   lanes: z.array(
-    z.object({ indications: z.array(turnDirection), is_valid: z.boolean() }),
+    z.object({
+      indications: z.array(turnDirectionSchema),
+      is_valid: z.boolean(),
+    }),
   ),
 });
 

@@ -1,5 +1,7 @@
 import { getDistanceM } from '../../../shared/utils/geo';
+import { PASSED_MARGIN_M } from './approach';
 import { queuePrompt } from './promptQueue';
+import { getItem } from './routeLine';
 import type { DriveState } from './types';
 
 const ARRIVAL_DISTANCE_M = 20;
@@ -28,10 +30,23 @@ export function isInParkingArea(state: DriveState): boolean {
   return isNearDestination(state, PARKING_AREA_RADIUS_M);
 }
 
+/** A destination can lie on a roundabout, whose exit the driver then never passes. */
+function isAfterLastManeuver({
+  route,
+  approach,
+  tracking,
+}: DriveState): boolean {
+  const lastIndex = route.maneuvers.length - 1;
+  const { startOffsetM } = getItem(route.maneuvers, lastIndex - 1);
+  return (
+    approach.maneuverIndex === lastIndex ||
+    tracking.progressM > startOffsetM + PASSED_MARGIN_M
+  );
+}
+
 function hasReachedDestination(state: DriveState): boolean {
   const stationarySinceMs = state.motion?.stationarySinceMs ?? state.timeMs;
-  const isOnLastStep =
-    state.approach.maneuverIndex === state.route.maneuvers.length - 1;
+  const isOnLastStep = isAfterLastManeuver(state);
   const isParked =
     state.timeMs - stationarySinceMs >=
     (isOnLastStep ? PARKED_DURATION_MS : EARLY_PARKED_DURATION_MS);

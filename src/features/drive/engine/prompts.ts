@@ -29,6 +29,7 @@ const EXIT_DELAY_AFTER_MERGE_MS = 10_000;
 const FIRST_FIX_TIMEOUT_MS = 2000;
 /** Prompts that can wait do not follow other speech without a pause. */
 const MIN_SILENCE_MS = 2000;
+const MAX_CLIP_DURATION_S = 7;
 
 const CHECK_IN_INTERVAL_FACTORS: Record<PromptFrequency, number> = {
   low: 1.5,
@@ -62,7 +63,9 @@ function isFollowingRoute(state: DriveState): boolean {
 function isQuietMoment(state: DriveState): boolean {
   return (
     isFollowingRoute(state) &&
-    state.timeMs - state.audio.idleSinceMs >= MIN_SILENCE_MS
+    state.timeMs - state.audio.idleSinceMs >= MIN_SILENCE_MS &&
+    // The junction prompt can have a window of one second, which another clip would cover.
+    !isJunctionPromptTriggered(state, MAX_CLIP_DURATION_S)
   );
 }
 

@@ -85,7 +85,7 @@ function isOutdated(
   const projection = matchFix(route.line, motion, {
     progressM: 0,
     travelM,
-    isWholeRoute: false,
+    isRejoining: false,
   });
   if (projection.distanceM > OFF_ROUTE_DISTANCE_M) {
     return true;

@@ -20,7 +20,6 @@ export const EXIT_PROMPT_EXPIRY_M = 0.5 * METRES_PER_MILE;
 
 const MIN_LOOKAHEAD_SPEED_MPS = 5;
 const TOWN_SPEED_MPH = 30;
-const TYPICAL_CLIP_DURATION_S = 6;
 const FINAL_LEAD_S = 6;
 const MIN_FINAL_DISTANCE_M = 50;
 const EXIT_FINAL_DISTANCE_M = 300 * METRES_PER_YARD;
@@ -136,16 +135,17 @@ export function isJunction({ maneuver, direction }: Step): boolean {
   }
 }
 
-/** Whether the junction prompt's own conditions hold, whatever else is playing or due. */
-export function isJunctionPromptTriggered(state: DriveState): boolean {
+/** Whether the junction prompt's own conditions hold, now or within `leadS`, whatever else is due. */
+export function isJunctionPromptTriggered(
+  state: DriveState,
+  leadS = 0,
+): boolean {
+  const leadM = leadS * getLookaheadSpeedMps(state);
   return (
     isJunction(getNextManeuver(state).step) &&
     state.coaching.promptedManeuverIndex < state.approach.maneuverIndex &&
     // Prompts to slow down make no sense to a driver who is standing still.
     isMoving(state.motion) &&
-    getManeuverDistanceM(state) <= getJunctionPromptDistanceM(state) &&
-    // Otherwise the driver speeds up and the final direction cuts the clip off.
-    getTimeToFinalS(state, getPlanningSpeedMps(state)) >=
-      TYPICAL_CLIP_DURATION_S
+    getManeuverDistanceM(state) <= getJunctionPromptDistanceM(state) + leadM
   );
 }

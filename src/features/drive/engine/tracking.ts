@@ -11,6 +11,8 @@ import {
 import type { DriveState, Motion, Tracking } from './types';
 
 const WINDOW_BEHIND_M = 30;
+/** Far enough to go round the block, but not back to an earlier pass of the same road. */
+const REJOIN_WINDOW_BEHIND_M = 1000;
 const MIN_WINDOW_AHEAD_M = 60;
 /** How much longer than a straight line the road between two fixes may be. */
 const MAX_DETOUR_RATIO = 2;
@@ -49,18 +51,21 @@ export function estimateTravelM(
 export function matchFix(
   line: RouteLine,
   motion: Motion,
-  search: { progressM: number; travelM: number; isWholeRoute: boolean },
+  search: { progressM: number; travelM: number; isRejoining: boolean },
 ): Projection {
   const { point, headingDeg } = motion.fix;
-  const { progressM, travelM, isWholeRoute } = search;
+  const { progressM, travelM, isRejoining } = search;
   const straightLineM = getDistanceM(getPointAtOffset(line, progressM), point);
   const aheadM =
     MIN_WINDOW_AHEAD_M + MAX_DETOUR_RATIO * Math.max(travelM, straightLineM);
   return projectOntoRoute(line, {
     point,
     headingDeg: motion.speedMps >= MIN_HEADING_SPEED_MPS ? headingDeg : null,
-    window: isWholeRoute
-      ? { startOffsetM: 0, endOffsetM: line.lengthM }
+    window: isRejoining
+      ? {
+          startOffsetM: progressM - REJOIN_WINDOW_BEHIND_M,
+          endOffsetM: line.lengthM,
+        }
       : {
           startOffsetM: progressM - WINDOW_BEHIND_M,
           endOffsetM: progressM + aheadM,
@@ -137,8 +142,8 @@ export function trackFix(
   const projection = matchFix(line, motion, {
     progressM,
     travelM: estimateTravelM(previous, motion),
-    // With no new route to be had, any part of the old one will do.
-    isWholeRoute: state.rerouting.hasFailed,
+    // With no new route to be had, the rest of the old one will do.
+    isRejoining: state.rerouting.hasFailed,
   });
   const tracking = {
     ...state.tracking,
