@@ -3,25 +3,33 @@
 import math
 from typing import NamedTuple
 
-from app.map_matching.errors import LineTooLongError
+import numpy as np
+
 from app.road_data.geometry import FloatArray, compute_distances_m, convert_to_cartesian_m
 
 MAX_LINE_LENGTH_M = 500_000
-MIN_SPACING_M = 30
 # A longer line is thinned further, so that the work stays bounded.
 MAX_OBSERVATION_COUNT = 3_000
+MIN_DENSE_POINT_COUNT = 20
+MIN_SPIKE_LENGTH_M = 100
+# An end has one neighbour, so only a much larger jump marks it as an error.
+MIN_END_SPIKE_LENGTH_M = 3_000
 
 
 class LineAccuracy(NamedTuple):
+    spacing_m: float  # Points closer together than this are thinned.
     radius_m: float  # How far a point may be from its road.
     sparse_radius_m: float  # The same for a point far from its neighbours, placed by hand.
     error_weight: float  # Metres of driving that equal one metre between a point and its road.
     max_unmatched_share: float
 
 
-PLANNED_LINE = LineAccuracy(radius_m=5, sparse_radius_m=5, error_weight=50, max_unmatched_share=0)
+# The geometry of an earlier route, which lies on the roads exactly.
+PLANNED_LINE = LineAccuracy(
+    spacing_m=12, radius_m=5, sparse_radius_m=5, error_weight=50, max_unmatched_share=0
+)
 RECORDED_LINE = LineAccuracy(
-    radius_m=50, sparse_radius_m=150, error_weight=3, max_unmatched_share=0.1
+    spacing_m=30, radius_m=50, sparse_radius_m=150, error_weight=3, max_unmatched_share=0.1
 )
 
 
@@ -31,12 +39,14 @@ class Observation(NamedTuple):
     gap_m: float  # From the observation before; for the first, to the second.
 
 
-def list_observations(coordinates: FloatArray) -> list[Observation]:
+def list_observations(coordinates: FloatArray, accuracy: LineAccuracy) -> list[Observation]:
     """Keep both ends, and each point that is far enough from the last one kept.
 
     This also removes the drift of a stationary receiver.
     """
-    points = _thin_line(coordinates, MIN_SPACING_M)
+    if accuracy.max_unmatched_share > 0:
+        coordinates = _remove_spikes(coordinates)
+    points = _thin_line(coordinates, accuracy.spacing_m)
     length_m = compute_distances_m(points[:-1], points[1:]).sum()
     if len(points) > MAX_OBSERVATION_COUNT:
         points = _thin_line(points, min(length_m, MAX_LINE_LENGTH_M) / MAX_OBSERVATION_COUNT)
@@ -47,9 +57,16 @@ def list_observations(coordinates: FloatArray) -> list[Observation]:
     ]
 
 
-def check_line_length(observations: list[Observation]) -> None:
-    if sum(observation.gap_m for observation in observations[1:]) > MAX_LINE_LENGTH_M:
-        raise LineTooLongError(f"The line is longer than {MAX_LINE_LENGTH_M} m.")
+def _remove_spikes(coordinates: FloatArray) -> FloatArray:
+    """Drop single fixes far from both neighbours. In a sparse line, such a point is intended."""
+    gaps_m = compute_distances_m(coordinates[:-1], coordinates[1:])
+    if len(gaps_m) < MIN_DENSE_POINT_COUNT or np.median(gaps_m) >= MIN_SPIKE_LENGTH_M:
+        return coordinates
+    spike_lengths_m = np.minimum(gaps_m[:-1], gaps_m[1:])
+    bypasses_m = compute_distances_m(coordinates[:-2], coordinates[2:])
+    is_inner_spike = spike_lengths_m > np.maximum(2 * bypasses_m, MIN_SPIKE_LENGTH_M)
+    is_first_spike, is_last_spike = gaps_m[[0, -1]] > MIN_END_SPIKE_LENGTH_M
+    return coordinates[~np.array([is_first_spike, *is_inner_spike, is_last_spike])]
 
 
 def _thin_line(coordinates: FloatArray, spacing_m: float) -> FloatArray:

@@ -6,7 +6,9 @@ search is a whole step of the Viterbi algorithm.
 
 import heapq
 import math
-from itertools import count
+from bisect import bisect_left, bisect_right
+from collections.abc import Iterator
+from itertools import count, islice
 from typing import NamedTuple
 
 from app.map_matching.errors import LineTooLongError
@@ -26,7 +28,11 @@ BACKWARD_MULTIPLIER = 4
 MANEUVER_COST_M = 10
 U_TURN_COST_M = 120
 # Between sparse points, these make the match follow through roads.
-RANK_MULTIPLIERS = {RoadRank.SERVICE: 1.8, RoadRank.RESIDENTIAL: 1.3, RoadRank.UNCLASSIFIED: 1.15}
+RANK_MULTIPLIERS: dict[int, float] = {
+    RoadRank.SERVICE: 1.8,
+    RoadRank.RESIDENTIAL: 1.3,
+    RoadRank.UNCLASSIFIED: 1.15,
+}
 PRIVATE_ROAD_MULTIPLIER = 1.5
 MAX_EXPANSION_COUNT = 400_000
 
@@ -36,6 +42,15 @@ class Trail(NamedTuple):
 
     segment: int
     previous: "Trail | None"
+
+    def iterate_segments(self) -> Iterator[int]:
+        trail: Trail | None = self
+        while trail is not None:
+            yield trail.segment
+            trail = trail.previous
+
+    def ends_with(self, segments: list[int]) -> bool:
+        return list(islice(self.iterate_segments(), len(segments))) == segments[::-1]
 
 
 class State(NamedTuple):
@@ -61,16 +76,20 @@ class TransitionSearch:
         self._graph = graph
         self._error_weight = error_weight
         self._roads: dict[int, Road] = {}
+        # Filled as the first segment of each sequence is read.
+        self._forbidden_approaches: dict[int, list[list[int]]] = {}
         self._expansion_count = 0
 
-    def create_initial_states(self, candidates: list[RoadPosition]) -> list[State]:
+    def create_initial_states(
+        self, candidates: list[RoadPosition], cost_m: float, unmatched_m: float
+    ) -> list[State]:
         return [
             State(
-                self._error_weight * candidate.distance_m,
+                cost_m + self._error_weight * candidate.distance_m,
                 Trail(candidate.segment, None),
                 candidate.offset_m,
                 candidate.offset_m,
-                unmatched_m=0,
+                unmatched_m,
             )
             for candidate in candidates
         ]
@@ -78,7 +97,9 @@ class TransitionSearch:
     def advance_states(
         self, states: list[State], observation: Observation, candidates: list[RoadPosition]
     ) -> list[State]:
-        """Return the cheapest state at each candidate that is within the beam."""
+        """Return the cheapest state at each candidate that the beam reaches."""
+        if not (states and candidates):
+            return []
         pending = {candidate.segment: candidate for candidate in candidates}
         radius_m = candidates[-1].distance_m
         lng_scale = math.cos(math.radians(observation.lat))
@@ -116,15 +137,24 @@ class TransitionSearch:
                 continue
             expanded.add(trail.segment)
             for segment, turn_cost_m in self._get_road(trail.segment).successors:
-                drive_segment(state, Trail(segment, trail), 0, cost_m + turn_cost_m)
+                approaches = self._forbidden_approaches.get(segment)
+                if not (approaches and any(map(trail.ends_with, approaches))):
+                    drive_segment(state, Trail(segment, trail), 0, cost_m + turn_cost_m)
         self._expansion_count += len(expanded)
         if self._expansion_count > MAX_EXPANSION_COUNT:
             raise LineTooLongError(f"Matching searched more than {MAX_EXPANSION_COUNT} segments.")
-        return [state for state in reached.values() if state.cost_m <= max_cost_m]
+        return list(reached.values())
 
     def _get_road(self, segment: int) -> Road:
         if segment not in self._roads:
             self._roads[segment] = _read_road(self._graph, segment)
+            restrictions = self._graph.forbidden_sequences
+            start = bisect_left(restrictions.first_segment.data, segment)
+            for index in range(
+                start, bisect_right(restrictions.first_segment.data, segment, start)
+            ):
+                *approach, last_segment = restrictions.get_sequence(index)
+                self._forbidden_approaches.setdefault(last_segment, []).append(approach)
         return self._roads[segment]
 
 

@@ -7,32 +7,39 @@ from app.practice.preferences import PREFERENCES
 from app.practice.road_rules import find_permitted_segments, find_required_segments
 from app.practice.schemas import LevelAvailability
 from app.road_data.codes import NodeFlag, SegmentFlag
+from app.road_data.geometry import IndexArray
 from app.road_data.graph import RoadGraph
 from app.road_data.spatial_index import find_nearby_segments
 
-# The shortest loop, of level 1, at 20 mph.
-MIN_PERMITTED_ROAD_M = 2_500
+# Less than this cannot make even the shortest loop.
+MIN_PERMITTED_ROAD_M = 1_000
 
 
 def list_availability(graph: RoadGraph, lat: float, lng: float) -> list[LevelAvailability]:
-    return [
-        LevelAvailability(level=number, has_roads_nearby=_has_roads(graph, level, lat, lng))
-        for number, level in LEVELS.items()
-    ]
+    availability = []
+    for number, level in LEVELS.items():
+        segments = find_nearby_segments(graph, lat, lng, PREFERENCES[number].search_radius_m)
+        has_roads = has_required_roads(graph, level, segments)
+        availability.append(LevelAvailability(level=number, has_roads_nearby=has_roads))
+    return availability
 
 
-def _has_roads(graph: RoadGraph, level: ExposureLevel, lat: float, lng: float) -> bool:
+def has_required_roads(graph: RoadGraph, level: ExposureLevel, segments: IndexArray) -> bool:
+    """A loop stays in one strongly connected component, so one component must have them all."""
     table = graph.segments
-    segments = find_nearby_segments(graph, lat, lng, PREFERENCES[level.level].search_radius_m)
     segments = segments[find_permitted_segments(graph, level, segments)]
-    # Each direction of a road is a segment of its own, so one direction has half the length.
-    lengths_m = table.length_m[segments] / 2
-    required_m = lengths_m[find_required_segments(graph, level, segments)].sum()
-    has_roundabout = np.any(table.flags[segments] & SegmentFlag.ROUNDABOUT) or np.any(
-        graph.nodes.flags[table.to_node[segments]] & NodeFlag.MINI_ROUNDABOUT
+    _, components = np.unique(graph.components.label[segments], return_inverse=True)
+    flags = table.flags[segments]
+    # A two-way road is two segments, and a loop drives one of them.
+    lengths_m = table.length_m[segments] * np.where(flags & SegmentFlag.ONE_WAY, 1, 0.5)
+    required_m = lengths_m * find_required_segments(graph, level, segments)
+    is_roundabout = (flags & SegmentFlag.ROUNDABOUT != 0) | (
+        graph.nodes.flags[table.to_node[segments]] & NodeFlag.MINI_ROUNDABOUT != 0
     )
     return bool(
-        lengths_m.sum() >= MIN_PERMITTED_ROAD_M
-        and required_m >= level.required_road_m
-        and (has_roundabout or level.min_roundabouts == 0)
+        np.any(
+            (np.bincount(components, lengths_m) >= MIN_PERMITTED_ROAD_M)
+            & (np.bincount(components, required_m) >= level.required_road_m)
+            & (np.bincount(components, is_roundabout) >= min(level.min_roundabouts, 1))
+        )
     )

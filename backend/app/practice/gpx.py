@@ -1,10 +1,10 @@
 """Reads the line of a GPX 1.0 or 1.1 file."""
 
+import json
 import math
 from dataclasses import dataclass
 from xml.etree.ElementTree import ParseError
 
-import charset_normalizer
 import numpy as np
 from defusedxml import DefusedXmlException
 from defusedxml.ElementTree import DefusedXMLParser
@@ -24,8 +24,6 @@ MAX_FILE_BYTES = 5 * 1024 * 1024
 MAX_POINT_COUNT = 50_000
 MAX_DEPTH = 32
 MAX_NAME_LENGTH = 100
-# An editor that saves in another encoding leaves the XML declaration as it was.
-ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32", "cp1252"]
 LINE_KIND_BY_POINT_PATH: dict[ElementPath, str] = {
     ("gpx", "trk", "trkseg", "trkpt"): "trk",
     ("gpx", "rte", "rtept"): "rte",
@@ -46,20 +44,25 @@ def read_gpx(content: bytes) -> GpxLine:
     """Return the file's tracks joined in order or, if it has none, its routes."""
     if len(content) > MAX_FILE_BYTES:
         raise GpxTooLargeError(f"file exceeds {MAX_FILE_BYTES} bytes.")
-    # A threshold of 1 keeps a name with unusual characters from disqualifying an encoding.
-    text = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
-    if text is None:
-        raise GpxInvalidError("file is not UTF-8, UTF-16, UTF-32 or Windows-1252 text.")
     collector = _LineCollector()
     parser = DefusedXMLParser(target=collector)
     try:
-        parser.feed(str(text).strip())
+        parser.feed(_decode_text(content).strip())
         parser.close()
     except DefusedXmlException:
         raise GpxHasEntitiesError("file declares an XML entity.") from None
     except ParseError as error:
         raise GpxInvalidError(f"file is not well-formed XML: {error}.") from None
     return collector.build_line()
+
+
+def _decode_text(content: bytes) -> str:
+    """Ignore the XML declaration, which an editor leaves as it was when it changes the encoding."""
+    try:
+        # This tells UTF-8, UTF-16 and UTF-32 apart in any text that starts with ASCII or a BOM.
+        return content.decode(json.detect_encoding(content))
+    except UnicodeDecodeError:
+        return content.decode("cp1252", errors="replace")
 
 
 class _LineCollector:

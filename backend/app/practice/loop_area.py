@@ -11,7 +11,7 @@ from app.practice.levels import ExposureLevel
 from app.practice.preferences import PREFERENCES
 from app.practice.road_rules import find_permitted_segments, find_permitted_turns
 from app.practice.search_graph import SearchGraph, build_search_graph
-from app.road_data.codes import RoadRank, SegmentFlag
+from app.road_data.codes import NO_SEGMENT, RoadRank, SegmentFlag
 from app.road_data.geometry import IndexArray
 from app.road_data.graph import RoadGraph
 from app.road_data.spatial_index import RoadPosition, find_nearby_segments, find_road_positions
@@ -30,7 +30,9 @@ class LoopStart:
     """One point of one edge. A loop may leave and return in either direction."""
 
     offset_m_by_segment: dict[int, float]
-    vertices: IndexArray
+
+    def find_vertices(self, search_graph: SearchGraph) -> IndexArray:
+        return search_graph.find_vertices(list(self.offset_m_by_segment))
 
 
 def build_loop_graph(graph: RoadGraph, level: ExposureLevel, origin: Point) -> SearchGraph:
@@ -66,17 +68,38 @@ def find_loop_start(
     for position in find_road_positions(graph, origin.lat, origin.lng, MAX_START_DISTANCE_M):
         is_usable = graph.segments.edge[position.segment] in usable_edges
         if is_usable and not graph.segments.flags[position.segment] & NO_STOPPING_FLAGS:
-            return _create_start(search_graph, position)
+            return _create_start(graph, position)
     return None
 
 
-def _create_start(search_graph: SearchGraph, position: RoadPosition) -> LoopStart:
-    graph = search_graph.graph
+def trim_loop_graph(
+    search_graph: SearchGraph, level: ExposureLevel, start: LoopStart
+) -> SearchGraph:
+    """Drop the segments that no round trip from `start` passes within the level's duration."""
+    graph, roots = search_graph.graph, start.find_vertices(search_graph)
+    durations_s = graph.segments.duration_s[search_graph.arc_segments]
+    durations_s += graph.turns.duration_s[search_graph.arc_turns]
+    round_trips_s = (
+        search_graph.search_from(roots, durations_s).costs
+        + search_graph.search_to(roots, durations_s).costs
+    )
+    segments = np.unique(search_graph.vertex_segments[round_trips_s <= level.max_duration_s])
+    return build_search_graph(graph, segments, partial(find_permitted_turns, graph, level))
+
+
+def _create_start(graph: RoadGraph, position: RoadPosition) -> LoopStart:
     length_m = graph.segments.length_m.item(position.segment)
     margin_m = min(START_MARGIN_M, length_m / 2)
     offset_m = min(max(position.offset_m, margin_m), length_m - margin_m)
-    offset_m_by_segment = {
-        position.segment: offset_m,
-        graph.get_reverse_segment(position.segment): length_m - offset_m,
+    return LoopStart(list_offsets_both_ways_m(graph, position._replace(offset_m=offset_m)))
+
+
+def list_offsets_both_ways_m(graph: RoadGraph, position: RoadPosition) -> dict[int, float]:
+    """Return the position's offset along each segment of its edge."""
+    segments = (position.segment, graph.get_reverse_segment(position.segment))
+    offsets_m = (position.offset_m, graph.segments.length_m.item(segments[0]) - position.offset_m)
+    return {
+        segment: offset_m
+        for segment, offset_m in zip(segments, offsets_m, strict=True)
+        if segment != NO_SEGMENT
     }
-    return LoopStart(offset_m_by_segment, search_graph.find_vertices(list(offset_m_by_segment)))

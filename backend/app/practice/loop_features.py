@@ -6,7 +6,7 @@ import numpy as np
 
 from app.geo import Point
 from app.practice.levels import ExposureLevel, RequiredRoad
-from app.practice.preferences import compute_arc_weights_s
+from app.practice.preferences import compute_arc_weights_s, find_maneuvers
 from app.practice.road_rules import find_required_segments
 from app.practice.search_graph import SearchGraph
 from app.road_data.codes import DirectionCode, ManeuverCode
@@ -46,7 +46,7 @@ def compute_arc_features(
         Feature.LENGTH_M: lengths_m,
         Feature.SIGNED_AREA_M2: _compute_signed_areas_m2(search_graph, origin),
         Feature.ROUNDABOUT_COUNT: np.isin(maneuvers, ROUNDABOUT_MANEUVERS),
-        Feature.TURN_COUNT: is_turn & (maneuvers > ManeuverCode.ROUNDABOUT_EXIT),
+        Feature.TURN_COUNT: is_turn & find_maneuvers(graph, turns),
         Feature.REQUIRED_ROAD_M: lengths_m * find_required_segments(graph, level, segments),
         Feature.MOTORWAY_EXIT_COUNT: maneuvers == ManeuverCode.MOTORWAY_EXIT,
         Feature.REPEATED_M: np.zeros(len(turns)),

@@ -3,18 +3,21 @@
 import numpy as np
 
 from app.practice.loop_features import Feature
+from app.practice.preferences import find_maneuvers
 from app.practice.repetition import compute_repeated_share, find_repeated_positions
-from app.road_data.codes import ManeuverCode
 from app.road_data.geometry import FloatArray
 from app.routing.path import RoadPath
 
-ROUNDNESS_WEIGHT = 1.5
-DURATION_WEIGHT = 0.8
+ROUNDNESS_WEIGHT = 2.0
+DURATION_WEIGHT = 0.9
 REPETITION_WEIGHT = 4.0
 SPUR_WEIGHT = 0.5
 # Two legs that share less of a plateau than this meet in a detour round a block.
 MIN_PLATEAU_SHARE = 0.08
-CROSSING_COST = 0.15
+CROSSING_COST = 0.2
+# Manoeuvres closer together than this make a zigzag.
+MIN_UNHURRIED_APPROACH_M = 100
+HURRIED_MANEUVER_COST = 0.1
 # A junction prompt needs this much road after the manoeuvre before it.
 MIN_COACHED_APPROACH_M = 250
 MIN_COACHED_JUNCTION_COUNT = 2
@@ -29,7 +32,7 @@ def estimate_costs(
     # 1 for a circle, and 0 for an out-and-back drive or a figure of eight.
     roundness = np.sqrt(4 * np.pi * np.abs(features[:, Feature.SIGNED_AREA_M2])) / lengths_m
     costs: FloatArray = (
-        features[:, Feature.WEIGHT_S] / durations_s
+        (features[:, Feature.WEIGHT_S] - durations_s) / target_duration_s
         - ROUNDNESS_WEIGHT * roundness
         + DURATION_WEIGHT * np.abs(durations_s / target_duration_s - 1)
         + REPETITION_WEIGHT * features[:, Feature.REPEATED_M] / lengths_m
@@ -40,18 +43,21 @@ def estimate_costs(
 
 def compute_layout_cost(path: RoadPath) -> float:
     """Score what depends on the order of the roads, and so cannot be summed along a tree."""
-    uncoached_count = max(MIN_COACHED_JUNCTION_COUNT - _count_coached_junctions(path), 0)
+    approaches_m = _list_approaches_m(path)
+    hurried_count = int(np.count_nonzero(approaches_m < MIN_UNHURRIED_APPROACH_M))
+    coached_count = int(np.count_nonzero(approaches_m >= MIN_COACHED_APPROACH_M))
     return (
         REPETITION_WEIGHT * compute_repeated_share(path)
         + CROSSING_COST * _count_crossings(path)
-        + UNCOACHED_JUNCTION_COST * uncoached_count
+        + HURRIED_MANEUVER_COST * hurried_count
+        + UNCOACHED_JUNCTION_COST * max(MIN_COACHED_JUNCTION_COUNT - coached_count, 0)
     )
 
 
-def _count_coached_junctions(path: RoadPath) -> int:
-    positions = np.flatnonzero(path.graph.turns.maneuver[path.turns] != ManeuverCode.NONE) + 1
-    approaches_m = np.diff(np.take(path.distances_m, positions), prepend=0)
-    return int(np.count_nonzero(approaches_m >= MIN_COACHED_APPROACH_M))
+def _list_approaches_m(path: RoadPath) -> FloatArray:
+    """Return the distance to each manoeuvre from the one before it, or from the start."""
+    positions = np.flatnonzero(find_maneuvers(path.graph, path.turns)) + 1
+    return np.diff(np.take(path.distances_m, positions), prepend=0)
 
 
 def _count_crossings(path: RoadPath) -> int:

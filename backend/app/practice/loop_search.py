@@ -5,27 +5,32 @@ anchor, a shortest-path tree out of it and one into the start give a loop throug
 """
 
 from dataclasses import dataclass
-from typing import NamedTuple
 
 import numpy as np
 
 from app.geo import Point
+from app.practice.availability import has_required_roads
 from app.practice.levels import ExposureLevel
-from app.practice.loop_area import LoopStart, build_loop_graph, find_loop_start
+from app.practice.loop_area import LoopStart, build_loop_graph, find_loop_start, trim_loop_graph
 from app.practice.loop_features import Feature, compute_arc_features, compute_shortfalls
 from app.practice.loop_scoring import compute_layout_cost, estimate_costs
+from app.practice.loop_selection import MAX_CHOICE_COUNT, MIN_CHOICE_COUNT, Candidate, select_loops
 from app.practice.preferences import compute_road_multipliers
 from app.practice.search_graph import NO_ARC, SearchGraph, Tree
-from app.practice.validation import list_violations
 from app.road_data.geometry import FloatArray, IndexArray
 from app.road_data.graph import RoadGraph
 from app.routing.path import RoadPath
 
 TRY_COUNT = 5
-ANCHORS_PER_TRY = 4
-CANDIDATES_PER_ANCHOR = 8
+# Once a loop is found, the search for alternatives to it ends with this try.
+MAX_VARIETY_TRY_COUNT = 2
+# An anchor's work grows with the graph, so a large graph gets fewer of them.
+VERTEX_BUDGET_PER_TRY = 70_000
+MIN_ANCHOR_COUNT = 3
+MAX_ANCHOR_COUNT = 12
+CANDIDATES_PER_ANCHOR = 5
 # Of the range between the level's shortest and longest duration.
-TARGET_DURATION_RANGE = (0.15, 0.75)
+TARGET_DURATION_RANGE = (0.1, 0.7)
 ANCHOR_DURATION_SHARE_RANGE = (0.2, 0.45)
 ANCHOR_SHORTFALL_WEIGHT = 6.0
 ANCHOR_DURATION_WEIGHT = 12.0
@@ -34,35 +39,41 @@ ANCHOR_REUSE_COST = 3.0
 REUSED_ROAD_MULTIPLIER = 6.0
 # Standard deviations of what the seed varies: each road's log weight, and each loop's cost.
 ROAD_WEIGHT_NOISE = 0.2
-LOOP_COST_NOISE = 0.15
+LOOP_COST_NOISE = 0.1
 
 
-class Candidate(NamedTuple):
-    cost: float
-    path: RoadPath
+def find_loop(graph: RoadGraph, level: ExposureLevel, origin: Point, seed: int) -> RoadPath | None:
+    """Return a loop that `list_violations` accepts. The same `seed` gives the same loop.
 
-
-def find_loop(
-    graph: RoadGraph, level: ExposureLevel, origin: Point, seed: int | None
-) -> RoadPath | None:
-    """Return a loop that `list_violations` accepts. The same `seed` gives the same loop."""
+    Consecutive seeds share a search and take its best loops in turn, so they differ if they can.
+    """
+    search_seed, choice = divmod(seed, MAX_CHOICE_COUNT)
     search_graph = build_loop_graph(graph, level, origin)
     start = find_loop_start(search_graph, level, origin)
     if start is None:
+        return None
+    search_graph = trim_loop_graph(search_graph, level, start)
+    if not has_required_roads(graph, level, np.unique(search_graph.vertex_segments)):
         return None
     search = LoopSearch(
         search_graph,
         level,
         start,
+        start_vertices=start.find_vertices(search_graph),
         arc_features=compute_arc_features(search_graph, level, origin),
         anchor_reuse_costs=np.zeros(len(search_graph.vertex_segments)),
-        generator=np.random.default_rng(seed),
+        generator=np.random.default_rng(search_seed),
     )
-    for _ in range(TRY_COUNT):
-        for candidate in sorted(search.list_candidates(), key=lambda candidate: candidate.cost):
-            if not list_violations(candidate.path, level):
-                return candidate.path
-    return None
+    candidates: list[Candidate] = []
+    loops: list[RoadPath] = []
+    for try_number in range(1, TRY_COUNT + 1):
+        candidates += search.list_candidates()
+        loops = select_loops(candidates, level)
+        if len(loops) >= MIN_CHOICE_COUNT or (loops and try_number >= MAX_VARIETY_TRY_COUNT):
+            break
+        if not loops:
+            candidates.clear()
+    return loops[choice % len(loops)] if loops else None
 
 
 @dataclass(frozen=True)
@@ -70,6 +81,7 @@ class LoopSearch:
     search_graph: SearchGraph
     level: ExposureLevel
     start: LoopStart
+    start_vertices: IndexArray
     arc_features: FloatArray
     anchor_reuse_costs: FloatArray  # Raised along each first leg, so that anchors spread out.
     generator: np.random.Generator
@@ -81,12 +93,13 @@ class LoopSearch:
         target_duration_s = level.min_duration_s + self.generator.uniform(
             *TARGET_DURATION_RANGE
         ) * (level.max_duration_s - level.min_duration_s)
-        outward = self.search_graph.search_from(self.start.vertices, weights_s)
+        outward = self.search_graph.search_from(self.start_vertices, weights_s)
         outward_features = outward.accumulate(self.arc_features)
         anchor_costs = self._compute_anchor_costs(outward, outward_features, weights_s)
         duration_shares = outward_features[:, Feature.DURATION_S] / target_duration_s
         candidates: list[Candidate] = []
-        for _ in range(ANCHORS_PER_TRY):
+        anchor_count = VERTEX_BUDGET_PER_TRY // len(anchor_costs)
+        for _ in range(min(max(anchor_count, MIN_ANCHOR_COUNT), MAX_ANCHOR_COUNT)):
             share = self.generator.uniform(*ANCHOR_DURATION_SHARE_RANGE)
             costs = anchor_costs + ANCHOR_DURATION_WEIGHT * np.abs(duration_shares - share)
             costs += self.anchor_reuse_costs - self.generator.gumbel(size=len(costs))
@@ -111,7 +124,7 @@ class LoopSearch:
     ) -> FloatArray:
         """Favour anchors on the level's own roads, whose round trip has what it must include."""
         graph, segments = self.search_graph.graph, self.search_graph.vertex_segments
-        inward = self.search_graph.search_to(self.start.vertices, weights_s)
+        inward = self.search_graph.search_to(self.start_vertices, weights_s)
         features = outward_features + inward.accumulate(self.arc_features)
         is_feasible = (outward.arcs != NO_ARC) & (inward.arcs != NO_ARC)
         is_feasible &= features[:, Feature.PEAK_DURATION_S] <= self.level.max_duration_s
@@ -141,9 +154,10 @@ class LoopSearch:
         weights_s = weights_s * np.where(is_reused, REUSED_ROAD_MULTIPLIER, 1)
         arc_features = self.arc_features.copy()
         arc_features[is_reused, Feature.REPEATED_M] = arc_features[is_reused, Feature.LENGTH_M]
+        arc_features[is_reused, Feature.REQUIRED_ROAD_M] = 0
 
         onward = search_graph.search_from(np.array(first_leg[-1:]), weights_s)
-        inward = search_graph.search_to(self.start.vertices, weights_s)
+        inward = search_graph.search_to(self.start_vertices, weights_s)
         vias, plateau_durations_s = self._list_plateaus(onward, inward)
         features = (
             first_leg_features
@@ -171,7 +185,7 @@ class LoopSearch:
 
         All vertices of one plateau give the same loop, and a long plateau gives a direct one.
         """
-        is_shared = (onward.arcs != NO_ARC) & np.isin(onward.arcs, inward.arcs)
+        is_shared = (onward.arcs != NO_ARC) & (inward.arcs[onward.parents.clip(0)] == onward.arcs)
         plateaus = Tree(onward.costs, onward.parents, np.where(is_shared, onward.arcs, NO_ARC))
         is_last = np.isfinite(onward.costs + inward.costs)
         is_last[onward.parents[is_shared]] = False

@@ -8,7 +8,7 @@ from app.practice.levels import ExposureLevel
 from app.practice.road_rules import find_required_segments
 from app.practice.search_graph import SearchGraph
 from app.road_data.codes import ManeuverCode, RoadRank
-from app.road_data.geometry import FloatArray, IndexArray
+from app.road_data.geometry import BoolArray, FloatArray, IndexArray
 from app.road_data.graph import RoadGraph
 
 
@@ -37,15 +37,18 @@ THROUGH_ROAD_MULTIPLIERS = {
     RoadRank.TERTIARY: 1.2,
 }
 PREFERENCES = {
-    1: Preferences(3_000, 90, 12, QUIET_ROAD_MULTIPLIERS),
-    2: Preferences(6_000, 90, 15, LOCAL_ROAD_MULTIPLIERS),
-    3: Preferences(11_000, 15, 20, THROUGH_ROAD_MULTIPLIERS),
-    4: Preferences(14_000, 5, 25, THROUGH_ROAD_MULTIPLIERS),
-    5: Preferences(20_000, 5, 25, THROUGH_ROAD_MULTIPLIERS),
+    1: Preferences(3_000, 100, 22, QUIET_ROAD_MULTIPLIERS),
+    2: Preferences(6_000, 100, 28, LOCAL_ROAD_MULTIPLIERS),
+    3: Preferences(11_000, 15, 30, THROUGH_ROAD_MULTIPLIERS),
+    4: Preferences(14_000, 5, 40, THROUGH_ROAD_MULTIPLIERS),
+    5: Preferences(20_000, 5, 40, THROUGH_ROAD_MULTIPLIERS),
 }
 REQUIRED_ROAD_MULTIPLIER = 0.7
-# A roundabout's exit is part of the manoeuvre that its entry counts.
-UNWEIGHTED_MANEUVERS = (ManeuverCode.NONE, ManeuverCode.ROUNDABOUT_EXIT)
+
+
+def find_maneuvers(graph: RoadGraph, turns: IndexArray) -> BoolArray:
+    """Return which turns are announced. A roundabout's exit is announced with its entry."""
+    return ~np.isin(graph.turns.maneuver[turns], (ManeuverCode.NONE, ManeuverCode.ROUNDABOUT_EXIT))
 
 
 def compute_road_multipliers(
@@ -63,11 +66,10 @@ def compute_arc_weights_s(search_graph: SearchGraph, level: ExposureLevel) -> Fl
     """Return the weight of each turn together with the segment that it enters."""
     graph, turns, segments = search_graph.graph, search_graph.arc_turns, search_graph.arc_segments
     preferences = PREFERENCES[level.level]
-    is_maneuver = ~np.isin(graph.turns.maneuver[turns], UNWEIGHTED_MANEUVERS)
     weights_s: FloatArray = (
         graph.segments.duration_s[segments] * compute_road_multipliers(graph, level, segments)
         + graph.turns.duration_s[turns]
-        + preferences.maneuver_weight_s * is_maneuver
+        + preferences.maneuver_weight_s * find_maneuvers(graph, turns)
         + float(preferences.stress_event_weight_s) * (graph.turns.stress_flags[turns] != 0)
     )
     return weights_s

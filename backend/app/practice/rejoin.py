@@ -2,14 +2,13 @@
 
 import numpy as np
 
-from app.geo import Point
 from app.practice.levels import ExposureLevel
+from app.practice.loop_area import list_offsets_both_ways_m
 from app.practice.preferences import compute_arc_weights_s
 from app.practice.road_rules import find_permitted_segments, find_permitted_turns
-from app.practice.search_graph import SearchGraph, build_search_graph
+from app.practice.search_graph import SearchGraph, Tree, build_search_graph
 from app.road_data.codes import RoadRank, StressFlag
-from app.road_data.geometry import BoolArray, FloatArray, IndexArray
-from app.road_data.graph import RoadGraph
+from app.road_data.geometry import BoolArray, FloatArray, IndexArray, compute_distances_m
 from app.road_data.spatial_index import RoadPosition, find_nearby_segments
 from app.road_data.weights import Dataset, compute_segment_weights_s, compute_turn_weights_s
 from app.routing.path import RoadPath
@@ -36,22 +35,30 @@ def find_rejoin_path(
     With a `speed_mps`, it continues along `origin.segment`. Without, it may set off either way.
     """
     graph = line.graph
+    offset_m_by_segment = {origin.segment: origin.offset_m}
     if speed_mps is None:
-        lead = [origin.segment]
+        offset_m_by_segment, lead = list_offsets_both_ways_m(graph, origin), []
     else:
         lead = list_committed_segments(graph, origin, speed_mps)
-    lat, lng = graph.get_coordinate_at(origin.segment, origin.offset_m).tolist()
-    path = None
+    start_offset_m = offset_m_by_segment.get(line.segments.item(0), np.inf)
+    if len(line.segments) == 1 and start_offset_m < line.end_offset_m:
+        return RoadPath(graph, line.segments, start_offset_m, line.end_offset_m)
+
+    center = graph.get_coordinate_at(origin.segment, origin.offset_m)
     for radius_m in SEARCH_RADII_M:
-        search_graph = _build_rejoin_graph(line, Point(lat=lat, lng=lng), radius_m)
+        search_graph = _build_rejoin_graph(line, center, radius_m)
         weights_s = _compute_weights_s(search_graph, level, lead)
-        cost_s, path = _join_line(search_graph, weights_s, line, origin, speed_mps is not None)
-        if cost_s < U_TURN_WEIGHT_S:
+        roots = search_graph.find_vertices(list(offset_m_by_segment))
+        tree = search_graph.search_from(roots, weights_s)
+        cost_s, path = _join_line(search_graph, tree, weights_s, line, offset_m_by_segment)
+        boundary_costs_s = tree.costs[_find_boundary_vertices(search_graph, center, radius_m)]
+        # A wider search can only help a poor result, and only if the boundary is cheaper to reach.
+        if cost_s < U_TURN_WEIGHT_S or not (boundary_costs_s < cost_s).any():
             break
     return path
 
 
-def _build_rejoin_graph(line: RoadPath, center: Point, radius_m: float) -> SearchGraph:
+def _build_rejoin_graph(line: RoadPath, center: FloatArray, radius_m: float) -> SearchGraph:
     graph = line.graph
 
     def find_usable_turns(turns: IndexArray) -> BoolArray:
@@ -61,7 +68,7 @@ def _build_rejoin_graph(line: RoadPath, center: Point, radius_m: float) -> Searc
         )
         return np.logical_or(~enters_motorway, line.is_motorway.any())
 
-    segments = find_nearby_segments(graph, center.lat, center.lng, radius_m)
+    segments = find_nearby_segments(graph, center.item(0), center.item(1), radius_m)
     return build_search_graph(graph, segments, find_usable_turns)
 
 
@@ -87,32 +94,33 @@ def _compute_weights_s(
     return weights_s
 
 
+def _find_boundary_vertices(
+    search_graph: SearchGraph, center: FloatArray, radius_m: float
+) -> BoolArray:
+    edges = search_graph.graph.edges
+    indexes = search_graph.graph.segments.edge[search_graph.vertex_segments]
+    ends = edges.coordinates[[edges.point_offsets[indexes], edges.point_offsets[indexes + 1] - 1]]
+    is_boundary: BoolArray = compute_distances_m(center, ends).max(axis=0) >= radius_m
+    return is_boundary
+
+
 def _join_line(
     search_graph: SearchGraph,
+    tree: Tree,
     weights_s: FloatArray,
     line: RoadPath,
-    origin: RoadPosition,
-    is_directed: bool,
+    offset_m_by_segment: dict[int, float],
 ) -> tuple[float, RoadPath | None]:
     """Return the cheapest way onto `line`, counting what it skips, followed by the rest of it."""
     graph = line.graph
-    offset_m_by_segment = _get_departure_offsets_m(graph, origin, is_directed)
-    last_segment = line.segments.item(-1)
-    is_end_ahead = offset_m_by_segment.get(last_segment, np.inf) < line.end_offset_m
-    if is_end_ahead and len(line.segments) == 1:
-        return 0, RoadPath(
-            graph, line.segments, offset_m_by_segment[last_segment], line.end_offset_m
-        )
-    roots = search_graph.find_vertices(list(offset_m_by_segment))
-    tree = search_graph.search_from(roots, weights_s)
-
     line_segments, first_positions = np.unique(line.segments, return_index=True)
     arcs = np.flatnonzero(np.isin(search_graph.arc_segments, line_segments))
     positions = first_positions[line_segments.searchsorted(search_graph.arc_segments[arcs])]
-    # The segment that an arc enters is part of the line, so the detour does not include it.
     durations_s = line.get_durations_s(is_peak_period=False)
     skipped_s = durations_s.cumsum() - durations_s
     costs_s = tree.costs[search_graph.arc_sources[arcs]] + weights_s[arcs]
+    # An arc's weight includes the segment that it enters, which is not part of the detour.
+    costs_s -= graph.segments.duration_s[search_graph.arc_segments[arcs]]
     costs_s += SKIPPED_LINE_WEIGHT * skipped_s[positions]
     for index in costs_s.argsort()[:MAX_JOIN_CANDIDATE_COUNT].tolist():
         if np.isinf(costs_s[index]):
@@ -125,13 +133,3 @@ def _join_line(
         if path.is_legal():
             return costs_s.item(index), path
     return np.inf, None
-
-
-def _get_departure_offsets_m(
-    graph: RoadGraph, origin: RoadPosition, is_directed: bool
-) -> dict[int, float]:
-    offset_m_by_segment = {origin.segment: origin.offset_m}
-    if not is_directed:
-        reverse_offset_m = graph.segments.length_m.item(origin.segment) - origin.offset_m
-        offset_m_by_segment[graph.get_reverse_segment(origin.segment)] = reverse_offset_m
-    return offset_m_by_segment

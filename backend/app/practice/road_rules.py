@@ -66,9 +66,15 @@ def find_permitted_turns(graph: RoadGraph, level: ExposureLevel, turns: IndexArr
 def find_required_segments(
     graph: RoadGraph, level: ExposureLevel, segments: IndexArray
 ) -> BoolArray:
-    """Return which segments count towards `level.required_road_m`. Slip roads never do."""
+    """Return which segments count towards `level.required_road_m`."""
     ranks, flags = graph.segments.rank[segments], graph.segments.flags[segments]
-    limits_mph = estimate_limits_mph(graph, segments)
+    # An assumed 60 mph is a cautious guess, and on a minor road too weak to keep a promise by.
+    limits_mph = np.where(
+        ranks >= RoadRank.SECONDARY,
+        estimate_limits_mph(graph, segments),
+        graph.segments.limit_mph[segments],
+    )
+    is_required: BoolArray
     match level.required_road:
         case RequiredRoad.MAJOR_ROAD:
             is_required = (ranks >= RoadRank.PRIMARY) | (limits_mph >= MIN_MAJOR_ROAD_LIMIT_MPH)
@@ -80,5 +86,4 @@ def find_required_segments(
             is_required = ranks == RoadRank.MOTORWAY
         case None:
             is_required = np.zeros(len(segments), dtype=np.bool_)
-    is_main_line: BoolArray = flags & SegmentFlag.LINK == 0
-    return np.logical_and(is_required, is_main_line)
+    return is_required

@@ -14,7 +14,9 @@ EncodedPolyline = Annotated[str, Field(min_length=4, max_length=400_000)]
 class PracticeRouteRequest(BaseModel):
     level: LevelNumber
     origin: Point
-    seed: int | None = Field(default=None, ge=0, lt=2**31)
+    seed: int | None = Field(
+        default=None, ge=0, lt=2**31, description="Add 1 for a different loop. Random if absent."
+    )
     has_approved_instructor: bool = False
 
 

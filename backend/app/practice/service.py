@@ -1,11 +1,14 @@
 """Builds, repeats, rejoins and imports routes that follow a fixed line."""
 
+import secrets
+
 from app.billing.errors import PremiumRequiredError
 from app.clock import get_current_time
 from app.map_matching.errors import LineOffRoadError, LineTooLongError
 from app.map_matching.matcher import match_line
 from app.map_matching.observations import PLANNED_LINE, RECORDED_LINE
 from app.practice.errors import (
+    GpxEmptyError,
     GpxOffRoadError,
     GpxTooLongError,
     InstructorRequiredError,
@@ -34,12 +37,15 @@ from app.routing.schemas import Route
 from app.routing.service import DEFAULT_SPEED_MPS
 from app.routing.snapping import snap_point
 
+MIN_IMPORTED_LENGTH_M = 50
+
 
 def plan_practice_route(graph: RoadGraph, request: PracticeRouteRequest, profile: Profile) -> Route:
     level = _authorize_level(request, profile)
     # Raises OutsideCoverageError, which another start point nearby would not fix.
     snap_point(graph, request.origin)
-    path = find_loop(graph, level, request.origin, request.seed)
+    seed = secrets.randbits(31) if request.seed is None else request.seed
+    path = find_loop(graph, level, request.origin, seed)
     if path is None:
         raise PracticeRouteNotFoundError(
             f"No loop from origin met level {level.level} in {TRY_COUNT} tries."
@@ -90,6 +96,8 @@ def import_gpx_route(
         raise GpxOffRoadError(str(error)) from None
     except LineTooLongError as error:
         raise GpxTooLongError(str(error)) from None
+    if path.distances_m[-1] < MIN_IMPORTED_LENGTH_M:
+        raise GpxEmptyError(f"The line covers less than {MIN_IMPORTED_LENGTH_M} m of road.")
     if path.is_motorway.any():
         _authorize_motorway(profile, has_approved_instructor)
     return ImportedRoute(name=line.name, route=build_route(path, get_current_time()))

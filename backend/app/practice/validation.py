@@ -3,7 +3,11 @@
 from enum import StrEnum
 
 from app.practice.levels import ExposureLevel, RequiredRoad
-from app.practice.repetition import compute_avoidable_repeated_share, compute_repeated_share
+from app.practice.repetition import (
+    compute_avoidable_repeated_share,
+    compute_repeated_share,
+    find_repeated_positions,
+)
 from app.practice.road_rules import (
     find_permitted_segments,
     find_permitted_turns,
@@ -40,9 +44,10 @@ def list_violations(path: RoadPath, level: ExposureLevel) -> list[Violation]:
     """
     graph, line = path.graph, trace_line(path)
     instructions = list_instructions(path, line)
-    has_u_turn = any(instruction.direction == DirectionCode.U_TURN for instruction in instructions)
+    has_u_turn = any(_is_u_turn(path, instruction) for instruction in instructions)
     roundabout_count = sum(instruction.roundabout is not None for instruction in instructions)
-    required_m = path.lengths_m[find_required_segments(graph, level, path.segments)].sum()
+    is_required = find_required_segments(graph, level, path.segments)
+    required_m = path.lengths_m[is_required & ~find_repeated_positions(path)].sum()
     checks = {
         Violation.NOT_A_LOOP: compute_distances_m(*line.coordinates[[0, -1]]) > MAX_END_GAP_M,
         Violation.ILLEGAL_TURN: not path.is_legal(),
@@ -64,6 +69,12 @@ def list_violations(path: RoadPath, level: ExposureLevel) -> list[Violation]:
     if not violations and _has_too_much_repetition(path, level):
         return [Violation.TOO_MUCH_REPETITION]
     return violations
+
+
+def _is_u_turn(path: RoadPath, instruction: Instruction) -> bool:
+    """A full circuit of a roundabout counts, unless it leads to a motorway's other carriageway."""
+    rejoins_motorway = instruction.roundabout and path.is_motorway[instruction.road_position]
+    return instruction.direction == DirectionCode.U_TURN and not rejoins_motorway
 
 
 def _is_turn(instruction: Instruction) -> bool:

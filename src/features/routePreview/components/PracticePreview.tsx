@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../shared/account/useProfile';
@@ -56,7 +56,8 @@ export function PracticePreview({ level, origin, polyline }: Props) {
   );
 
   function buildDifferentLoop() {
-    setLoop({ polyline: undefined, seed: generateSeed() });
+    // The server gives consecutive seeds different loops; two random seeds can give the same one.
+    setLoop({ polyline: undefined, seed: (loop.seed + 1) % SEED_LIMIT });
   }
 
   function getErrorAction(routeError: Error) {
@@ -71,7 +72,11 @@ export function PracticePreview({ level, origin, polyline }: Props) {
         }
       : {
           label: t('routePreview.origin.choose'),
-          onPress: () => navigation.dispatch(StackActions.popTo('Exposure')),
+          onPress: () =>
+            navigation.navigate('Search', {
+              purpose: 'practice_origin',
+              level,
+            }),
         };
   }
 

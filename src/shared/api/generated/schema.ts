@@ -800,7 +800,10 @@ export interface components {
             /** Level */
             level: number;
             origin: components["schemas"]["Point"];
-            /** Seed */
+            /**
+             * Seed
+             * @description Add 1 for a different loop. Random if absent.
+             */
             seed?: number | null;
             /**
              * Has Approved Instructor
