@@ -46,5 +46,11 @@ export default defineConfig({
       testMatch: 'captureScreenshots.ts',
       use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
     },
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks/screens',
+      testMatch: 'timeFirstRender.ts',
+      workers: 1,
+    },
   ],
 });
