@@ -30,6 +30,8 @@ def get_dataset_path(version_directory: Path, dataset: Dataset) -> Path:
 def build_datasets(
     graph: RoadGraph, version_directory: Path, report_stage: Callable[[str], None]
 ) -> None:
+    if not graph.turns.is_legal.any():  # `osrm-customize` crashes on such a network.
+        raise RoadDataImportError("No road in the extracts connects to another.")
     work_directory = version_directory / "work"
     work_directory.mkdir()
     network_path, base_path = work_directory / "roads.osm.pbf", work_directory / BASE_NAME

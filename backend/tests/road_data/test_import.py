@@ -130,6 +130,13 @@ def test_interrupted_import_leaves_the_serving_version(
     assert list_version_ids(directory) == {version_id} == {store.get_current().version_id}
 
 
+def test_extract_without_a_junction_is_refused(import_engine, tmp_path, directory):
+    network = Network().add_way("primary", (0, 0), (500, 0), oneway="yes")
+
+    with pytest.raises(RoadDataImportError, match="connects to another"):
+        import_road_data(import_engine, [network.write_extract(tmp_path / "a.osm.pbf")], directory)
+
+
 def test_concurrent_import_is_refused(import_engine, store, extract_path, directory):
     with FileLock(directory / "import.lock"), pytest.raises(RoadDataImportError, match="Another"):
         import_road_data(import_engine, [extract_path], directory)

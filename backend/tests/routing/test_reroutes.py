@@ -107,7 +107,7 @@ def test_start_80_m_from_a_road_begins_on_that_road(ladder):
 
 
 def test_moving_car_is_never_moved_to_the_opposite_carriageway(import_network):
-    road_data = import_network(create_dual_carriageway())
+    road_data = import_network(create_dual_carriageway().add_way("service", (0, -10), (0, -90)))
 
     with pytest.raises(NoRouteError):
         plan_trip(road_data, (500, 10), (200, -10), heading_deg=90)
