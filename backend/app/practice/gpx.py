@@ -23,6 +23,8 @@ type ElementPath = tuple[str, ...]
 MAX_FILE_BYTES = 5 * 1024 * 1024
 MAX_POINT_COUNT = 50_000
 MAX_DEPTH = 32
+# Eight for each point, which a real file within the size limit stays below.
+MAX_ELEMENT_COUNT = 400_000
 MAX_NAME_LENGTH = 100
 LINE_KIND_BY_POINT_PATH: dict[ElementPath, str] = {
     ("gpx", "trk", "trkseg", "trkpt"): "trk",
@@ -73,6 +75,7 @@ class _LineCollector:
         self._points: dict[str, list[tuple[float, float]]] = {"trk": [], "rte": []}
         self._names: dict[ElementPath, str] = {}
         self._name_parts: list[str] = []
+        self._element_count = 0
 
     def start(self, tag: str, attributes: dict[str, str]) -> None:
         self._path += (tag.rpartition("}")[2],)
@@ -80,6 +83,9 @@ class _LineCollector:
             raise GpxInvalidError("The root element is not <gpx>.")
         if len(self._path) > MAX_DEPTH:
             raise GpxInvalidError(f"Elements are nested more than {MAX_DEPTH} deep.")
+        self._element_count += 1
+        if self._element_count > MAX_ELEMENT_COUNT:
+            raise GpxInvalidError(f"file has more than {MAX_ELEMENT_COUNT} elements.")
         if kind := LINE_KIND_BY_POINT_PATH.get(self._path):
             points = self._points[kind]
             if len(points) == MAX_POINT_COUNT:

@@ -15,11 +15,12 @@ from app.road_data.codes import NO_SEGMENT, RoadRank, SegmentFlag
 from app.road_data.geometry import IndexArray
 from app.road_data.graph import RoadGraph
 from app.road_data.spatial_index import RoadPosition, find_nearby_segments, find_road_positions
+from app.routing.snapping import COVERAGE_RADIUS_M
 
 # Further out, a loop keeps to through roads, which also bounds the search in a large city.
 RESIDENTIAL_RADIUS_M = 4_000
 # The origin's own street may be one that the level excludes.
-MAX_START_DISTANCE_M = 300
+MAX_START_DISTANCE_M = COVERAGE_RADIUS_M
 # A start this far from a junction has an unambiguous first and last road.
 START_MARGIN_M = 10
 NO_STOPPING_FLAGS = SegmentFlag.ROUNDABOUT | SegmentFlag.LINK | SegmentFlag.DUAL_CARRIAGEWAY

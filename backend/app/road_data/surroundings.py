@@ -67,8 +67,10 @@ def _find_paired_edges(topology: Topology, edges: IndexArray) -> BoolArray:
     tree = KDTree(convert_to_cartesian_m(coordinates))
     first, second = tree.query_pairs(MAX_CARRIAGEWAY_GAP_M, output_type="ndarray").T
     angles_deg = np.abs(normalize_angle_deg(bearings_deg[first] - bearings_deg[second]))
-    is_same_road = (ref_ids[first] == ref_ids[second]) & (
-        (ref_ids[first] != NO_TEXT) | (name_ids[first] == name_ids[second])
+    is_same_ref, is_same_name = (ids[first] == ids[second] for ids in (ref_ids, name_ids))
+    # Mappers sometimes put the number on one carriageway only.
+    is_same_road = (is_same_ref & ((ref_ids[first] != NO_TEXT) | is_same_name)) | (
+        is_same_name & (name_ids[first] != NO_TEXT)
     )
     is_pair = is_same_road & (angles_deg >= MIN_OPPOSITE_ANGLE_DEG)
     paired_samples = np.union1d(first[is_pair], second[is_pair])

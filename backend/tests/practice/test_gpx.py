@@ -1,7 +1,7 @@
 import pytest
 
 from app.errors import ApiError
-from app.practice.gpx import MAX_FILE_BYTES, MAX_POINT_COUNT, read_gpx
+from app.practice.gpx import MAX_ELEMENT_COUNT, MAX_FILE_BYTES, MAX_POINT_COUNT, read_gpx
 from tests.lines import format_gpx, format_points, format_track
 
 POINTS = [[50.7, -1.3], [50.701, -1.301], [50.702, -1.303]]
@@ -38,6 +38,7 @@ REFUSED_FILES = {
     "not a number": (TRACK.replace("50.701", "NaN"), "gpx_invalid"),
     "out of range": (TRACK.replace("50.701", "91"), "gpx_invalid"),
     "deep nesting": (format_gpx("<a>" * 100 + "</a>" * 100), "gpx_invalid"),
+    "too many elements": (format_gpx("<a/>" * MAX_ELEMENT_COUNT), "gpx_invalid"),
     "waypoints only": (format_gpx(format_points("wpt", POINTS)), "gpx_empty"),
     "one repeated point": (format_track(POINTS[:1] * 3), "gpx_empty"),
     "entity": (TRACK.replace("<gpx", '<!DOCTYPE gpx [<!ENTITY a "b">]><gpx'), "gpx_has_entities"),

@@ -209,6 +209,12 @@ def test_import_applies_the_learner_rule(
     assert response.status_code == expected
 
 
+def test_import_of_a_parked_car_names_the_cause(import_file, account):
+    points = [(START_POINT.lat + drift, START_POINT.lng) for drift in (0, 1e-5, -1e-5)]
+
+    assert get_error(import_file(account, format_track(points))) == (422, "gpx_empty")
+
+
 def test_import_off_the_roads_names_the_cause(import_file, account):
     assert get_error(import_file(account, format_track(OFF_ROAD_POINTS))) == (422, "gpx_off_road")
 

@@ -33,6 +33,14 @@ def test_opposite_one_way_roads_are_a_dual_carriageway(build_graph):
     assert has_dual_carriageway(build_graph(create_dual_carriageway()))
 
 
+def test_carriageways_with_one_name_pair_when_only_one_has_a_number(build_graph):
+    tags = {"oneway": "yes", "name": "Bypass"}
+    network = Network().add_way("primary", (0, 10), (1000, 10), ref="A1", **tags)
+    network.add_way("primary", (1000, -10), (0, -10), **tags)
+
+    assert has_dual_carriageway(build_graph(network))
+
+
 def test_lone_one_way_road_is_not_a_dual_carriageway(build_graph):
     network = Network().add_way("primary", (0, 0), (1000, 0), oneway="yes", ref="A1")
 
