@@ -63,6 +63,21 @@ describe('openWriteQueue', () => {
     );
   });
 
+  it('sends no later write during an outage, however long', async () => {
+    const deliverWrite = jest.fn(() =>
+      Promise.reject(new ApiError('service_unavailable', 503)),
+    );
+    const { queue, clock } = await openQueue(deliverWrite);
+
+    await queue.enqueue(FIRST_WRITE);
+    await queue.enqueue(SECOND_WRITE);
+    await clock.advance(600_000);
+
+    expect(getWrites(deliverWrite.mock.calls.flat())).not.toContain(
+      SECOND_WRITE,
+    );
+  });
+
   it('records a permanent rejection and goes on to the next write', async () => {
     const deliverWrite = jest
       .fn()
@@ -103,5 +118,52 @@ describe('openWriteQueue', () => {
     const { queue } = await openQueue(failOffline, storage);
 
     expect(getWrites(queue.store.getState().pending)).toEqual([SECOND_WRITE]);
+  });
+});
+
+describe.each([
+  ['internal_error', 500],
+  ['unknown', 413],
+])('a write that always fails with %s', (code, statusCode) => {
+  const FAILING_WRITE = {
+    type: 'rename_place',
+    id: FIRST_WRITE.id,
+    label: 'Work',
+  } as const;
+
+  async function enqueueBehindFailingWrite(laterWrite) {
+    const deliverWrite = jest.fn(async ({ write }) => {
+      if (write === FAILING_WRITE) {
+        throw new ApiError(code, statusCode);
+      }
+    });
+    const { queue, clock } = await openQueue(deliverWrite);
+    await queue.enqueue(FAILING_WRITE);
+    await queue.enqueue(laterWrite);
+    await clock.advance(60_000);
+    const getPendingWrites = () => getWrites(queue.store.getState().pending);
+    return { clock, deliverWrite, getPendingWrites };
+  }
+
+  it('stops blocking writes to other rows', async () => {
+    const { getPendingWrites } = await enqueueBehindFailingWrite(SECOND_WRITE);
+
+    expect(getPendingWrites()).toEqual([FAILING_WRITE]);
+  });
+
+  it('still blocks later writes to its own row', async () => {
+    const { getPendingWrites } = await enqueueBehindFailingWrite(FIRST_WRITE);
+
+    expect(getPendingWrites()).toEqual([FAILING_WRITE, FIRST_WRITE]);
+  });
+
+  it('is delivered once the server is fixed', async () => {
+    const { clock, deliverWrite, getPendingWrites } =
+      await enqueueBehindFailingWrite(SECOND_WRITE);
+
+    deliverWrite.mockResolvedValue();
+    await clock.advance(60_000);
+
+    expect(getPendingWrites()).toEqual([]);
   });
 });

@@ -1,7 +1,4 @@
-import { z } from 'zod';
-import { ApiError } from './ApiError';
-
-const errorBodySchema = z.object({ code: z.string() });
+import { ApiError, errorBodySchema } from './ApiError';
 
 type ApiResult<Data> = { data?: Data; error?: unknown; response: Response };
 

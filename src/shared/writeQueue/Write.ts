@@ -25,3 +25,17 @@ export const writeSchema = z.discriminatedUnion('type', [
 
 /** One change to the account, in the form that is stored until the server has it. */
 export type Write = z.infer<typeof writeSchema>;
+
+/** Identifies the row that `write` changes. Writes to different rows are independent. */
+export function getRowKey(write: Write): string {
+  switch (write.type) {
+    case 'update_profile':
+      return 'profile';
+    case 'create_place':
+      return write.place.id;
+    case 'save_drive':
+      return write.drive.id;
+    default:
+      return write.id;
+  }
+}

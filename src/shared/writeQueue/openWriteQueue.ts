@@ -10,7 +10,10 @@ import {
   type QueuedWrite,
   type WriteQueueState,
 } from './storedQueue';
-import type { Write } from './Write';
+import { getRowKey, type Write } from './Write';
+
+/** After this many failures, a write blocks only the later writes to its own row. */
+const MAX_BLOCKING_FAILURE_COUNT = 5;
 
 interface Options {
   storage: KeyValueStorage;
@@ -41,8 +44,9 @@ export async function openWriteQueue({
   const initialState = await storedQueue.read();
   const store = createStore<WriteQueueState>(() => initialState);
   const runInOrder = createSerialExecutor();
+  const failureCountsByWrite = new WeakMap<QueuedWrite, number>();
   let cancelRetry: CancelTimer | undefined;
-  let failureCount = 0;
+  let retryCount = 0;
   let isSending = false;
   let isStopped = false;
 
@@ -55,7 +59,7 @@ export async function openWriteQueue({
     });
   }
 
-  async function sendOldestWrite(queuedWrite: QueuedWrite) {
+  async function sendQueuedWrite(queuedWrite: QueuedWrite) {
     const rejections: WriteQueueState['rejected'] = [];
     try {
       await deliverWrite(queuedWrite);
@@ -66,9 +70,42 @@ export async function openWriteQueue({
       rejections.push({ ...queuedWrite, errorCode: error.code });
     }
     await updateState(({ pending, rejected }) => ({
-      pending: pending.slice(1),
+      pending: pending.filter(other => other !== queuedWrite),
       rejected: [...rejected, ...rejections],
     }));
+  }
+
+  /** Counts a failure that may be caused by the write itself, and returns the total. */
+  function countWriteFailure(queuedWrite: QueuedWrite): number {
+    const count = (failureCountsByWrite.get(queuedWrite) ?? 0) + 1;
+    failureCountsByWrite.set(queuedWrite, count);
+    return count;
+  }
+
+  /** Rejects at the first failure, unless that write's row can be skipped. */
+  async function sendPendingWrites() {
+    const skippedRowKeys = new Set<string>();
+    while (!isStopped) {
+      const queuedWrite = store
+        .getState()
+        .pending.find(({ write }) => !skippedRowKeys.has(getRowKey(write)));
+      if (!queuedWrite) {
+        return;
+      }
+      try {
+        await sendQueuedWrite(queuedWrite);
+        retryCount = 0;
+      } catch (error) {
+        const canSkipRow =
+          error instanceof ApiError &&
+          !error.isOutage &&
+          countWriteFailure(queuedWrite) >= MAX_BLOCKING_FAILURE_COUNT;
+        if (!canSkipRow) {
+          throw error;
+        }
+        skippedRowKeys.add(getRowKey(queuedWrite.write));
+      }
+    }
   }
 
   async function flush() {
@@ -78,20 +115,15 @@ export async function openWriteQueue({
     isSending = true;
     cancelRetry?.();
     try {
-      let oldestWrite: QueuedWrite | undefined;
-      while (!isStopped && (oldestWrite = store.getState().pending[0])) {
-        await sendOldestWrite(oldestWrite);
-        failureCount = 0;
-      }
+      await sendPendingWrites();
     } catch (error) {
       if (!(error instanceof ApiError)) {
         reportError(error);
       }
-      if (!isStopped) {
-        cancelRetry = clock.setTimeout(flush, getRetryDelayMs(++failureCount));
-      }
-    } finally {
-      isSending = false;
+    }
+    isSending = false;
+    if (!isStopped && store.getState().pending.length > 0) {
+      cancelRetry = clock.setTimeout(flush, getRetryDelayMs(++retryCount));
     }
   }
 
