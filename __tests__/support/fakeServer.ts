@@ -148,9 +148,8 @@ export function createFakeServer() {
     'POST /auth/sign-out': ({ token }) => {
       accountsByToken.delete(token);
     },
-    'DELETE /account': ({ account, token }) => {
+    'DELETE /account': ({ account }) => {
       accounts.delete(account);
-      accountsByToken.delete(token);
     },
   };
 
@@ -162,6 +161,9 @@ export function createFakeServer() {
     const account = accountsByToken.get(token) as AccountRows;
     if (!account && !(route in publicRoutes)) {
       return createErrorResponse(401, 'unauthorized');
+    }
+    if (account && !accounts.has(account)) {
+      return createErrorResponse(401, 'account_deleted');
     }
     const handler = routes[route];
     if (!handler) {

@@ -182,3 +182,40 @@ describe('deleting the account', () => {
     expect(getStatus()).toBe('signed_in');
   });
 });
+
+describe('an account deleted on another device', () => {
+  async function deleteAccountElsewhere() {
+    const context = await startSignedIn();
+    await context.account.storage.setItem('lastKnownPosition', '{}');
+    context.server.accounts.delete(context.rows);
+    return context;
+  }
+
+  it('is cleared from the phone by the next request', async () => {
+    const { platform, account, getStatus } = await deleteAccountElsewhere();
+
+    await account.saveDrive(buildDrive());
+
+    await waitFor(() => expect(getStatus()).toBe('signed_out'));
+    expect(await platform.keyValueStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('is cleared from the phone when its socket closes', async () => {
+    const { server, platform, getStatus } = await deleteAccountElsewhere();
+
+    server.sockets.at(-1).close(4410);
+
+    await waitFor(() => expect(getStatus()).toBe('signed_out'));
+    expect(await platform.keyValueStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('leaves no token in the keychain after signing out', async () => {
+    const { platform, manager } = await deleteAccountElsewhere();
+
+    await manager.signOut();
+
+    await waitFor(async () =>
+      expect(await platform.secureStorage.getAllKeys()).toEqual([]),
+    );
+  });
+});

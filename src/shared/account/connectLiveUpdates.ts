@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import type { CancelTimer } from '../../platform/device/Clock';
 import type { PlatformServices } from '../../platform/PlatformServices';
+import type { UnauthorizedReason } from '../api/createApiClient';
 import { getRetryDelayMs } from '../utils/getRetryDelayMs';
 import { parseJson } from '../utils/parseJson';
 import { RESOURCES, type Resource } from './accountQueries';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
+const ACCOUNT_DELETED_CLOSE_CODE = 4410;
 
 const messageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
@@ -18,7 +20,7 @@ interface Options {
   /** The server replays nothing, so any resource may have changed before this. */
   onReady(): void;
   onChange(resource: Resource): void;
-  onUnauthorized(): void;
+  onUnauthorized(reason: UnauthorizedReason): void;
 }
 
 export interface LiveUpdates {
@@ -52,7 +54,9 @@ export function connectLiveUpdates({
 
   function handleClose(code: number | undefined) {
     if (code === UNAUTHORIZED_CLOSE_CODE) {
-      onUnauthorized();
+      onUnauthorized('expired');
+    } else if (code === ACCOUNT_DELETED_CLOSE_CODE) {
+      onUnauthorized('account_deleted');
     } else {
       const delayMs = getRetryDelayMs(++failureCount);
       cancelRetry = platform.clock.setTimeout(reconnect, delayMs);

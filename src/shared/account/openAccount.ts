@@ -1,6 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { PlatformServices } from '../../platform/PlatformServices';
-import { createApiClient } from '../api/createApiClient';
+import {
+  createApiClient,
+  type UnauthorizedReason,
+} from '../api/createApiClient';
 import { createAccountStorage } from '../storage/accountStorage';
 import { applyWriteToProfile } from '../writeQueue/applyWrite';
 import { openWriteQueue } from '../writeQueue/openWriteQueue';
@@ -45,14 +48,14 @@ const keyPredicates: Record<RemovalScope, (key: string) => boolean> = {
 export async function openAccount(
   platform: AccountPlatform,
   { token, accountId }: Credentials,
-  onSessionExpired: () => void,
+  onSessionEnded: (reason: UnauthorizedReason) => void,
 ): Promise<Account> {
   const { clock } = platform;
   const reportError = (error: unknown) =>
     platform.crashReporter.captureError(error);
   const interruptionGate = createInterruptionGate();
-  const onUnauthorized = () =>
-    interruptionGate.runWhenAllowed(onSessionExpired);
+  const onUnauthorized = (reason: UnauthorizedReason) =>
+    interruptionGate.runWhenAllowed(() => onSessionEnded(reason));
   const apiClient = createApiClient(platform, { token, onUnauthorized });
   const storage = createAccountStorage(platform.keyValueStorage, accountId);
   const queryClient = createQueryClient();

@@ -1,6 +1,7 @@
 import createClient, { type Client } from 'openapi-fetch';
 import type { PlatformServices } from '../../platform/PlatformServices';
-import { ApiError } from './ApiError';
+import { parseJson } from '../utils/parseJson';
+import { ApiError, errorBodySchema } from './ApiError';
 import type { paths } from './generated/schema';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
@@ -12,9 +13,18 @@ type ApiPlatform = Pick<
   'apiBaseUrl' | 'fetch' | 'crashReporter'
 >;
 
+export type UnauthorizedReason = 'expired' | 'account_deleted';
+
 interface Authorization {
   token: string;
-  onUnauthorized?: () => void;
+  onUnauthorized?: (reason: UnauthorizedReason) => void;
+}
+
+async function readUnauthorizedReason(
+  response: Response,
+): Promise<UnauthorizedReason> {
+  const body = parseJson(await response.clone().text(), errorBodySchema);
+  return body?.code === 'account_deleted' ? 'account_deleted' : 'expired';
 }
 
 async function fetchWithTimeout(
@@ -67,12 +77,12 @@ export function createApiClient(
   }
 
   client.use({
-    onResponse({ request, response, schemaPath }) {
+    async onResponse({ request, response, schemaPath }) {
       if (!response.ok) {
         addFailureBreadcrumb(request, schemaPath, response.status);
       }
       if (response.status === 401) {
-        authorization?.onUnauthorized?.();
+        authorization?.onUnauthorized?.(await readUnauthorizedReason(response));
       }
     },
     onError({ request, schemaPath }) {

@@ -7,12 +7,13 @@ import {
   openAccount,
   type Credentials,
 } from '../../../shared/account/openAccount';
+import type { UnauthorizedReason } from '../../../shared/api/createApiClient';
 import { unwrapResponse } from '../../../shared/api/unwrapResponse';
 import { createStoredValue } from '../../../shared/storage/storedValue';
 import { createSerialExecutor } from '../../../shared/utils/createSerialExecutor';
 import { createTokenRevoker } from './createTokenRevoker';
 
-export type SignOutReason = 'requested' | 'expired' | 'account_deleted';
+type SignOutReason = 'requested' | UnauthorizedReason;
 
 type SignedInState = { status: 'signed_in'; account: Account; token: string };
 
@@ -72,8 +73,8 @@ export function createSessionManager(
 
   async function openSession(credentials: Credentials) {
     const { token } = credentials;
-    const account = await openAccount(platform, credentials, () =>
-      endSession(token, 'expired'),
+    const account = await openAccount(platform, credentials, reason =>
+      endSession(token, reason),
     );
     setState({ status: 'signed_in', account, token });
   }

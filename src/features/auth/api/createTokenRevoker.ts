@@ -37,7 +37,10 @@ export function createTokenRevoker(platform: PlatformServices): TokenRevoker {
       await unwrapResponse(apiClient.POST('/auth/sign-out'));
       return true;
     } catch (error) {
-      return hasErrorCode(error, 'unauthorized');
+      return (
+        hasErrorCode(error, 'unauthorized') ||
+        hasErrorCode(error, 'account_deleted')
+      );
     }
   }
 
