@@ -24,6 +24,10 @@ describe.each([
     );
   });
 
+  it('drops the characters that the server cannot store', () => {
+    expect(schema.parse('a\0b\uDE97🚗\uD83D')).toBe('ab🚗');
+  });
+
   it('returns trimmed NFC text', () => {
     expect(schema.parse(` Caf${DECOMPOSED_E_ACUTE} `)).toBe('Caf\u00e9');
   });

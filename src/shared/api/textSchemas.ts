@@ -4,8 +4,15 @@ import { i18n } from '../../i18n';
 export const MAX_LABEL_LENGTH = 40;
 const MAX_NOTE_LENGTH = 500;
 
+/** NUL or an unpaired surrogate. Either can be pasted, and the server refuses both. */
+const UNSTORABLE_CHARACTER_PATTERN = /^[\0\uD800-\uDFFF]$/;
+
 function normalizeText(text: string): string {
-  return text.trim().normalize('NFC');
+  return Array.from(text)
+    .filter(character => !UNSTORABLE_CHARACTER_PATTERN.test(character))
+    .join('')
+    .trim()
+    .normalize('NFC');
 }
 
 /** Counts Unicode code points after trimming and NFC, as the server does. */
