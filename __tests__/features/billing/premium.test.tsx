@@ -13,7 +13,27 @@ async function openPaywall(outcome = 'succeed', options = {}) {
   return app;
 }
 
+const LEVEL_AVAILABILITY = [
+  { level: 4, has_roads_nearby: true },
+  { level: 5, has_roads_nearby: false },
+];
+
+function openPaywallWithAvailability(handleRequest) {
+  return openPaywall('succeed', {
+    arrange({ server }) {
+      server.addRoute('GET /route/coverage', () => ({
+        center: { lat: 50.7, lng: -1.3 },
+      }));
+      server.addRoute('GET /route/practice/availability', handleRequest);
+    },
+  });
+}
+
+const waitUntilPurchaseEnabled = () =>
+  waitFor(() => expect(screen.getByLabelText('Purchase')).toBeEnabled());
+
 async function purchaseMonthly() {
+  await waitUntilPurchaseEnabled();
   await pressControl(/^Monthly/);
   await pressControl('Purchase');
 }
@@ -28,6 +48,16 @@ describe('the Paywall', () => {
     expect(platform.billing.finishedPurchases).toMatchObject([
       { proof: `uk.steadyway.premium.monthly:${account.profile.id}` },
     ]);
+  });
+
+  it('selects the locked voice that led to the purchase', async () => {
+    const { account } = await renderApp();
+    await pressControl('Settings');
+    await pressControl(/^Glen/);
+
+    await purchaseMonthly();
+
+    await waitFor(() => expect(account.profile.voice_id).toBe('glen'));
   });
 
   it('grants and finishes nothing that the server refuses', async () => {
@@ -90,21 +120,31 @@ describe('the Paywall', () => {
   });
 
   it('names a level that has no roads nearby', async () => {
-    await openPaywall('succeed', {
-      arrange({ server }) {
-        server.addRoute('GET /route/coverage', () => ({
-          center: { lat: 50.7, lng: -1.3 },
-        }));
-        server.addRoute('GET /route/practice/availability', () => [
-          { level: 4, has_roads_nearby: true },
-          { level: 5, has_roads_nearby: false },
-        ]);
-      },
-    });
+    await openPaywallWithAvailability(() => LEVEL_AVAILABILITY);
 
     expect(
       await screen.findByText(/for level 5 \(motorways\)\./),
     ).toBeVisible();
+  });
+
+  it('disables Purchase until the nearby roads have been checked', async () => {
+    let sendAvailability;
+    const availability = new Promise(resolve => (sendAvailability = resolve));
+    await openPaywallWithAvailability(() => availability);
+    await screen.findByLabelText(/^Monthly/);
+    expect(screen.getByLabelText('Purchase')).toBeDisabled();
+
+    sendAvailability(LEVEL_AVAILABILITY);
+
+    await waitUntilPurchaseEnabled();
+  });
+
+  it('says when the nearby roads could not be checked', async () => {
+    await openPaywallWithAvailability(() =>
+      createErrorResponse(503, 'road_data_unavailable'),
+    );
+
+    expect(await screen.findByText(/couldn’t check the roads/)).toBeVisible();
   });
 
   it.each([

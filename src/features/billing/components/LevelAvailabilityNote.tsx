@@ -1,12 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import exposureLevels from '../../../shared/api/generated/exposureLevels.json';
 import { IconNote } from '../../../shared/components/IconNote';
-import { useLevelsWithoutRoads } from '../../exposure/hooks/useLevelsWithoutRoads';
+import type { LevelsWithoutRoads } from '../../exposure/hooks/useLevelsWithoutRoads';
+
+type Props = { availability: LevelsWithoutRoads };
 
 /** Names the Premium levels that cannot be driven from here, before any purchase. */
-export function LevelAvailabilityNote() {
+export function LevelAvailabilityNote({ availability }: Props) {
   const { t } = useTranslation();
-  const levelsWithoutRoads = useLevelsWithoutRoads();
+  const { levelsWithoutRoads, status } = availability;
+  if (status !== 'success') {
+    return (
+      <IconNote
+        icon="map-marker-question-outline"
+        text={t(`billing.availability.${status}`)}
+      />
+    );
+  }
   const levelNames = exposureLevels
     .filter(
       ({ level, premium }) => premium && levelsWithoutRoads.includes(level),

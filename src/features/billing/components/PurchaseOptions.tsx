@@ -6,22 +6,28 @@ import { Button } from '../../../shared/components/Button';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { spacing } from '../../../shared/constants/theme';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
+import { useLevelsWithoutRoads } from '../../exposure/hooks/useLevelsWithoutRoads';
 import { LegalLinks } from '../../legal/components/LegalLinks';
 import { usePackages } from '../hooks/usePackages';
 import { usePurchase } from '../hooks/usePurchase';
 import { useRestorePurchases } from '../hooks/useRestorePurchases';
+import { LevelAvailabilityNote } from './LevelAvailabilityNote';
 import { PackageCard } from './PackageCard';
 
 export function PurchaseOptions() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { data: packages = [], isPending, refetch } = usePackages();
+  const availability = useLevelsWithoutRoads();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [notice, setNotice] = useState<string | null>(null);
   const { purchasePackage, isPurchasing } = usePurchase(setNotice);
   const { restorePurchases, isRestoring } = useRestorePurchases(setNotice);
   const packageId = selectedId ?? packages[0]?.id;
   const isUnavailable = !isPending && packages.length === 0;
+  // The driver must be able to read which levels have no roads before paying.
+  const canPurchase =
+    !isPending && !isRestoring && isOnline && availability.status !== 'pending';
   const message = isOnline ? notice : t('billing.offline');
 
   function startPurchase() {
@@ -33,6 +39,7 @@ export function PurchaseOptions() {
 
   return (
     <View style={styles.options}>
+      {isOnline && <LevelAvailabilityNote availability={availability} />}
       {isPending && <Skeleton rowCount={2} />}
       {isUnavailable && (
         <Banner icon="store-outline" message={t('errors.store_unavailable')} />
@@ -63,7 +70,7 @@ export function PurchaseOptions() {
           <>
             <Button
               label={t('billing.purchase')}
-              isDisabled={isPending || isRestoring || !isOnline}
+              isDisabled={!canPurchase}
               isLoading={isPurchasing}
               onPress={startPurchase}
             />

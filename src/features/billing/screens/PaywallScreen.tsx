@@ -9,7 +9,6 @@ import { ScreenIntro } from '../../../shared/components/ScreenIntro';
 import { spacing } from '../../../shared/constants/theme';
 import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { LevelAvailabilityNote } from '../components/LevelAvailabilityNote';
 import { PurchaseOptions } from '../components/PurchaseOptions';
 import { useIsPremium } from '../hooks/useIsPremium';
 
@@ -52,10 +51,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
       {isPremium ? (
         <Button label={t('common.continue')} onPress={navigation.goBack} />
       ) : (
-        <>
-          <LevelAvailabilityNote />
-          <PurchaseOptions />
-        </>
+        <PurchaseOptions />
       )}
       <View style={styles.close}>
         <IconButton

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from '../../../shared/api/unwrapResponse';
 import { useApiClient } from '../../../shared/api/useApiClient';
 import { useCurrentPosition } from '../../location/hooks/useCurrentPosition';
@@ -8,15 +8,21 @@ function roundCoordinate(degrees = 0): number {
   return Number(degrees.toFixed(2));
 }
 
-/** The levels whose kind of road is missing near the driver. Empty while unknown. */
-export function useLevelsWithoutRoads(): number[] {
+export interface LevelsWithoutRoads {
+  /** Empty unless `status` is `success`. */
+  levelsWithoutRoads: number[];
+  status: 'pending' | 'error' | 'success';
+}
+
+/** The levels whose kind of road is missing near the driver. */
+export function useLevelsWithoutRoads(): LevelsWithoutRoads {
   const apiClient = useApiClient();
-  const { position } = useCurrentPosition();
+  const { position, error: positionError } = useCurrentPosition();
   const query = {
     lat: roundCoordinate(position?.point.lat),
     lng: roundCoordinate(position?.point.lng),
   };
-  const { data: levels = [] } = useQuery({
+  const { data: levels = [], status } = useQuery({
     queryKey: ['levelAvailability', query],
     queryFn: ({ signal }) =>
       unwrapResponse(
@@ -27,8 +33,12 @@ export function useLevelsWithoutRoads(): number[] {
       ),
     enabled: position !== null,
     staleTime: Infinity,
+    placeholderData: keepPreviousData,
   });
-  return levels
-    .filter(level => !level.has_roads_nearby)
-    .map(({ level }) => level);
+  return {
+    levelsWithoutRoads: levels
+      .filter(level => !level.has_roads_nearby)
+      .map(({ level }) => level),
+    status: positionError ? 'error' : status,
+  };
 }
