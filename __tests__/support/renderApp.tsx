@@ -1,4 +1,4 @@
-import { timeoutManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import {
   act,
   configure,
@@ -12,6 +12,7 @@ import {
   createFakePlatform,
   type FakePlatform,
 } from '../../dev/fakes/createFakePlatform';
+import { LaunchView } from '../../src/features/auth/components/LaunchView';
 import { hideToast } from '../../src/store/toastStore';
 import {
   createFakeServer,
@@ -30,6 +31,9 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
   clearInterval: timer => clearInterval(timer),
 });
+
+// React Query's default, a zero timeout, can fire just after an `act` call has ended.
+notifyManager.setScheduler(queueMicrotask);
 
 const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -70,7 +74,10 @@ export async function renderApp({
         <App platform={platform} />
       </SafeAreaProvider>,
     );
-    await act(() => platform.clock.advance(0));
+    // Inside act(), so that the first screen's effects have run when the test begins.
+    do {
+      await act(() => platform.clock.advance(0));
+    } while (screen.UNSAFE_queryByType(LaunchView));
   }
 
   await launchApp();
