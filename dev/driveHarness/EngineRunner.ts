@@ -44,6 +44,8 @@ export class EngineRunner {
   isFocusHeld = false;
   readonly utterances: Utterance[] = [];
   readonly routeRequests: RerouteRequest[] = [];
+  /** Each moment at which the engine decided that the vehicle had left the route. */
+  readonly offRouteTimesMs: number[] = [];
   private playing: { audioId: number; utterance: Utterance } | null = null;
   private nextTickMs: number;
 
@@ -63,6 +65,9 @@ export class EngineRunner {
       ...input,
       timestampMs,
     });
+    if (state.rerouting.request && !this.state.rerouting.request) {
+      this.offRouteTimesMs.push(timestampMs);
+    }
     this.state = state;
     effects.forEach(effect => this.runEffect(effect));
   }

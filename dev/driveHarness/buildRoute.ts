@@ -30,6 +30,8 @@ export interface Leg extends Partial<Step> {
   limitMph?: number;
   isMotorway?: boolean;
   stressEventType?: StressEvent['type'];
+  /** Clockwise. The default is typical of `direction`. */
+  angleDeg?: number;
   /** The distance round the ring of a roundabout. */
   ringLengthM?: number;
 }
@@ -104,12 +106,12 @@ export function buildRoute(
       limitMph,
       isMotorway,
       stressEventType,
+      angleDeg = TURN_ANGLES_DEG[leg.direction ?? 'straight'],
       ringLengthM = leg.maneuver === 'roundabout' ? ROUNDABOUT_PATH_M : 0,
       ...fields
     } = leg;
     const startIndex = getLastIndex();
     const location = getItem(points, startIndex);
-    const angleDeg = TURN_ANGLES_DEG[leg.direction ?? 'straight'];
     bearingDeg += angleDeg / 2;
     extendLine(ringLengthM);
     const exitIndex = getLastIndex();

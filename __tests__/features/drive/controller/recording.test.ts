@@ -178,6 +178,30 @@ describe('a practice drive', () => {
     ]);
   });
 
+  it.each([
+    [4900, true],
+    [5100, false],
+  ])(
+    'of about 4,000 m against a plan of %i m has completed = %s',
+    async (plannedM, completed) => {
+      const drive = await completeDrive(
+        { ...loopRoute, distance_m: plannedM },
+        practice,
+      );
+
+      expect(drive.savedDrives).toMatchObject([{ completed }]);
+    },
+  );
+
+  it('is not completed when it is ended just short of the end', async () => {
+    const drive = startDrive(loopRoute, practice);
+    await drive.feed(listFixesBetween(loopRoute, 0, 3800));
+
+    drive.controller.endDrive();
+
+    expect(drive.savedDrives).toMatchObject([{ completed: false }]);
+  });
+
   it('rejoins the part of the loop that is not yet driven', async () => {
     const [{ path, body }] = (await leaveLoop(practice)).server.requests;
 

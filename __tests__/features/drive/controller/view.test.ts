@@ -63,6 +63,24 @@ describe('the drive view', () => {
     ]);
   });
 
+  it('holds back a stress event’s chip until its manoeuvre is next', async () => {
+    const route = buildRoute([
+      { lengthM: 1000 },
+      { direction: 'left', lengthM: 100 },
+      {
+        direction: 'right',
+        lengthM: 500,
+        stressEventType: 'right_turn_across_traffic',
+      },
+    ]);
+
+    const beforeLeftTurn = (await driveTo(route, 900)).getView().aheadChips;
+    const afterLeftTurn = (await driveTo(route, 1060)).getView().aheadChips;
+
+    expect(beforeLeftTurn).toEqual([]);
+    expect(afterLeftTurn).toMatchObject([{ kind: 'stress_event' }]);
+  });
+
   it('warns of a motorway within a mile', async () => {
     expect(
       (await driveTo(buildMotorwayRoute(5000), 1500)).getView().aheadChips,

@@ -52,6 +52,25 @@ describe('directions', () => {
     },
   );
 
+  it('starts the final direction at least 5 s ahead for a driver who is speeding up', () => {
+    const route = buildRoute([
+      { lengthM: 180, limitMph: 70 },
+      { maneuver: 'fork', direction: 'slight_left', lengthM: 500 },
+    ]);
+    const fixes = listFixes(route, { speedMps: undefined });
+
+    const [final] = new EngineRunner(route)
+      .feedFixes(fixes)
+      .listUtterances('final');
+
+    const lastFixBeforeFork = fixes
+      .filter(fix => fix.trueOffsetM <= 180)
+      .at(-1)!;
+    expect(
+      lastFixBeforeFork.timestampMs - final.startTimeMs,
+    ).toBeGreaterThanOrEqual(5000);
+  });
+
   it('starts the final direction 50 m out in slow traffic', () => {
     const [final] = driveRoute(leftTurnRoute, { speedMps: 3 }).listUtterances(
       'final',

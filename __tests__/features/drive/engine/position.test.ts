@@ -131,6 +131,15 @@ describe('arrival', () => {
     expect(runner.state.hasArrived).toBe(false);
   });
 
+  it('does not happen at a red light long after leaving the route 30 m from its end', () => {
+    const runner = driveToOffset(straightRoad, 970, { speedMps: 5 });
+    continueWith(runner, listStraightFixes(getPoint(970, 45), 90, 10, 50));
+
+    continueWith(runner, listStraightFixes(getPoint(970, 540), 90, 0, 30));
+
+    expect(runner.state.hasArrived).toBe(false);
+  });
+
   it('is not preceded by a reroute while the driver looks for a parking space', () => {
     const runner = driveToOffset(straightRoad, 960);
 
@@ -173,6 +182,23 @@ describe('lost GPS', () => {
     runner.advanceTo(300_000);
 
     expect(runner.listUtterances('notice')).toHaveLength(1);
+  });
+
+  it('is not announced again within 2 minutes', () => {
+    const runner = driveToOffset(leftTurnRoute, 100);
+
+    runner.feedFixes(listFixesBetween(leftTurnRoute, 300, 350));
+    runner.feedFixes(listFixesBetween(leftTurnRoute, 550, 560));
+
+    expect(runner.listUtterances('notice')).toHaveLength(1);
+  });
+
+  it('ends with one fresh direction', () => {
+    const runner = driveToOffset(leftTurnRoute, 100);
+
+    runner.feedFixes(listFixesBetween(leftTurnRoute, 400, 550));
+
+    expect(listKinds(runner).slice(-2)).toEqual(['notice', 'advance']);
   });
 
   it('causes no reroute in a 45 s tunnel', () => {

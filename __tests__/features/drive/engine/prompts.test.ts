@@ -134,6 +134,35 @@ describe('the junction prompt', () => {
     expect(kinds).toEqual(['advance', 'final']);
   });
 
+  it('gives way to an advance direction that has a lane hint on a short step', () => {
+    const runner = driveThrough(
+      { direction: 'left', lengthM: 280 },
+      {
+        direction: 'right',
+        lengthM: 300,
+        lanes: [
+          { indications: ['straight'], is_valid: false },
+          { indications: ['right'], is_valid: true },
+        ],
+      },
+    );
+
+    expect(runner.listUtterances('advance')[1].text).toContain(
+      'Use the right-hand lane.',
+    );
+  });
+
+  it('is dropped for a driver who crawls, by a look-ahead of 5 m/s', () => {
+    const route = buildRoute([
+      { lengthM: 105 },
+      { direction: 'left', lengthM: 100 },
+    ]);
+
+    expect(listKinds(driveRoute(route, { speedMps: 1.5 }))).not.toContain(
+      'junction',
+    );
+  });
+
   it('is dropped on a step too short for the 12-second rule', () => {
     const runner = driveThrough(
       { direction: 'left', lengthM: 150 },
@@ -195,6 +224,30 @@ describe('the manoeuvre-done prompt', () => {
 
     expect(runner.listUtterances('junction')).toHaveLength(2);
   });
+
+  it.each([
+    [10_000, 1],
+    [22_000, 0],
+  ])(
+    'blocked until %i ms after the roundabout plays %i times',
+    (blockedMs, expectedCount) => {
+      const route = buildRoute([
+        { lengthM: 1000 },
+        { maneuver: 'roundabout', lengthM: 1500 },
+      ]);
+      const unmuteOffsetM = 1040 + (MPH_30 * blockedMs) / 1000;
+      const runner = new EngineRunner(route, { isMuted: true }).feedFixes(
+        listFixesBetween(route, 0, unmuteOffsetM),
+      );
+
+      runner.dispatch({ type: 'mute_changed', isMuted: false });
+      runner.feedFixes(listFixesBetween(route, unmuteOffsetM, 1800));
+
+      expect(runner.listUtterances('manoeuvre_done')).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
 
   it('does not follow a simple turn', () => {
     expect(listKinds(driveRoute(leftTurnRoute))).not.toContain(
@@ -302,6 +355,26 @@ describe('motorway prompts', () => {
     expect(3200 - (join.startTimeMs / 1000) * MPH_30).toBeCloseTo(800, -1.3);
   });
 
+  it('plays the join prompt before a junction prompt that is due with it', () => {
+    const route = buildRoute([
+      { lengthM: 1000 },
+      { direction: 'left', lengthM: 450, limitMph: 60 },
+      {
+        maneuver: 'motorway_join',
+        direction: 'left',
+        lengthM: 2000,
+        isMotorway: true,
+      },
+    ]);
+    const runner = new EngineRunner(route, { isMuted: true }).feedFixes(
+      listFixesBetween(route, 0, 1150),
+    );
+
+    runner.dispatch({ type: 'mute_changed', isMuted: false });
+
+    expect(runner.utterances.at(-1)?.kind).toBe('motorway_join');
+  });
+
   it('has no join prompt on a route that starts on the motorway', () => {
     expect(
       listKinds(driveRoute(buildRoute([{ lengthM: 3000, isMotorway: true }]))),
@@ -319,6 +392,50 @@ describe('motorway prompts', () => {
         prompt: { category: 'manoeuvre_done', variant: 'motorway_exit' },
       },
     ]);
+  });
+});
+
+describe('a motorway exit', () => {
+  /** The slip road stays within 40 m of the main line for its first 450 m. */
+  const shallowExitRoute = buildRoute([
+    { lengthM: 3000, isMotorway: true },
+    { maneuver: 'motorway_exit', angleDeg: -5, lengthM: 2500 },
+  ]);
+
+  it('is not praised when the driver stays on the main line', () => {
+    const runner = new EngineRunner(shallowExitRoute).feedFixes(
+      listStraightFixes(getPoint(0), 0, MPH_70, 130),
+    );
+
+    expect(listKinds(runner)).not.toContain('manoeuvre_done');
+  });
+
+  it('is praised once the driver is clear of the main line', () => {
+    const runner = driveRoute(shallowExitRoute, { speedMps: MPH_70 });
+
+    expect(listKinds(runner)).toContain('manoeuvre_done');
+  });
+
+  it('is praised once the driver slows on the slip road', () => {
+    const runner = driveToOffset(shallowExitRoute, 3100, { speedMps: MPH_70 });
+
+    continueWith(
+      runner,
+      listFixesBetween(shallowExitRoute, 3110, 3200, { speedMps: 18 }),
+    );
+
+    expect(listKinds(runner)).toContain('manoeuvre_done');
+  });
+
+  it('on the right has no prompt, because a clip names the left lane', () => {
+    const route = buildRoute([
+      { lengthM: 5000, isMotorway: true },
+      { maneuver: 'motorway_exit', direction: 'slight_right', lengthM: 500 },
+    ]);
+
+    expect(listKinds(driveRoute(route, { speedMps: MPH_70 }))).not.toContain(
+      'motorway_exit',
+    );
   });
 });
 

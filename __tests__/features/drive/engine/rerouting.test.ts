@@ -100,6 +100,22 @@ describe('off-route detection', () => {
     },
   );
 
+  it.each([
+    [9, 1],
+    [11, 0],
+  ])(
+    'blocked for %i s plays the reroute clip %i times',
+    (blockedS, expectedCount) => {
+      const runner = driveToOffset(leftTurnRoute, 300);
+      runner.dispatch({ type: 'mute_changed', isMuted: true });
+      continueWith(runner, listParallelFixes(3 + blockedS));
+
+      runner.dispatch({ type: 'mute_changed', isMuted: false });
+
+      expect(runner.listUtterances('reroute')).toHaveLength(expectedCount);
+    },
+  );
+
   it('does not speak the turns of the route that was left', () => {
     const runner = leaveRoute();
     const utteranceCount = runner.utterances.length;
@@ -210,6 +226,29 @@ describe('a reply', () => {
   });
 });
 
+describe('a road that the map lacks', () => {
+  /** Each new route starts 60 m to the west, on the nearest mapped road. */
+  function driveThroughThreeReroutes() {
+    const runner = leaveRoute();
+    for (const northM of [330, 430, 530]) {
+      reply(runner, buildRoute([{ lengthM: 2000 }], getPoint(northM)));
+      continueWith(
+        runner,
+        listStraightFixes(getPoint(northM + 10, 60), 0, 10, 10),
+      );
+    }
+    return runner;
+  }
+
+  it('keeps requesting routes', () => {
+    expect(driveThroughThreeReroutes().routeRequests).toHaveLength(4);
+  });
+
+  it.each(['reroute', 'join_route'] as const)('plays %s once', kind => {
+    expect(driveThroughThreeReroutes().listUtterances(kind)).toHaveLength(1);
+  });
+});
+
 describe('a failed request', () => {
   it('is announced once, even when muted', () => {
     const runner = leaveRoute();
@@ -220,6 +259,19 @@ describe('a failed request', () => {
     failRequest(runner);
 
     expect(runner.listUtterances('notice')).toHaveLength(1);
+  });
+
+  it('plays the offline clip again in a later outage', () => {
+    const runner = leaveRoute();
+    failRequest(runner);
+    continueWith(runner, listStraightFixes(getPoint(340, 60), 0, 10, 21));
+    reply(runner, buildRoute([{ lengthM: 2000 }], getPoint(530, 60)));
+    continueWith(runner, listStraightFixes(getPoint(550, 60), 0, 10, 10));
+    continueWith(runner, listStraightFixes(getPoint(650, 120), 0, 10, 10));
+
+    failRequest(runner);
+
+    expect(runner.listUtterances('offline')).toHaveLength(2);
   });
 
   it('is not retried once the driver rejoins the line', () => {

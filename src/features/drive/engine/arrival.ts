@@ -50,14 +50,14 @@ function hasReachedDestination(state: DriveState): boolean {
   const isParked =
     state.timeMs - stationarySinceMs >=
     (isOnLastStep ? PARKED_DURATION_MS : EARLY_PARKED_DURATION_MS);
-  const radiusM = isParked ? PARKED_RADIUS_M : ARRIVAL_DISTANCE_M;
-  return (
-    (state.tracking.hasJoined &&
-      (isOnLastStep || isParked) &&
-      getRemainingDistanceM(state) <= radiusM) ||
-    (isParked && isNearDestination(state, PARKED_RADIUS_M)) ||
-    (isParked && state.tracking.isDiverging && isInParkingArea(state))
-  );
+  // Off the line, the progress is frozen and says nothing about where the vehicle is.
+  if (state.tracking.isDiverging) {
+    return isParked && isInParkingArea(state);
+  }
+  const remainingM = getRemainingDistanceM(state);
+  return isParked
+    ? remainingM <= PARKED_RADIUS_M || isNearDestination(state, PARKED_RADIUS_M)
+    : isOnLastStep && remainingM <= ARRIVAL_DISTANCE_M;
 }
 
 export function detectArrival(state: DriveState): DriveState {

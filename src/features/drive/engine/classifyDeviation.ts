@@ -3,7 +3,7 @@ import { isMoving } from './motion';
 import { OFF_ROUTE_DISTANCE_M, type Projection } from './projectOntoRoute';
 import type { Motion, Tracking } from './types';
 
-const MAX_COUNTED_ACCURACY_M = 40;
+export const MAX_COUNTED_ACCURACY_M = 40;
 const ALIGNED_DISTANCE_M = 20;
 const ALIGNED_HEADING_DEG = 45;
 const REVERSED_HEADING_DEG = 135;

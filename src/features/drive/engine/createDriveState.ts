@@ -34,6 +34,7 @@ export function createDriveState({
     isMuted,
     hasArrived: false,
     isGpsLost: false,
+    lastSignalAtMs: timeMs,
     lastGpsNoticeAtMs: null,
     pendingDirection: null,
     motion: null,

@@ -10,6 +10,7 @@ import {
   getPlanningSpeedMps,
   getPreviousManeuver,
   getTimeToFinalS,
+  isFinalDueByAcceleration,
   isJunction,
   isJunctionPromptTriggered,
   PROMPT_CLEARANCE_S,
@@ -69,7 +70,9 @@ function scheduleFinal(state: DriveState): ScheduledDirection {
       distanceM: getManeuverDistanceM(state),
       thenStep: isFollowingClose ? following.step : null,
     },
-    dueInS: getTimeToFinalS(state, speedMps),
+    dueInS: isFinalDueByAcceleration(state)
+      ? 0
+      : getTimeToFinalS(state, speedMps),
   };
 }
 
@@ -91,12 +94,14 @@ function scheduleRoundaboutExit(state: DriveState): ScheduledDirection | null {
 
 /**
  * A short step has room for the advance direction or the junction prompt, not both. The prompt
- * names the turn, so it serves as the advance notice. It cannot name a roundabout's exit, which
- * the driver needs early to choose a lane.
+ * names the turn, so it serves as the advance notice. It cannot name a roundabout's exit or a
+ * lane, which the driver needs early.
  */
 function isAdvanceReplacedByPrompt(state: DriveState): boolean {
   const { step } = getNextManeuver(state);
-  if (!isJunction(step) || step.maneuver === 'roundabout') {
+  const needsLaneChoice =
+    step.maneuver === 'roundabout' || step.lanes.some(lane => !lane.is_valid);
+  if (!isJunction(step) || needsLaneChoice) {
     return false;
   }
   if (state.coaching.promptedManeuverIndex === state.approach.maneuverIndex) {

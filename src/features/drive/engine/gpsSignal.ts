@@ -1,12 +1,14 @@
+import { MAX_COUNTED_ACCURACY_M } from './classifyDeviation';
+import { isMoving } from './motion';
 import { GPS_TIMEOUT_MS } from './timing';
-import type { DriveState } from './types';
+import type { DriveState, Motion } from './types';
 
 /** A signal that comes and goes shows the banner each time, but is not announced each time. */
 const NOTICE_INTERVAL_MS = 120_000;
 
 export function detectGpsLoss(state: DriveState): DriveState {
-  const { motion, timeMs, startedAtMs, lastGpsNoticeAtMs } = state;
-  const silenceMs = timeMs - (motion?.receivedAtMs ?? startedAtMs);
+  const { timeMs, lastSignalAtMs, lastGpsNoticeAtMs } = state;
+  const silenceMs = timeMs - lastSignalAtMs;
   if (state.isGpsLost || state.hasArrived || silenceMs <= GPS_TIMEOUT_MS) {
     return state;
   }
@@ -34,20 +36,29 @@ export function detectGpsLoss(state: DriveState): DriveState {
   };
 }
 
-/** Call it before `state.motion` takes the fix that ends the loss. */
-export function recoverGps(state: DriveState): DriveState {
-  if (!state.isGpsLost) {
+/** A vague fix away from the line gives neither directions nor a reroute. */
+function isTooVagueToGuide(state: DriveState, motion: Motion): boolean {
+  return (
+    state.tracking.isDiverging &&
+    state.rerouting.request === null &&
+    isMoving(motion) &&
+    motion.fix.accuracyM > MAX_COUNTED_ACCURACY_M
+  );
+}
+
+/** `state.tracking` must already reflect `motion`. */
+export function recordSignal(state: DriveState, motion: Motion): DriveState {
+  if (isTooVagueToGuide(state, motion)) {
     return state;
   }
+  const received = { ...state, isGpsLost: false, lastSignalAtMs: state.timeMs };
   const wasAnnounced =
-    (state.lastGpsNoticeAtMs ?? 0) > (state.motion?.receivedAtMs ?? 0);
-  if (!wasAnnounced) {
-    return { ...state, isGpsLost: false };
-  }
-  return {
-    ...state,
-    isGpsLost: false,
-    pendingDirection: null,
-    approach: { ...state.approach, needsFreshDirection: true },
-  };
+    state.isGpsLost && (state.lastGpsNoticeAtMs ?? 0) > state.lastSignalAtMs;
+  return wasAnnounced
+    ? {
+        ...received,
+        pendingDirection: null,
+        approach: { ...state.approach, needsFreshDirection: true },
+      }
+    : received;
 }

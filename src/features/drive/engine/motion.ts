@@ -1,5 +1,6 @@
 import type { LocationFix } from '../../../platform/location/LocationProvider';
 import { getBearingDeg, getDistanceM } from '../../../shared/utils/geo';
+import { clamp } from './routeLine';
 import type { DriveState, Motion } from './types';
 
 const MIN_MOVING_SPEED_MPS = 1;
@@ -9,6 +10,8 @@ const JUMP_TOLERANCE_M = 100;
 const MAX_USABLE_ACCURACY_M = 100;
 const OUTLIER_CONFIRMATION_COUNT = 3;
 const DERIVED_VELOCITY_INTERVAL_S = 3;
+const MAX_DERIVED_VELOCITY_INTERVAL_S = 15;
+const MAX_ACCELERATION_MPS2 = 2;
 const RECENT_SPEED_TIME_CONSTANT_S = 15;
 /** A fix that is older than its predecessor by more than this shows that the clock was changed. */
 const MAX_REORDERING_S = 5;
@@ -33,6 +36,15 @@ function isUsable({ point, accuracyM }: LocationFix): boolean {
   );
 }
 
+/** Fixes that arrive in a burst can share a timestamp, so that alone is not a repeat. */
+function isRepeatedOrOlder(previous: LocationFix, fix: LocationFix): boolean {
+  const elapsedS = getElapsedS(previous, fix);
+  return (
+    elapsedS < 0 ||
+    (elapsedS === 0 && getDistanceM(previous.point, fix.point) === 0)
+  );
+}
+
 function deriveVelocity(
   previous: Motion['derived'] | undefined,
   fix: LocationFix,
@@ -47,8 +59,13 @@ function deriveVelocity(
     return previous;
   }
   const distanceM = getDistanceM(anchor.point, fix.point);
-  if (distanceM <= anchor.accuracyM + fix.accuracyM) {
-    return stationary;
+  const noiseM = anchor.accuracyM + fix.accuracyM;
+  if (distanceM <= noiseM) {
+    // Vague fixes need longer to show movement, so the anchor stays until they should have.
+    const hasStopped =
+      previous.speedMps * elapsedS > 2 * noiseM ||
+      elapsedS >= MAX_DERIVED_VELOCITY_INTERVAL_S;
+    return hasStopped ? stationary : previous;
   }
   return {
     anchor: fix,
@@ -69,6 +86,20 @@ function getRecentSpeedMps(
   return previous.recentSpeedMps * (1 - weight) + speedMps * weight;
 }
 
+function getAccelerationMps2(
+  previous: Motion,
+  fix: LocationFix,
+  speedMps: number,
+): number {
+  // Fixes in a burst were measured about a second apart, whatever their timestamps.
+  const elapsedS = Math.max(1, getElapsedS(previous.fix, fix));
+  return clamp(
+    (speedMps - previous.speedMps) / elapsedS,
+    0,
+    MAX_ACCELERATION_MPS2,
+  );
+}
+
 function createMotion(
   previous: Motion | null,
   fix: LocationFix,
@@ -84,6 +115,9 @@ function createMotion(
     recentSpeedMps: previous
       ? getRecentSpeedMps(previous, fix, speedMps)
       : speedMps,
+    accelerationMps2: previous
+      ? getAccelerationMps2(previous, fix, speedMps)
+      : 0,
     headingDeg: isStationary ? null : (fix.headingDeg ?? derived.headingDeg),
     stationarySinceMs: isStationary
       ? (previous?.stationarySinceMs ?? timeMs)
@@ -111,7 +145,7 @@ export function filterFix(state: DriveState, fix: LocationFix): FixVerdict {
   if (!motion || getElapsedS(motion.fix, fix) < -MAX_REORDERING_S) {
     return accept(null);
   }
-  if (getElapsedS(motion.fix, fix) <= 0) {
+  if (isRepeatedOrOlder(motion.fix, fix)) {
     return { isAccepted: false, outliers };
   }
   if (isReachable(motion.fix, fix)) {

@@ -4,6 +4,7 @@ import { getTimeToDirectionS } from './directions';
 import { findItemAfterOffset } from './indexedRoute';
 import { getManeuverSide } from './maneuverSide';
 import { isMoving } from './motion';
+import { hasLeftMainLine } from './motorwayExit';
 import { dequeuePrompts, findQueuedPrompt } from './promptQueue';
 import {
   estimateOffsetM,
@@ -99,6 +100,8 @@ function isExitTriggered(state: DriveState): boolean {
   return (
     isNearExit(state) &&
     !isJustMerged &&
+    // An exit clip tells the driver to be in the left lane.
+    getManeuverSide(getNextManeuver(state).step) !== 'right' &&
     coaching.promptedManeuverIndex < approach.maneuverIndex &&
     getManeuverDistanceM(state) > EXIT_PROMPT_EXPIRY_M
   );
@@ -130,6 +133,13 @@ function getJunctionVariant(step: Step): PromptVariant {
     : (getManeuverSide(step) ?? 'ahead');
 }
 
+function findManeuverDonePrompt(state: DriveState): Prompt | null {
+  const prompt = findQueuedPrompt(state, 'manoeuvre_done');
+  return prompt?.variant === 'motorway_exit' && !hasLeftMainLine(state)
+    ? null
+    : prompt;
+}
+
 function findTriggeredPrompt(
   state: DriveState,
   category: Category,
@@ -147,7 +157,7 @@ function findTriggeredPrompt(
         ? findQueuedPrompt(state, category)
         : null;
     case 'manoeuvre_done':
-      return isQuietMoment(state) ? findQueuedPrompt(state, category) : null;
+      return isQuietMoment(state) ? findManeuverDonePrompt(state) : null;
     case 'junction':
       return isFollowingRoute(state) && isJunctionPromptTriggered(state)
         ? { category, variant: getJunctionVariant(getNextManeuver(state).step) }

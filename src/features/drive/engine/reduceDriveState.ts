@@ -1,7 +1,7 @@
 import type { LocationFix } from '../../../platform/location/LocationProvider';
 import { advanceApproach, restartApproach } from './approach';
 import { detectArrival } from './arrival';
-import { detectGpsLoss, recoverGps } from './gpsSignal';
+import { detectGpsLoss, recordSignal } from './gpsSignal';
 import { filterFix } from './motion';
 import {
   expireAudio,
@@ -19,12 +19,36 @@ import {
 } from './rerouting';
 import { addDrivenDistance } from './totals';
 import { reduceTouchLock } from './touchLock';
-import { trackFix } from './tracking';
-import type { DriveEffect, DriveEvent, DriveState } from './types';
+import { createTracking, isFirstFixContradicted, trackFix } from './tracking';
+import type { DriveEffect, DriveEvent, DriveState, Motion } from './types';
 
 export interface DriveTransition {
   state: DriveState;
   effects: DriveEffect[];
+}
+
+function applyMotion(
+  state: DriveState,
+  previous: Motion | null,
+  motion: Motion,
+): DriveState {
+  let next: DriveState = {
+    ...state,
+    motion,
+    outliers: null,
+    touchLock: reduceTouchLock(
+      state.touchLock,
+      motion.fix.speedMps,
+      state.timeMs,
+    ),
+    tracking: trackFix(state, previous, motion),
+  };
+  next = recordSignal(next, motion);
+  next = { ...next, totals: addDrivenDistance(state, next, previous) };
+  if (next.tracking.hasJoined && !state.tracking.hasJoined) {
+    next = restartApproach(next);
+  }
+  return updateCruiseInterval(advanceApproach(reactToDeviation(next, motion)));
 }
 
 function applyFix(state: DriveState, fix: LocationFix): DriveState {
@@ -33,19 +57,14 @@ function applyFix(state: DriveState, fix: LocationFix): DriveState {
     return { ...state, outliers: verdict.outliers };
   }
   const { motion, previous } = verdict;
-  let next: DriveState = {
-    ...recoverGps(state),
-    motion,
-    outliers: null,
-    touchLock: reduceTouchLock(state.touchLock, fix.speedMps, state.timeMs),
-    tracking: trackFix(state, previous, motion),
-  };
-  next = { ...next, totals: addDrivenDistance(state, next, previous) };
-  if (next.tracking.hasJoined && !state.tracking.hasJoined) {
-    next = restartApproach(next);
+  const { departure } = state.tracking;
+  if (departure && isFirstFixContradicted(state, previous, motion)) {
+    const tracking = createTracking(departure.progressM);
+    return applyMotion(restartApproach({ ...state, tracking }), null, motion);
   }
-  next = advanceApproach(reactToDeviation(next, motion));
-  return detectArrival(updateCruiseInterval(next));
+  const next = applyMotion(state, previous, motion);
+  // An arrival cannot be undone, so it needs a fix that continues from another.
+  return previous ? detectArrival(next) : next;
 }
 
 function applyEvent(state: DriveState, event: DriveEvent): DriveState {

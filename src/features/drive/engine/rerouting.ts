@@ -34,7 +34,15 @@ function requestRoute(state: DriveState, motion: Motion): DriveState {
   };
 }
 
+/** On a road that the map lacks, one new route after another is left without being joined. */
+function hasMissedLastReroute({ totals, tracking }: DriveState): boolean {
+  return totals.rerouteCount > 0 && !tracking.hasJoined;
+}
+
 function leaveRoute(state: DriveState, motion: Motion): DriveState {
+  if (hasMissedLastReroute(state)) {
+    return requestRoute(state, motion);
+  }
   // Whatever is being said describes the road that the driver has left.
   const audio = reduceAudioQueue(state.audio, { type: 'stop' }, state.timeMs);
   const cancelled = dequeuePrompts({ ...state, audio }, 'manoeuvre_done');
@@ -121,10 +129,14 @@ export function receiveRoute(
     coaching: { ...coaching, promptedManeuverIndex: 0, promptedJoinOffsetM: 0 },
     totals: { ...totals, rerouteCount: totals.rerouteCount + 1 },
   });
-  return restartApproach({
+  const next = restartApproach({
     ...rerouted,
     tracking: trackFix(rerouted, null, motion),
   });
+  // The driver has already been told to make for the route.
+  return hasMissedLastReroute(state) && !next.tracking.hasJoined
+    ? { ...next, approach: { ...next.approach, needsFreshDirection: false } }
+    : next;
 }
 
 export function recordRouteFailure(

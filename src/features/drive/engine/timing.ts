@@ -21,6 +21,8 @@ export const EXIT_PROMPT_EXPIRY_M = 0.5 * METRES_PER_MILE;
 const MIN_LOOKAHEAD_SPEED_MPS = 5;
 const TOWN_SPEED_MPH = 30;
 const FINAL_LEAD_S = 6;
+/** A lead of 5 s, and one tick. */
+const MIN_FINAL_LEAD_S = 5.5;
 const MIN_FINAL_DISTANCE_M = 50;
 const EXIT_FINAL_DISTANCE_M = 300 * METRES_PER_YARD;
 const EXIT_ADVANCE_DISTANCES_M = [METRES_PER_MILE, METRES_PER_MILE / 2];
@@ -89,6 +91,13 @@ export function getTimeToFinalS(state: DriveState, speedMps: number): number {
     speedMps,
   );
   return (getManeuverDistanceM(state) - finalDistanceM) / speedMps;
+}
+
+/** Whether a driver who is speeding up needs the final direction before the current speed says so. */
+export function isFinalDueByAcceleration(state: DriveState): boolean {
+  const { speedMps = 0, accelerationMps2 = 0 } = state.motion ?? {};
+  const meanSpeedMps = speedMps + (accelerationMps2 * MIN_FINAL_LEAD_S) / 2;
+  return getManeuverDistanceM(state) <= meanSpeedMps * MIN_FINAL_LEAD_S;
 }
 
 export function getJunctionPromptDistanceM(state: DriveState): number {

@@ -18,11 +18,13 @@ const MIN_WINDOW_AHEAD_M = 60;
 const MAX_DETOUR_RATIO = 2;
 /** The weight of a matched position against the one predicted from speed, per second. */
 const MATCH_GAIN_PER_S = 0.35;
-/** A larger disagreement with the prediction is not noise, so the match is taken as it is. */
+/** A larger disagreement with the prediction is a jump, which is not smoothed. */
 const MAX_SMOOTHED_ERROR_M = 30;
 /** Keeps a missed turn from counting as passed. */
 const MAX_LEAD_OVER_MATCH_M = 8;
 const MAX_STATIONARY_DRIFT_M = 50;
+/** Over a longer interval the prediction is too rough to doubt a match. */
+const MAX_PREDICTION_INTERVAL_S = 2.5;
 /** Below this, a phone's reported heading is unreliable. */
 const MIN_HEADING_SPEED_MPS = 2;
 
@@ -31,6 +33,7 @@ export function createTracking(progressM: number): Tracking {
     progressM,
     hasJoined: false,
     departure: null,
+    isJumpPending: false,
     isDiverging: false,
     offRouteFixCount: 0,
     pose: null,
@@ -46,6 +49,22 @@ export function estimateTravelM(
     ? ((previous.speedMps + motion.speedMps) / 2) *
         getElapsedS(previous.fix, motion.fix)
     : 0;
+}
+
+/** A phone's first fix can be a cached one from elsewhere on the route, which the second reveals. */
+export function isFirstFixContradicted(
+  state: DriveState,
+  previous: Motion | null,
+  motion: Motion,
+): boolean {
+  const lastPoint = state.motion?.fix.point;
+  return (
+    lastPoint !== undefined &&
+    lastPoint === state.tracking.departure?.point &&
+    getDistanceM(lastPoint, motion.fix.point) >
+      MAX_DETOUR_RATIO * estimateTravelM(previous, motion) +
+        MAX_STATIONARY_DRIFT_M
+  );
 }
 
 export function matchFix(
@@ -95,6 +114,28 @@ function smoothProgressM(
   return Math.min(predictedM + gain * errorM, matchedM + MAX_LEAD_OVER_MATCH_M);
 }
 
+/** Progress never decreases, so one stray fix far ahead would skip a manoeuvre for good. */
+function advanceProgress(
+  line: RouteLine,
+  tracking: Tracking,
+  matchedM: number,
+  previous: Motion | null,
+  motion: Motion,
+): Tracking {
+  const { progressM, isDiverging, isJumpPending } = tracking;
+  const offsetM = smoothProgressM(progressM, matchedM, previous, motion);
+  const predictedM = progressM + estimateTravelM(previous, motion);
+  const isUnconfirmedJump =
+    previous !== null &&
+    getElapsedS(previous.fix, motion.fix) <= MAX_PREDICTION_INTERVAL_S &&
+    !isDiverging &&
+    !isJumpPending &&
+    offsetM - predictedM > MAX_SMOOTHED_ERROR_M;
+  return isUnconfirmedJump
+    ? { ...moveToOffset(line, tracking, predictedM), isJumpPending: true }
+    : moveToOffset(line, tracking, Math.max(progressM, offsetM));
+}
+
 function moveToOffset(
   line: RouteLine,
   tracking: Tracking,
@@ -106,6 +147,7 @@ function moveToOffset(
     ...tracking,
     progressM,
     hasJoined: true,
+    isJumpPending: false,
     isDiverging: false,
     offRouteFixCount: 0,
     pose: isUnmoved
@@ -150,6 +192,7 @@ export function trackFix(
     departure: state.tracking.departure ?? {
       point: motion.fix.point,
       gapM: projection.distanceM,
+      progressM,
     },
   };
   const unmatchedPose = getUnmatchedPose(tracking.pose, motion);
@@ -161,15 +204,14 @@ export function trackFix(
   }
 
   switch (classifyDeviation(tracking, motion, projection)) {
-    case 'on_route': {
-      const offsetM = smoothProgressM(
-        progressM,
+    case 'on_route':
+      return advanceProgress(
+        line,
+        tracking,
         projection.offsetM,
         hasJoined ? previous : null,
         motion,
       );
-      return moveToOffset(line, tracking, Math.max(progressM, offsetM));
-    }
     case 'diverging':
       return { ...tracking, isDiverging: true, offRouteFixCount: 0 };
     case 'off_route':

@@ -50,6 +50,8 @@ export interface Motion {
   receivedAtMs: number;
   speedMps: number;
   recentSpeedMps: number;
+  /** Zero unless the vehicle is speeding up. */
+  accelerationMps2: number;
   /** Null while stationary. */
   headingDeg: number | null;
   /** Null while moving. */
@@ -62,8 +64,10 @@ export interface Tracking {
   /** The vehicle's offset along the route at the last fix. */
   progressM: number;
   hasJoined: boolean;
-  /** The first fix on this route, and how far from the line it was. */
-  departure: { point: Point; gapM: number } | null;
+  /** The first fix on this route, how far from the line it was, and the progress before it. */
+  departure: { point: Point; gapM: number; progressM: number } | null;
+  /** The last fix matched far ahead of the prediction, and waits for the next to agree. */
+  isJumpPending: boolean;
   /** The last fix suggests a wrong turn that is not yet confirmed. */
   isDiverging: boolean;
   offRouteFixCount: number;
@@ -139,6 +143,8 @@ export interface DriveState {
   isMuted: boolean;
   hasArrived: boolean;
   isGpsLost: boolean;
+  /** When the last fix came that was good enough to guide by. */
+  lastSignalAtMs: number;
   lastGpsNoticeAtMs: number | null;
   /** Spoken once the channel is free. */
   pendingDirection: Extract<Direction, { kind: 'arrived' | 'notice' }> | null;
