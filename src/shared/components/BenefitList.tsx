@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -8,11 +9,12 @@ type Props = {
 };
 
 export function BenefitList({ benefits }: Props) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.list}>
       {benefits.map(({ icon, title, detail }) => (
         <View key={title} accessible style={styles.row}>
-          <IconBadge icon={icon} tone="success" />
+          {!isLargeText && <IconBadge icon={icon} tone="success" />}
           <View style={styles.text}>
             <AppText variant="bodyStrong">{title}</AppText>
             <AppText variant="caption" color="textSecondary">

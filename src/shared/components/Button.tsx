@@ -6,7 +6,6 @@ import {
 } from 'react-native';
 import {
   colors,
-  radii,
   spacing,
   touchTargets,
   type ColorName,
@@ -73,7 +72,8 @@ const styles = StyleSheet.create({
     minHeight: touchTargets.large,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderRadius: radii.full,
+    // A pill on one line, without cutting into a label that wraps.
+    borderRadius: 32,
   },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surfaceRaised },

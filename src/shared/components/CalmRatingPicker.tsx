@@ -13,6 +13,9 @@ type Props = {
   onChange: (value: number | null) => void;
 };
 
+/** Any larger, and the two end labels would meet on the narrowest screen. */
+const MAX_LABEL_SCALE = 1.5;
+
 export function CalmRatingPicker({ label, value, onChange }: Props) {
   const { t } = useTranslation();
   return (
@@ -39,10 +42,18 @@ export function CalmRatingPicker({ label, value, onChange }: Props) {
         })}
       </View>
       <View aria-hidden style={styles.row}>
-        <AppText variant="caption" color="textSecondary">
+        <AppText
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          variant="caption"
+          color="textSecondary"
+        >
           {t('common.calmRating.1')}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          variant="caption"
+          color="textSecondary"
+        >
           {t('common.calmRating.5')}
         </AppText>
       </View>

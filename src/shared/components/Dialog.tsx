@@ -8,8 +8,12 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing, type Tone } from '../constants/theme';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsReduceMotionEnabled } from '../hooks/useIsReduceMotionEnabled';
+import { useModalQueue } from '../hooks/useModalQueue';
 import { AppText } from './AppText';
+import { FocusedFieldContext } from './FormScrollView';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 
@@ -25,6 +29,9 @@ type Props = {
   children: ReactNode;
 };
 
+/** Any larger, and the text would push the buttons off a small screen. */
+const MAX_FONT_SIZE_MULTIPLIER = 1.5;
+
 export function Dialog({
   isVisible,
   title,
@@ -36,9 +43,13 @@ export function Dialog({
 }: Props) {
   const insets = useSafeAreaInsets();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
+  const bottomInset = useBottomInset();
+  // Large text needs the icon's room and the margins, to keep the buttons in view.
+  const isLargeText = useIsLargeText();
+  const isPresented = useModalQueue(isVisible);
   const safeArea = {
     marginTop: insets.top + spacing.sm,
-    marginBottom: Math.max(insets.bottom, spacing.md),
+    marginBottom: bottomInset,
   };
   return (
     <Modal
@@ -46,7 +57,7 @@ export function Dialog({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      visible={isVisible}
+      visible={isPresented}
       animationType={isReduceMotionEnabled ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onDismiss}
@@ -56,14 +67,33 @@ export function Dialog({
           bounces={false}
           keyboardShouldPersistTaps="handled"
           style={[styles.dialog, safeArea]}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[
+            styles.content,
+            isLargeText && styles.narrowMargins,
+          ]}
         >
-          {icon && <IconBadge icon={icon} tone={tone} size={52} />}
-          <AppText role="heading" variant="title">
+          {icon && !isLargeText && (
+            <IconBadge icon={icon} tone={tone} size={52} />
+          )}
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+          >
             {title}
           </AppText>
-          {!!message && <AppText color="textSecondary">{message}</AppText>}
-          <View style={styles.actions}>{children}</View>
+          {!!message && (
+            <AppText
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+            >
+              {message}
+            </AppText>
+          )}
+          <View style={styles.actions}>
+            {/* A field in here must not scroll the screen behind. */}
+            <FocusedFieldContext value={null}>{children}</FocusedFieldContext>
+          </View>
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>
@@ -88,5 +118,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   content: { gap: 12, padding: spacing.lg },
+  narrowMargins: { padding: spacing.md },
   actions: { gap: spacing.sm, marginTop: spacing.sm },
 });

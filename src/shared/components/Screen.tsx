@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing, type Tone } from '../constants/theme';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { FormScrollView } from './FormScrollView';
 import { ScreenBackdrop } from './ScreenBackdrop';
 
 type Props = {
   header?: ReactNode;
   /** Pinned under the content and above the keyboard. */
   footer?: ReactNode;
-  /** False when the child is a list that scrolls by itself. */
+  /** False when the child is a list that scrolls by itself, and pads its end if there is no footer. */
   isScrollable?: boolean;
   backdropTone?: Tone;
   children: ReactNode;
@@ -28,11 +25,12 @@ export function Screen({
   children,
 }: Props) {
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: Math.max(insets.bottom, spacing.md),
+    paddingBottom: footer ? bottomInset : 0,
   };
   return (
     <View style={[styles.screen, safeArea]}>
@@ -44,12 +42,14 @@ export function Screen({
       >
         {header}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+          <FormScrollView
+            contentStyle={[
+              styles.content,
+              !footer && { paddingBottom: bottomInset + spacing.sm },
+            ]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
@@ -63,7 +63,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   content: {
-    flexGrow: 1,
     gap: 12,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -4,6 +4,9 @@ import { AppText } from './AppText';
 
 type Props = { title: string; subtitle: string; align?: 'left' | 'center' };
 
+/** Any larger, and the introduction would fill a small screen. */
+const MAX_FONT_SIZE_MULTIPLIER = 1.5;
+
 /** A screen's large title and the line under it. */
 export function ScreenIntro({ title, subtitle, align }: Props) {
   return (
@@ -12,11 +15,15 @@ export function ScreenIntro({ title, subtitle, align }: Props) {
         role="heading"
         variant="largeTitle"
         align={align}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
       >
         {title}
       </AppText>
-      <AppText color="textSecondary" align={align}>
+      <AppText
+        color="textSecondary"
+        align={align}
+        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+      >
         {subtitle}
       </AppText>
     </View>

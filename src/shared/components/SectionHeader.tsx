@@ -8,10 +8,18 @@ type Props = {
   action?: { label: string; onPress: () => void };
 };
 
+/** Keeps the title and its action on one line on the narrowest screen. */
+const MAX_FONT_SIZE_MULTIPLIER = 1.5;
+
 export function SectionHeader({ title, action }: Props) {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="heading" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {action && (
@@ -20,7 +28,12 @@ export function SectionHeader({ title, action }: Props) {
           onPress={action.onPress}
           style={styles.action}
         >
-          <AppText color="accent">{action.label}</AppText>
+          <AppText
+            color="accent"
+            maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+          >
+            {action.label}
+          </AppText>
         </Touchable>
       )}
     </View>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import {
   colors,
@@ -7,6 +6,7 @@ import {
   touchTargets,
   typography,
 } from '../constants/theme';
+import { useFieldFocus } from '../hooks/useFieldFocus';
 import { AppText } from './AppText';
 
 type Props = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
@@ -15,9 +15,9 @@ type Props = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
 };
 
 export function TextField({ label, error, ...inputProps }: Props) {
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, fieldRef, focusHandlers } = useFieldFocus();
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <AppText variant="captionStrong" color="textSecondary">
         {label}
       </AppText>
@@ -27,8 +27,7 @@ export function TextField({ label, error, ...inputProps }: Props) {
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        {...focusHandlers}
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,

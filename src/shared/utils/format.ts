@@ -45,3 +45,7 @@ export function formatDay(timeMs: number, nowMs: number): string {
       );
   }
 }
+
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}

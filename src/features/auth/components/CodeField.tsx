@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
+import { useFieldFocus } from '../../../shared/hooks/useFieldFocus';
 
 type Props = {
   value: string;
@@ -15,8 +16,9 @@ export const CODE_LENGTH = 6;
 /** One real input over the boxes, which keeps paste, autofill and screen readers working. */
 export function CodeField({ value, isInvalid, onChange }: Props) {
   const { t } = useTranslation();
+  const { fieldRef, focusHandlers } = useFieldFocus();
   return (
-    <View>
+    <View ref={fieldRef} collapsable={false}>
       <View aria-hidden style={styles.boxes}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View
@@ -40,6 +42,7 @@ export function CodeField({ value, isInvalid, onChange }: Props) {
         keyboardAppearance="dark"
         selectionColor={colors.transparent}
         value={value}
+        {...focusHandlers}
         onChangeText={text =>
           onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))
         }

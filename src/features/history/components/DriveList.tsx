@@ -6,6 +6,7 @@ import { OfflineBanner } from '../../../shared/components/OfflineBanner';
 import { SectionHeader } from '../../../shared/components/SectionHeader';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { spacing } from '../../../shared/constants/theme';
+import { useBottomInset } from '../../../shared/hooks/useBottomInset';
 import { groupDrivesByMonth } from '../groupDrivesByMonth';
 import { useDrives } from '../hooks/useDrives';
 import { DriveRow } from './DriveRow';
@@ -15,6 +16,7 @@ type Props = { onOpenDrive: (driveId: string) => void };
 export function DriveList({ onOpenDrive }: Props) {
   const { t } = useTranslation();
   const { drives, hasNextPage, nextPageError, fetchNextPage } = useDrives();
+  const bottomInset = useBottomInset();
   const sections = useMemo(() => groupDrivesByMonth(drives), [drives]);
   const loadNextPage = () => fetchNextPage({ cancelRefetch: false });
 
@@ -32,7 +34,7 @@ export function DriveList({ onOpenDrive }: Props) {
     <SectionList
       sections={sections}
       stickySectionHeadersEnabled={false}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
       ListHeaderComponent={<OfflineBanner />}
       ListFooterComponent={hasNextPage ? footer : null}
       renderSectionHeader={({ section }) => (
@@ -49,6 +51,6 @@ export function DriveList({ onOpenDrive }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  content: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   item: { paddingBottom: spacing.sm },
 });

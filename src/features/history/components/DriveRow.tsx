@@ -9,15 +9,12 @@ import {
   formatDay,
   formatDuration,
   formatMiles,
+  preventLineBreaks,
 } from '../../../shared/utils/format';
 
 type Props = { drive: Drive; onPress: () => void };
 
 const MIN_CALM_RATING = 4;
-
-function preventLineBreaks(text: string): string {
-  return text.replace(/ /g, '\u00a0');
-}
 
 export function DriveRow({ drive, onPress }: Props) {
   const { t } = useTranslation();
