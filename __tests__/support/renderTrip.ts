@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import type { LocationPermissionStatus } from '../../src/platform/location/LocationPermissions';
 import type { Schemas } from '../../src/shared/api/types';
 import { buildPlace } from './accountFixtures';
 import type { AccountSeed } from './fakeServer';
@@ -12,6 +13,7 @@ interface Options {
   /** Answers `POST /route`. */
   respond?: (request: RouteRequest) => unknown;
   hasFix?: boolean;
+  locationPermission?: LocationPermissionStatus;
 }
 
 /** Opens Route Preview for a saved place. */
@@ -19,12 +21,13 @@ export async function renderTripPreview({
   profile,
   respond = () => buildRoute(),
   hasFix = true,
+  locationPermission = 'granted',
 }: Options = {}) {
   const requests: RouteRequest[] = [];
   const app = await renderApp({
     seed: { profile, places: [buildPlace({ label: 'Work' })] },
     arrange({ platform, server }) {
-      platform.locationPermissions.status = 'granted';
+      platform.locationPermissions.status = locationPermission;
       server.addRoute('POST /route', ({ body }) => {
         const request = body as unknown as RouteRequest;
         requests.push(request);

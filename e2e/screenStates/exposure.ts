@@ -90,7 +90,9 @@ export const states: ScreenState[] = [
   {
     name: 'start-point',
     async arrange({ account, app, page }) {
-      await account.addPlace();
+      for (const label of ['Home', 'Work', 'Mum’s', 'Test centre']) {
+        await account.addPlace({ label });
+      }
       await app.open({ account });
       await openExposure(page);
       await getButton(page, 'Build route').click();

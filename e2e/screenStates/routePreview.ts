@@ -4,6 +4,7 @@ import { decodePolyline } from '../../src/shared/utils/geo';
 import { expect, type Fixtures } from '../support/fixtures';
 import {
   createGpxTrack,
+  getLevelButton,
   importGpxFile,
   openExposure,
 } from '../support/practice';
@@ -18,6 +19,7 @@ import {
   openPracticePreview,
   openRoutePreview,
   selectFastestRoute,
+  selectPrediction,
   waitForRoute,
 } from '../support/trips';
 
@@ -89,6 +91,17 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'offline',
+    async arrange({ account, app, page, simulator }) {
+      await account.addPlace({ label: 'Work' });
+      await app.open({ account });
+      await expect(getButton(page, 'Work')).toBeVisible();
+      await simulator.updateSettings({ isOnline: false });
+      await getButton(page, 'Work').click();
+      await expect(getButton(page, 'Try again')).toBeVisible();
+    },
+  },
+  {
     name: 'location-denied',
     async arrange({ account, app, page }) {
       await app.open({ account, locationPermission: 'denied' });
@@ -125,6 +138,20 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'practice-without-instructor',
+    async arrange({ account, app, page }) {
+      await account.grantPremium();
+      await account.updateProfile({ licence_type: 'provisional' });
+      await app.open({ account });
+      await openExposure(page);
+      await getLevelButton(page, 5).click();
+      await getButton(page, 'Build route').click();
+      await getButton(page, 'Current location').click();
+      await getButton(page, 'No, not today').click();
+      await expect(page.getByRole('dialog')).toBeHidden();
+    },
+  },
+  {
     name: 'imported',
     async arrange({ account, app, page }) {
       const { polyline } = await unwrapResponse(
@@ -144,6 +171,19 @@ export const states: ScreenState[] = [
         createGpxTrack('Newport test route 3', decodePolyline(polyline)),
       );
       await waitForRoute(page);
+    },
+  },
+  {
+    name: 'distant-start',
+    async arrange({ account, app, page }) {
+      await app.open({ account });
+      await openExposure(page);
+      await getButton(page, 'Build route').click();
+      await getButton(page, 'Somewhere else').click();
+      await page.getByRole('searchbox').fill('Ryde');
+      await selectPrediction(page, 'Ryde,');
+      await getButton(page, 'Start').click();
+      await expect(getButton(page, 'Take me to the start')).toBeVisible();
     },
   },
   {

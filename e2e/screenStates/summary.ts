@@ -55,6 +55,14 @@ export const states: ScreenState[] = [
       }),
   },
   {
+    name: 'delete-dialog',
+    async arrange(context) {
+      await openRecentDrive(context, {});
+      await getButton(context.page, 'Delete drive').click();
+      await expect(context.page.getByRole('dialog')).toBeVisible();
+    },
+  },
+  {
     name: 'unsaved-note',
     async arrange(context) {
       const { page } = context;

@@ -1,11 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { ExposureProgressScreen } from '../../../src/features/exposure/screens/ExposureProgressScreen';
+import type { LocationPermissionStatus } from '../../../src/platform/location/LocationPermissions';
 import type { Profile } from '../../../src/shared/api/types';
 import { buildDrive } from '../../support/accountFixtures';
 import { createErrorResponse } from '../../support/fakeServer';
 import { pressControl, renderApp } from '../../support/renderApp';
 import { waitForRoute } from '../../support/renderTrip';
-import { buildRoute } from '../../support/tripFixtures';
+import { buildRoute, emitFix } from '../../support/tripFixtures';
 
 const LOOP = buildRoute();
 
@@ -14,6 +15,7 @@ async function renderRepeatPreview({
   level = 1,
   profile = {} as Partial<Profile>,
   buildResult = LOOP as unknown,
+  locationPermission = 'granted' as LocationPermissionStatus,
 } = {}) {
   const repeatRequests: unknown[] = [];
   const buildRequests: Record<string, unknown>[] = [];
@@ -21,10 +23,10 @@ async function renderRepeatPreview({
     exposure_level: level,
     practice_polyline: LOOP.polyline,
   });
-  await renderApp({
+  const app = await renderApp({
     seed: { profile, drives: [drive] },
     arrange({ platform, server }) {
-      platform.locationPermissions.status = 'granted';
+      platform.locationPermissions.status = locationPermission;
       server.addRoute('POST /route/practice/repeat', ({ body }) => {
         repeatRequests.push(body);
         return LOOP;
@@ -37,7 +39,7 @@ async function renderRepeatPreview({
   });
   await pressControl(new RegExp(drive.dest_label));
   await pressControl('Drive this route again');
-  return { repeatRequests, buildRequests };
+  return { ...app, repeatRequests, buildRequests };
 }
 
 test('repeats the loop of an earlier drive', async () => {
@@ -106,4 +108,41 @@ test('leads to Exposure Progress once a practice drive is saved', async () => {
   await pressControl('Save drive');
 
   expect(screen.UNSAFE_queryByType(ExposureProgressScreen)).not.toBeNull();
+});
+
+test('starts at once when location is allowed from Start', async () => {
+  await renderRepeatPreview({ locationPermission: 'undetermined' });
+  await waitForRoute();
+
+  await pressControl('Start');
+
+  expect(await screen.findByLabelText('End drive')).toBeOnTheScreen();
+});
+
+test('offers a trip to the start of a loop that is far from the driver', async () => {
+  const { platform } = await renderRepeatPreview();
+  await emitFix(platform, -3000);
+  await waitForRoute();
+  await pressControl('Start');
+
+  await pressControl('Take me to the start');
+
+  expect(await screen.findByText('Start of Quiet streets')).toBeOnTheScreen();
+});
+
+test('builds from another start without leaving the level', async () => {
+  const { platform, buildRequests } = await renderRepeatPreview({
+    buildResult: createErrorResponse(422, 'practice_route_not_found'),
+  });
+  await pressControl('Build a different one');
+  await pressControl('Choose another start');
+  await emitFix(platform, -3219);
+
+  await pressControl('Current location');
+
+  await waitFor(() => expect(buildRequests).toHaveLength(2));
+  expect(buildRequests.at(-1)).toMatchObject({
+    level: 1,
+    origin: { lat: expect.closeTo(50.661, 3) },
+  });
 });

@@ -180,3 +180,47 @@ test('does not start when location was switched off after the preview opened', a
   ).toBeOnTheScreen();
   expect(screen.queryByLabelText('End drive')).toBeNull();
 });
+
+test('asks for location as it opens, so that one press of Start is enough', async () => {
+  const { platform } = await renderTripPreview({
+    locationPermission: 'undetermined',
+    hasFix: false,
+  });
+  await emitFix(platform);
+  await waitForRoute();
+
+  await pressControl('Start');
+
+  expect(await screen.findByLabelText('End drive')).toBeOnTheScreen();
+});
+
+describe('Start from a chosen origin far from the driver', () => {
+  async function startFromDistantOrigin() {
+    const app = await renderTripPreview({ hasFix: false });
+    await act(() => app.platform.clock.advance(2000));
+    await pressControl('Change');
+    await pressControl(/^Work,/);
+    await emitFix(app.platform, -3219);
+    await waitForRoute();
+    await pressControl('Start');
+    await screen.findByText('This route starts 2 mi away');
+    return app;
+  }
+
+  it('plans from the driver on request', async () => {
+    const { requests } = await startFromDistantOrigin();
+
+    await pressControl('Plan from where I am');
+
+    await waitForRoute();
+    expect(requests.at(-1)?.origin.lat).toBeCloseTo(50.661, 3);
+  });
+
+  it('starts once the driver confirms it', async () => {
+    await startFromDistantOrigin();
+
+    await pressControl('Start anyway');
+
+    expect(await screen.findByLabelText('End drive')).toBeOnTheScreen();
+  });
+});

@@ -74,3 +74,18 @@ test('saves a prediction under the label that the driver types', async () => {
     ]),
   );
 });
+
+test('lists three saved places above predictions, label matches first', async () => {
+  const labels = ['Home', 'Gym', 'Dentist', 'Newport office'];
+  await renderHome(
+    labels.map(label => buildPlace({ label, address: 'Newport' })),
+  );
+  await pressControl('Where to?');
+
+  await enterText('Where to?', 'newport');
+
+  await screen.findByText('Worsley Road');
+  const rows = screen.getAllByText(/^(Home|Gym|Dentist|Newport office)$/);
+  expect(rows).toHaveLength(3);
+  expect(rows[0]).toHaveTextContent('Newport office');
+});

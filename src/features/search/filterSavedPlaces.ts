@@ -8,14 +8,15 @@ function normalizeText(text: string): string {
     .replace(/[\u0300-\u036f\s.,'‘’-]/g, '');
 }
 
-/** The places whose label or address contains every word of `query`. */
+/** The places whose label or address contains every word of `query`, label matches first. */
 export function filterSavedPlaces(
   places: readonly SavedPlace[],
   query: string,
 ): SavedPlace[] {
   const terms = query.split(/\s+/).map(normalizeText);
-  return places.filter(({ label, address }) => {
-    const text = normalizeText(label + address);
-    return terms.every(term => text.includes(term));
-  });
+  const isMatch = (text: string) =>
+    terms.every(term => normalizeText(text).includes(term));
+  return places
+    .filter(({ label, address }) => isMatch(label + address))
+    .sort((a, b) => Number(isMatch(b.label)) - Number(isMatch(a.label)));
 }

@@ -24,7 +24,8 @@ export type RoutePreviewParams =
 
 export type SearchParams =
   | { purpose: 'destination' | 'saved_place' }
-  | { purpose: 'origin'; destination: Destination };
+  | { purpose: 'origin'; destination: Destination }
+  | { purpose: 'practice_origin'; level: number };
 
 export type RootStackParamList = {
   Welcome: undefined;

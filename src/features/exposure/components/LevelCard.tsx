@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
@@ -18,6 +18,9 @@ type Props = {
   onPress: () => void;
   onBuildRoute: () => void;
 };
+
+/** In a narrower window, the Premium badge would break a level's name mid-word. */
+const MIN_WIDTH_FOR_BADGE = 340;
 
 function getStatus({ definition, isComplete, isUnlocked }: LevelProgress) {
   if (isComplete) {
@@ -44,6 +47,8 @@ export function LevelCard({
   onBuildRoute,
 }: Props) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForBadge = width / fontScale >= MIN_WIDTH_FOR_BADGE;
   const { definition, needsPremium, isComplete, isUnlocked } = progress;
   const { level } = definition;
   const status = getStatus(progress);
@@ -72,7 +77,12 @@ export function LevelCard({
         trailingLabel={trailingLabel.filter(Boolean).join(', ')}
         trailing={
           <>
-            {needsPremium && <PremiumBadge />}
+            {needsPremium &&
+              (hasRoomForBadge ? (
+                <PremiumBadge />
+              ) : (
+                <Icon name="crown-outline" color="premium" />
+              ))}
             {isComplete && <Icon name="check-circle" color="success" />}
             {!needsPremium && !isComplete && !isExpanded && (
               <Icon name="chevron-right" color="textSecondary" />

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../../shared/api/getErrorMessage';
-import { OfflineBanner } from '../../../shared/components/OfflineBanner';
+import { LoadErrorMessage } from '../../../shared/components/LoadErrorMessage';
 import { Skeleton } from '../../../shared/components/Skeleton';
-import { StatusMessage } from '../../../shared/components/StatusMessage';
 import { useLevelProgress } from '../hooks/useLevelProgress';
 
 type Props = { children: ReactNode };
@@ -17,19 +15,12 @@ export function LevelProgressGate({ children }: Props) {
   }
   if (error) {
     return (
-      <StatusMessage
-        icon="cloud-off-outline"
-        tone="textSecondary"
+      <LoadErrorMessage
         title={t('exposure.loadFailed')}
-        message={getErrorMessage(error)}
-        action={{ label: t('common.retry'), onPress: refetch }}
+        error={error}
+        onRetry={refetch}
       />
     );
   }
-  return (
-    <>
-      <OfflineBanner />
-      {children}
-    </>
-  );
+  return children;
 }

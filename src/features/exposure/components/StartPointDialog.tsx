@@ -11,10 +11,14 @@ import { useSavedPlaces } from '../../places/hooks/useSavedPlaces';
 
 type Props = {
   onSelect: (origin: NamedPoint) => void;
+  onSearch: () => void;
   onCancel: () => void;
 };
 
-export function StartPointDialog({ onSelect, onCancel }: Props) {
+/** Search lists the rest. */
+const MAX_PLACE_COUNT = 3;
+
+export function StartPointDialog({ onSelect, onSearch, onCancel }: Props) {
   const { t } = useTranslation();
   const { position } = useCurrentPosition();
   const { places } = useSavedPlaces();
@@ -44,16 +48,25 @@ export function StartPointDialog({ onSelect, onCancel }: Props) {
           />
         </Card>
       )}
-      {places.map(({ id, label, address, lat, lng }) => (
-        <Card key={id} hasPadding={false}>
-          <ListRow
-            icon={getPlaceIcon(label)}
-            title={label}
-            subtitle={address}
-            onPress={() => onSelect({ label, point: { lat, lng } })}
-          />
-        </Card>
-      ))}
+      {places
+        .slice(0, MAX_PLACE_COUNT)
+        .map(({ id, label, address, lat, lng }) => (
+          <Card key={id} hasPadding={false}>
+            <ListRow
+              icon={getPlaceIcon(label)}
+              title={label}
+              subtitle={address}
+              onPress={() => onSelect({ label, point: { lat, lng } })}
+            />
+          </Card>
+        ))}
+      <Card hasPadding={false}>
+        <ListRow
+          icon="magnify"
+          title={t('exposure.startPoint.search')}
+          onPress={onSearch}
+        />
+      </Card>
       <Button
         label={t('common.cancel')}
         variant="secondary"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
+import { OfflineBanner } from '../../../shared/components/OfflineBanner';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { StatRow } from '../../../shared/components/StatRow';
@@ -52,6 +53,7 @@ export function ExposureProgressScreen({
       }
     >
       <LevelProgressGate>
+        <OfflineBanner />
         <Card style={styles.card}>
           <LevelStepper levels={levels} />
           <View>

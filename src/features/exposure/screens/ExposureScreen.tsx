@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../shared/components/AppText';
 import { IconButton } from '../../../shared/components/IconButton';
+import { OfflineBanner } from '../../../shared/components/OfflineBanner';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
-import { spacing } from '../../../shared/constants/theme';
+import { ScreenIntro } from '../../../shared/components/ScreenIntro';
 import type { NamedPoint, ScreenProps } from '../../../shared/types/navigation';
 import { GpxImportCard } from '../components/GpxImportCard';
 import { LevelCard } from '../components/LevelCard';
@@ -17,7 +16,7 @@ import { useLevelsWithoutRoads } from '../hooks/useLevelsWithoutRoads';
 export function ExposureScreen({ navigation }: ScreenProps<'Exposure'>) {
   const { t } = useTranslation();
   const { levels, currentLevel } = useLevelProgress();
-  const levelsWithoutRoads = useLevelsWithoutRoads();
+  const { levelsWithoutRoads } = useLevelsWithoutRoads();
   const [selectedLevel, setSelectedLevel] = useState<number | null>(null);
   const [isChoosingStart, setIsChoosingStart] = useState(false);
   const expandedLevel =
@@ -31,6 +30,14 @@ export function ExposureScreen({ navigation }: ScreenProps<'Exposure'>) {
       kind: 'practice',
       level: expandedLevel.definition.level,
       origin,
+    });
+  }
+
+  function searchForStart() {
+    setIsChoosingStart(false);
+    navigation.navigate('Search', {
+      purpose: 'practice_origin',
+      level: expandedLevel.definition.level,
     });
   }
 
@@ -50,11 +57,12 @@ export function ExposureScreen({ navigation }: ScreenProps<'Exposure'>) {
         />
       }
     >
-      <View style={styles.introduction}>
-        <AppText variant="largeTitle">{t('exposure.heading')}</AppText>
-        <AppText color="textSecondary">{t('exposure.subtitle')}</AppText>
-      </View>
+      <ScreenIntro
+        title={t('exposure.heading')}
+        subtitle={t('exposure.subtitle')}
+      />
       <LevelProgressGate>
+        <OfflineBanner message={t('exposure.offline')} />
         {levels.map(progress => {
           const { level } = progress.definition;
           return (
@@ -79,13 +87,10 @@ export function ExposureScreen({ navigation }: ScreenProps<'Exposure'>) {
       {isChoosingStart && (
         <StartPointDialog
           onSelect={openRoutePreview}
+          onSearch={searchForStart}
           onCancel={() => setIsChoosingStart(false)}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { gap: spacing.xs, marginBottom: spacing.xs },
-});

@@ -34,7 +34,7 @@ export function HomeScreen() {
   const banners = (
     <>
       <LocationPermissionBanner />
-      <OfflineBanner />
+      <OfflineBanner message={t('home.offline')} />
     </>
   );
 

@@ -24,7 +24,6 @@ export function ExpectedRatingButton({ value, onChange, style }: Props) {
       <Button
         variant="text"
         icon={selected?.icon ?? 'emoticon-outline'}
-
         label={
           selected
             ? t(`common.calmRating.${selected.rating}`)

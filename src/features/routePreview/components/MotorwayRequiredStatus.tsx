@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
@@ -8,6 +9,7 @@ type Props = { isLearner: boolean; onAllowMotorways: () => void };
 /** Asks at once. A learner's confirmation also confirms their instructor. */
 export function MotorwayRequiredStatus({ isLearner, onAllowMotorways }: Props) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const [isDialogVisible, setIsDialogVisible] = useState(true);
   return (
     <>
@@ -22,7 +24,7 @@ export function MotorwayRequiredStatus({ isLearner, onAllowMotorways }: Props) {
         }}
       />
       <ConfirmDialog
-        isVisible={isDialogVisible}
+        isVisible={isDialogVisible && isFocused}
         icon="highway"
         title={t('routePreview.motorwayRequired.title')}
         message={t(

@@ -1,9 +1,14 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Route } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { Touchable } from '../../../shared/components/Touchable';
-import { formatDuration, formatMiles } from '../../../shared/utils/format';
+import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
+import {
+  formatDuration,
+  formatMiles,
+  preventLineBreaks,
+} from '../../../shared/utils/format';
 import { formatStressEventCount } from '../describeRoutes';
 
 type Props = {
@@ -13,9 +18,13 @@ type Props = {
   selection?: { isSelected: boolean; onSelect: () => void };
 };
 
-const NO_BREAK_SPACE = '\u00a0';
+/** In a narrower window, two cards side by side have no room for one line of details. */
+const MIN_REGULAR_WIDTH = 375;
 
 export function RouteCard({ label, route, selection }: Props) {
+  const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const isNarrow = selection && !isLargeText && width < MIN_REGULAR_WIDTH;
   const isSelected = selection?.isSelected ?? true;
   const duration = formatDuration(route.duration_s);
   const details = [
@@ -30,9 +39,7 @@ export function RouteCard({ label, route, selection }: Props) {
       </AppText>
       <AppText variant="title">{duration}</AppText>
       <AppText variant="caption" color="textSecondary">
-        {details
-          .map(detail => detail.replaceAll(' ', NO_BREAK_SPACE))
-          .join(' · ')}
+        {details.map(preventLineBreaks).join(isNarrow ? '\n' : ' · ')}
       </AppText>
     </Card>
   );

@@ -7,22 +7,23 @@ import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { ControlButton } from '../../drive/components/ControlButton';
 import type { DrivePlan } from '../../drive/types';
 import { useDriveStart } from '../hooks/useDriveStart';
+import { DistantStartDialog } from './DistantStartDialog';
 
 type Props = { plan: DrivePlan | undefined };
 
 export function StartActions({ plan }: Props) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const { wasStartBlocked, startDrive, startRouteSimulation } = useDriveStart();
+  const start = useDriveStart(plan);
   const simulationProps = {
     icon: 'play-circle-outline',
     label: t('routePreview.rehearse'),
-    onPress: () => plan && startRouteSimulation(plan),
+    onPress: start.startRouteSimulation,
   } as const;
 
   return (
     <>
-      {wasStartBlocked && <LocationPermissionBanner />}
+      {start.wasStartBlocked && <LocationPermissionBanner />}
       <View style={styles.row}>
         {isLargeText ? (
           <ControlButton disabled={!plan} {...simulationProps} />
@@ -38,10 +39,18 @@ export function StartActions({ plan }: Props) {
           icon="navigation"
           label={t('routePreview.start')}
           isDisabled={!plan}
-          onPress={() => plan && startDrive(plan)}
+          onPress={start.requestStart}
           style={styles.primary}
         />
       </View>
+      {plan && start.distanceToStartM !== null && (
+        <DistantStartDialog
+          plan={plan}
+          distanceM={start.distanceToStartM}
+          onStart={start.startDrive}
+          onClose={start.cancelStart}
+        />
+      )}
     </>
   );
 }

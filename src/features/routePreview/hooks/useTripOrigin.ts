@@ -25,8 +25,8 @@ function shouldReplan(origin: CurrentPosition | null, next: CurrentPosition) {
 }
 
 export function useTripOrigin(selectedOrigin: NamedPoint | undefined) {
-  const { clock } = usePlatform();
-  const { status } = useLocationPermission();
+  const { clock, crashReporter } = usePlatform();
+  const { status, requestPermission } = useLocationPermission();
   const { position, error, refetch } = useCurrentPosition();
   const [plannedOrigin, setPlannedOrigin] = useState<CurrentPosition | null>(
     null,
@@ -38,9 +38,18 @@ export function useTripOrigin(selectedOrigin: NamedPoint | undefined) {
     [clock],
   );
 
+  // Asking now, not at Start, lets the first route begin where the driver is.
+  const shouldRequestPermission = status === 'undetermined' && !selectedOrigin;
+  useEffect(() => {
+    if (shouldRequestPermission) {
+      requestPermission().catch(crashReporter.captureError);
+    }
+  }, [crashReporter, requestPermission, shouldRequestPermission]);
+
   // A fix is usually a second away, which beats showing a fallback route first.
+  const canReceiveFix = status === 'granted' || status === 'undetermined';
   const isWaitingForFix =
-    status === 'granted' && position?.source !== 'live' && !hasTimedOut;
+    canReceiveFix && position?.source !== 'live' && !hasTimedOut;
   if (position && !isWaitingForFix && shouldReplan(plannedOrigin, position)) {
     setPlannedOrigin(position);
   }

@@ -82,7 +82,6 @@ export function PlaceList({ title, places, driverPoint, onSelect }: Props) {
                 {...layout}
                 tone={isSaved ? 'accent' : 'textSecondary'}
                 title={destination.label}
-
                 onPress={() => onSelect(destination)}
               />
             </View>

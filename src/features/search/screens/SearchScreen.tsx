@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import type { Point } from '../../../shared/api/types';
 import { Card } from '../../../shared/components/Card';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
 import type {
   Destination,
+  NamedPoint,
   ScreenProps,
 } from '../../../shared/types/navigation';
 import { useCurrentPosition } from '../../location/hooks/useCurrentPosition';
@@ -16,6 +18,9 @@ import { SearchField } from '../components/SearchField';
 import { SearchResults } from '../components/SearchResults';
 import { filterSavedPlaces } from '../filterSavedPlaces';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
+
+/** A town's name can match every saved place, which would push predictions off the screen. */
+const MAX_SAVED_MATCH_COUNT = 3;
 
 export function SearchScreen({
   navigation,
@@ -28,9 +33,36 @@ export function SearchScreen({
   const { places } = useSavedPlaces();
   const search = usePlaceSearch(text, position?.point);
 
-  const savedPlaces =
+  const matchingPlaces =
     params.purpose === 'saved_place' ? [] : filterSavedPlaces(places, text);
+  const hasPredictions =
+    search.status === 'success' && search.predictions.length > 0;
+  const savedPlaces =
+    hasPredictions || search.status === 'loading'
+      ? matchingPlaces.slice(0, MAX_SAVED_MATCH_COUNT)
+      : matchingPlaces;
+  const isChoosingOrigin =
+    params.purpose === 'origin' || params.purpose === 'practice_origin';
   const driverPoint = position?.source === 'live' ? position.point : undefined;
+
+  // Replaces this screen when no preview is under it.
+  function openPracticePreview(level: number, origin: NamedPoint) {
+    navigation.popTo('RoutePreview', { kind: 'practice', level, origin });
+  }
+
+  function selectDriverPoint(point: Point) {
+    if (params.purpose === 'practice_origin') {
+      openPracticePreview(params.level, {
+        label: t('search.currentLocation'),
+        point,
+      });
+    } else if (params.purpose === 'origin') {
+      navigation.popTo('RoutePreview', {
+        kind: 'trip',
+        destination: params.destination,
+      });
+    }
+  }
 
   function selectPlace(place: Destination) {
     Keyboard.dismiss();
@@ -48,6 +80,9 @@ export function SearchScreen({
           origin: place,
         });
         break;
+      case 'practice_origin':
+        openPracticePreview(params.level, place);
+        break;
       case 'saved_place':
         setPlaceToSave(place);
     }
@@ -64,17 +99,12 @@ export function SearchScreen({
         />
       }
     >
-      {params.purpose === 'origin' && driverPoint && text === '' && (
+      {isChoosingOrigin && driverPoint && text === '' && (
         <Card hasPadding={false}>
           <ListRow
             icon="crosshairs-gps"
             title={t('search.currentLocation')}
-            onPress={() =>
-              navigation.popTo('RoutePreview', {
-                kind: 'trip',
-                destination: params.destination,
-              })
-            }
+            onPress={() => selectDriverPoint(driverPoint)}
           />
         </Card>
       )}

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUpdateProfile } from '../../../shared/account/useUpdateProfile';
 import { spacing } from '../../../shared/constants/theme';
-import { VOICES } from '../../../shared/voices';
+import { VOICES, type VoiceId } from '../../../shared/voices';
 import { useActiveVoiceId } from '../../billing/hooks/useActiveVoiceId';
 import { useIsPremium } from '../../billing/hooks/useIsPremium';
 import { useVoicePreview } from '../hooks/useVoicePreview';
@@ -17,6 +18,25 @@ export function VoicePicker() {
   const activeVoiceId = useActiveVoiceId();
   const updateProfile = useUpdateProfile();
   const { playingVoiceId, playPreview, stopPreview } = useVoicePreview();
+  const [lockedVoiceId, setLockedVoiceId] = useState<VoiceId | null>(null);
+
+  // The voice that led to the Paywall is selected once the purchase succeeds.
+  useEffect(() => {
+    if (isPremium && lockedVoiceId) {
+      setLockedVoiceId(null);
+      updateProfile({ voice_id: lockedVoiceId });
+    }
+  }, [isPremium, lockedVoiceId, updateProfile]);
+
+  function selectVoice(voiceId: VoiceId, isLocked: boolean) {
+    setLockedVoiceId(isLocked ? voiceId : null);
+    if (isLocked) {
+      navigation.navigate('Paywall');
+    } else {
+      updateProfile({ voice_id: voiceId });
+    }
+  }
+
   return (
     <View
       role="radiogroup"
@@ -33,11 +53,7 @@ export function VoicePicker() {
             isSelected={voice.id === activeVoiceId}
             isLocked={isLocked}
             isPlaying={isPlaying}
-            onSelect={() =>
-              isLocked
-                ? navigation.navigate('Paywall')
-                : updateProfile({ voice_id: voice.id })
-            }
+            onSelect={() => selectVoice(voice.id, isLocked)}
             onTogglePreview={() =>
               isPlaying ? stopPreview() : playPreview(voice.id)
             }
