@@ -13,7 +13,11 @@ import { StepProgressBar } from '../../../../src/features/drive/components/StepP
 import { TripProgress } from '../../../../src/features/drive/components/TripProgress';
 import { DriveScreen } from '../../../../src/features/drive/screens/DriveScreen';
 import { pressControl } from '../../../support/renderApp';
-import { renderDrive } from '../../../support/renderTrip';
+import {
+  renderDrive,
+  renderTripPreview,
+  waitForRoute,
+} from '../../../support/renderTrip';
 import { buildRoute, emitFix } from '../../../support/tripFixtures';
 
 const COMPONENTS = [
@@ -114,6 +118,19 @@ test('stays open on a back action', async () => {
   );
 
   expect(screen.getByLabelText('End drive')).toBeOnTheScreen();
+});
+
+test('ends a route simulation on a back action', async () => {
+  await renderTripPreview();
+  await waitForRoute();
+  await pressControl('Rehearse');
+
+  await act(async () =>
+    screen.UNSAFE_getByType(DriveScreen).props.navigation.goBack(),
+  );
+
+  expect(screen.queryByLabelText('End rehearsal')).toBeNull();
+  expect(screen.getByLabelText('Start')).toBeOnTheScreen();
 });
 
 test('reports a weak signal after 10 s without a fix', async () => {

@@ -25,23 +25,20 @@ export function LandscapePanels() {
         <ManeuverPanel />
         <View style={styles.fill}>
           <DriveNotices />
+          {/* Over the map column, it would hide the junction that it announces. */}
+          <View style={styles.caption}>
+            <PromptCaption />
+          </View>
         </View>
         <View style={[panelStyles.overlay, styles.controls]}>
           <DriveControls />
         </View>
       </View>
       <View style={styles.mapColumn}>
-        <View style={styles.mapRow}>
-          <View style={styles.fill}>
-            <PromptCaption />
-          </View>
-          <View>
-            <RouteTimeline />
-          </View>
+        <View style={styles.fill}>
+          <RouteTimeline />
         </View>
-        <View style={styles.gauges}>
-          <SpeedGauges />
-        </View>
+        <SpeedGauges />
       </View>
     </View>
   );
@@ -52,7 +49,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideColumn: { gap: spacing.sm },
   controls: { padding: spacing.sm, borderRadius: radii.xl },
-  mapColumn: { flex: 1, gap: spacing.sm },
-  mapRow: { flex: 1, flexDirection: 'row', gap: spacing.sm },
-  gauges: { alignItems: 'flex-end' },
+  caption: { position: 'absolute', right: 0, bottom: 0, left: 0 },
+  mapColumn: { flex: 1, alignItems: 'flex-end', gap: spacing.sm },
 });

@@ -4,11 +4,13 @@ import type { Step } from '../../../shared/api/types';
 import { colors, radii, spacing, tints } from '../../../shared/constants/theme';
 import { ArrowGraphic } from './ArrowGraphic';
 import { getLaneShapes } from './arrowShapes';
+import { selectRouteIndication } from './laneArrows';
 
-type Props = { lanes: Step['lanes'] };
+type Props = Pick<Step, 'lanes' | 'direction'>;
 
-export function LaneGuidance({ lanes }: Props) {
+export function LaneGuidance({ lanes, direction }: Props) {
   const { t } = useTranslation();
+  const routeIndication = selectRouteIndication(lanes, direction);
   const validLaneNumbers = lanes.flatMap((lane, index) =>
     lane.is_valid ? [index + 1] : [],
   );
@@ -28,7 +30,7 @@ export function LaneGuidance({ lanes }: Props) {
           style={[styles.lane, is_valid ? styles.valid : styles.invalid]}
         >
           <ArrowGraphic
-            shapes={getLaneShapes(indications)}
+            shapes={getLaneShapes(indications, routeIndication)}
             size={36}
             color={is_valid ? 'text' : 'textSecondary'}
           />

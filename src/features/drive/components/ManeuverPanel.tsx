@@ -85,7 +85,7 @@ export function ManeuverPanel() {
         </View>
       </View>
       <StepProgressBar isInset={!hasLanes && !isThenVisible} />
-      {hasLanes && <LaneGuidance lanes={lanes} />}
+      {hasLanes && <LaneGuidance lanes={lanes} direction={step.direction} />}
       {isThenVisible && <ThenRow step={thenStep} />}
     </View>
   );

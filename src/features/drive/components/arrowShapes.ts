@@ -14,6 +14,8 @@ export interface ArrowShape {
   isMirrored?: boolean;
   /** Scales the stroke and the arrowhead, for a shape with fine detail. */
   weight?: number;
+  /** A lane's arrow that the route does not follow. */
+  isDimmed?: boolean;
 }
 
 const STRAIGHT = { path: 'M32 59V19', head: { x: 32, y: 19, bearingDeg: 0 } };
@@ -52,7 +54,7 @@ const TURN_SHAPES: Record<TurnDirection, ArrowShape> = {
   u_turn: U_TURN,
 };
 
-const DEFAULT_EXIT_ANGLES_DEG: Record<TurnDirection, number> = {
+export const DEFAULT_EXIT_ANGLES_DEG: Record<TurnDirection, number> = {
   sharp_left: 45,
   left: 90,
   slight_left: 135,
@@ -176,9 +178,21 @@ const LANE_SHAPES: Record<TurnDirection, ArrowShape> = {
   },
 };
 
-/** An unmarked lane goes straight ahead. */
-export function getLaneShapes(indications: TurnDirection[]): ArrowShape[] {
-  return indications.length > 1
-    ? indications.map(indication => LANE_SHAPES[indication])
-    : [TURN_SHAPES[indications[0] ?? 'straight']];
+/** An unmarked lane goes straight ahead. `routeIndication` is drawn last, over the shared stem. */
+export function getLaneShapes(
+  indications: TurnDirection[],
+  routeIndication: TurnDirection | undefined,
+): ArrowShape[] {
+  if (indications.length <= 1) {
+    return [TURN_SHAPES[indications[0] ?? 'straight']];
+  }
+  if (!routeIndication || !indications.includes(routeIndication)) {
+    return indications.map(indication => LANE_SHAPES[indication]);
+  }
+  return [
+    ...indications
+      .filter(indication => indication !== routeIndication)
+      .map(indication => ({ ...LANE_SHAPES[indication], isDimmed: true })),
+    LANE_SHAPES[routeIndication],
+  ];
 }

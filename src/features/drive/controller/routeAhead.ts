@@ -74,13 +74,20 @@ function countQuietMiles(state: DriveState): number {
 }
 
 export function listAheadChips(state: DriveState): AheadChip[] {
-  const { route, tracking } = state;
+  const { route, approach, tracking } = state;
   const isWithin = (item: { startOffsetM: number }, distanceM: number) =>
     item.startOffsetM - tracking.progressM <= distanceM;
   const chips: AheadChip[] = [];
 
   const stress = findItemAfterOffset(route.stressEvents, tracking.progressM);
-  if (stress && isWithin(stress, STRESS_EVENT_CHIP_DISTANCE_M)) {
+  // The chip of a later manoeuvre could contradict the arrow of the next one.
+  const followingOffsetM =
+    route.maneuvers[approach.maneuverIndex + 1]?.startOffsetM ?? Infinity;
+  if (
+    stress &&
+    stress.startOffsetM < followingOffsetM &&
+    isWithin(stress, STRESS_EVENT_CHIP_DISTANCE_M)
+  ) {
     chips.push({ kind: 'stress_event', stressEventType: stress.event.type });
   }
   const motorway = findItemAfterOffset(route.motorways, tracking.progressM);
