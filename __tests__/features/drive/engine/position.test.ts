@@ -188,7 +188,7 @@ describe('lost GPS', () => {
     const runner = driveToOffset(leftTurnRoute, 100);
 
     runner.feedFixes(listFixesBetween(leftTurnRoute, 300, 350));
-    runner.feedFixes(listFixesBetween(leftTurnRoute, 550, 560));
+    runner.feedFixes(listFixesBetween(leftTurnRoute, 550, 580));
 
     expect(runner.listUtterances('notice')).toHaveLength(1);
   });
