@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { createAccount, type TestAccount } from './account';
 import { createAppControl, type AppControl } from './app';
+import { pinRouteRequests } from './pinRouteRequests';
 import { createSimulatorControl, type SimulatorControl } from './simulator';
 
 /** The browser's own notices of a failed request, which the app is expected to handle. */
@@ -23,8 +24,10 @@ export const test = base.extend<Fixtures & InternalFixtures>({
   isMapDrawn: [false, { option: true }],
   // Playwright reads a fixture's dependencies from this pattern.
   account: async ({}, provide) => provide(await createAccount()),
-  app: ({ page, isMapDrawn }, provide) =>
-    provide(createAppControl(page, isMapDrawn)),
+  app: async ({ context, page, isMapDrawn }, provide) => {
+    await pinRouteRequests(context);
+    await provide(createAppControl(page, isMapDrawn));
+  },
   simulator: ({ page }, provide) => provide(createSimulatorControl(page)),
   pageErrorCheck: [
     async ({ page }, provide) => {
