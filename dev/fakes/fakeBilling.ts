@@ -24,7 +24,7 @@ export const MONTHLY_PACKAGE: BillingPackage = {
   currencyCode: 'GBP',
 };
 
-export const ANNUAL_PACKAGE: BillingPackage = {
+const ANNUAL_PACKAGE: BillingPackage = {
   id: 'uk.steadyway.premium.annual',
   period: 'annual',
   displayPrice: '£29.99',

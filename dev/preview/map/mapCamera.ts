@@ -1,4 +1,9 @@
 import { LngLatBounds, type Map as MapLibreMap } from 'maplibre-gl';
+import {
+  FIT_MARGIN,
+  FOLLOW_PITCH_DEG,
+  MAX_FIT_ZOOM,
+} from '../../../src/platform/map/cameraPose';
 import type {
   MapCamera,
   MapPadding,
@@ -7,9 +12,6 @@ import type {
 
 /** MapLibre's tiles are 512 pixels wide, twice Google's. */
 const ZOOM_OFFSET = -1;
-const FOLLOW_PITCH_DEG = 45;
-const FIT_MARGIN_PX = 28;
-const MAX_FIT_ZOOM = 16;
 
 export function applyCamera(
   map: MapLibreMap,
@@ -33,8 +35,8 @@ export function applyCamera(
         camera.points.forEach(point => bounds.extend(point));
         map.jumpTo({ bearing: 0, pitch: 0 });
         map.fitBounds(bounds, {
-          padding: FIT_MARGIN_PX,
-          maxZoom: MAX_FIT_ZOOM,
+          padding: FIT_MARGIN,
+          maxZoom: MAX_FIT_ZOOM + ZOOM_OFFSET,
           animate: false,
         });
       }
