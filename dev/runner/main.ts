@@ -8,6 +8,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
 import { assertPortAvailable, assertPythonInstalled } from './prerequisites';
+import { resolveDataPaths } from './resolveDataPaths';
 import { getStackSettings } from './stackSettings.mts';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -52,6 +53,9 @@ async function runStack(): Promise<number> {
 
   // The control panel polls the API, which would fill the terminal with access logs.
   process.env.LOG_LEVEL ??= 'WARNING';
+  // npm sets INIT_CWD to the directory in which the user ran the command.
+  const baseDirectory = process.env.INIT_CWD ?? process.cwd();
+  Object.assign(process.env, resolveDataPaths(process.env, baseDirectory));
 
   // `prepare` reports an unreachable PostgreSQL or Redis itself.
   const preparation = spawnSync(PYTHON, ['-m', 'dev', 'prepare'], {
