@@ -42,6 +42,12 @@ test('has no forbidden phrase', () => {
   expect(matches).toEqual([]);
 });
 
+test('never starts with a side, which Bluetooth could cut off', () => {
+  const matches = PROMPT_CLIPS.filter(clip => /^(left|right)/i.test(clip.text));
+
+  expect(matches).toEqual([]);
+});
+
 test('mentions mirrors before slowing in every junction clip', () => {
   const violations = PROMPT_CLIPS.filter(
     clip =>
