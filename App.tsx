@@ -7,6 +7,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { PlatformProvider } from './src/platform/PlatformContext';
 import type { PlatformServices } from './src/platform/PlatformServices';
 import { AppErrorBoundary } from './src/shared/components/AppErrorBoundary';
+import { ModalQueueProvider } from './src/shared/components/ModalQueueProvider';
 import { ToastHost } from './src/shared/components/ToastHost';
 import { useDeviceStatusSync } from './src/shared/hooks/useDeviceStatusSync';
 
@@ -21,7 +22,9 @@ export function App({ platform }: Props) {
           <StatusBar barStyle="light-content" />
           <AppErrorBoundary>
             <SessionProvider>
-              <RootNavigator />
+              <ModalQueueProvider>
+                <RootNavigator />
+              </ModalQueueProvider>
             </SessionProvider>
           </AppErrorBoundary>
           <ToastHost />

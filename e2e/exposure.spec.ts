@@ -136,3 +136,18 @@ test('names the cause when a file is not GPX', async ({
 
   await expect(getVisibleText(page, 'isn’t a GPX track')).toBeVisible();
 });
+
+test('scrolls Build route into view when the last level opens', async ({
+  account,
+  app,
+  page,
+}) => {
+  await account.grantPremium();
+  await app.open({ account });
+  await openExposure(page);
+
+  await getLevelButton(page, 5).click();
+
+  await expect(getVisibleText(page, 'Join a motorway')).toBeVisible();
+  await expect(getButton(page, 'Build route')).toBeInViewport({ ratio: 1 });
+});

@@ -1,27 +1,29 @@
 import { act, renderHook } from '@testing-library/react-native';
+import { ModalQueueProvider } from '../../../src/shared/components/ModalQueueProvider';
 import { useModalQueue } from '../../../src/shared/hooks/useModalQueue';
 
 beforeAll(() => jest.useFakeTimers());
 
 function renderTwoModals() {
-  jest.advanceTimersByTime(1000);
-  const first = renderHook(() => useModalQueue(true));
-  const second = renderHook(() => useModalQueue(true));
-  return { first, second };
+  return renderHook(
+    (isFirstRequested: boolean) => [
+      useModalQueue(isFirstRequested),
+      useModalQueue(true),
+    ],
+    { wrapper: ModalQueueProvider, initialProps: true },
+  );
 }
 
 test('presents only the first of two modals', () => {
-  const { first, second } = renderTwoModals();
-
-  expect([first.result.current, second.result.current]).toEqual([true, false]);
+  expect(renderTwoModals().result.current).toEqual([true, false]);
 });
 
 test('presents the next modal once the first has faded out', () => {
-  const { first, second } = renderTwoModals();
+  const { result, rerender } = renderTwoModals();
 
-  first.unmount();
-  expect(second.result.current).toBe(false);
+  rerender(false);
+  expect(result.current).toEqual([false, false]);
   act(() => jest.advanceTimersByTime(400));
 
-  expect(second.result.current).toBe(true);
+  expect(result.current).toEqual([false, true]);
 });

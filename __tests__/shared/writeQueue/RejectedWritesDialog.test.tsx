@@ -4,6 +4,7 @@ import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { PlatformProvider } from '../../../src/platform/PlatformContext';
 import { AccountProvider } from '../../../src/shared/account/AccountContext';
 import { openAccount } from '../../../src/shared/account/openAccount';
+import { ModalQueueProvider } from '../../../src/shared/components/ModalQueueProvider';
 import { RejectedWritesDialog } from '../../../src/shared/writeQueue/RejectedWritesDialog';
 import { buildDrive } from '../../support/accountFixtures';
 import {
@@ -31,7 +32,9 @@ it('holds back a rejected write until the drive in progress ends', async () => {
     <PlatformProvider value={platform}>
       <SafeAreaInsetsContext value={NO_INSETS}>
         <AccountProvider value={account}>
-          <RejectedWritesDialog />
+          <ModalQueueProvider>
+            <RejectedWritesDialog />
+          </ModalQueueProvider>
         </AccountProvider>
       </SafeAreaInsetsContext>
     </PlatformProvider>,

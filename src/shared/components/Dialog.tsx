@@ -13,7 +13,7 @@ import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsReduceMotionEnabled } from '../hooks/useIsReduceMotionEnabled';
 import { useModalQueue } from '../hooks/useModalQueue';
 import { AppText } from './AppText';
-import { FocusedFieldContext } from './FormScrollView';
+import { ScrollTargetContext } from './AutoScrollView';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 
@@ -92,7 +92,7 @@ export function Dialog({
           )}
           <View style={styles.actions}>
             {/* A field in here must not scroll the screen behind. */}
-            <FocusedFieldContext value={null}>{children}</FocusedFieldContext>
+            <ScrollTargetContext value={null}>{children}</ScrollTargetContext>
           </View>
         </ScrollView>
       </KeyboardAvoidingView>

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing, type Tone } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
-import { FormScrollView } from './FormScrollView';
+import { AutoScrollView } from './AutoScrollView';
 import { ScreenBackdrop } from './ScreenBackdrop';
 
 type Props = {
@@ -42,14 +42,14 @@ export function Screen({
       >
         {header}
         {isScrollable ? (
-          <FormScrollView
+          <AutoScrollView
             contentStyle={[
               styles.content,
               !footer && { paddingBottom: bottomInset + spacing.sm },
             ]}
           >
             {children}
-          </FormScrollView>
+          </AutoScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

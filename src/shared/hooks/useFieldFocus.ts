@@ -1,18 +1,16 @@
 import { useContext, useRef, useState, type ComponentRef } from 'react';
 import type { View } from 'react-native';
-import { FocusedFieldContext } from '../components/FormScrollView';
+import { ScrollTargetContext } from '../components/AutoScrollView';
 
 /** Tracks an input's focus, and has the screen keep the view at `fieldRef` above the keyboard. */
 export function useFieldFocus() {
   const [isFocused, setIsFocused] = useState(false);
   const fieldRef = useRef<ComponentRef<typeof View>>(null);
-  const focusedFieldRef = useContext(FocusedFieldContext);
+  const setScrollTarget = useContext(ScrollTargetContext);
 
   function updateFocus(hasFocus: boolean) {
     setIsFocused(hasFocus);
-    if (focusedFieldRef) {
-      focusedFieldRef.current = hasFocus ? fieldRef : null;
-    }
+    setScrollTarget?.(hasFocus ? fieldRef : null);
   }
 
   return {

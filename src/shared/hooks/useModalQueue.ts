@@ -1,12 +1,10 @@
 import { useEffect, useId, useState } from 'react';
 import { Platform } from 'react-native';
-import { create } from 'zustand';
+import { useStore } from 'zustand';
+import { useModalQueueStore } from '../components/ModalQueueProvider';
 
 /** Longer than the fade of a `Modal`. */
 const IOS_DISMISSAL_DURATION_MS = 400;
-
-const useQueueStore = create<{ ids: string[] }>(() => ({ ids: [] }));
-let lastDismissalTimeMs = -Infinity;
 
 /**
  * Whether a requested modal may be presented now. iOS silently drops a modal that is
@@ -14,41 +12,38 @@ let lastDismissalTimeMs = -Infinity;
  */
 export function useModalQueue(isRequested: boolean): boolean {
   const id = useId();
-  const isFirst = useQueueStore(({ ids }) => ids[0] === id);
+  const store = useModalQueueStore();
+  const isFirst = useStore(store, ({ ids }) => ids[0] === id);
   const [isPresented, setIsPresented] = useState(false);
 
   useEffect(() => {
     if (!isRequested) {
       return;
     }
-    useQueueStore.setState(({ ids }) => ({ ids: [...ids, id] }));
+    store.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () =>
-      useQueueStore.setState(({ ids }) => ({
+      store.setState(({ ids }) => ({
         ids: ids.filter(queuedId => queuedId !== id),
       }));
-  }, [id, isRequested]);
+  }, [id, isRequested, store]);
 
   useEffect(() => {
     if (!isFirst) {
       return;
     }
-    const delayMs =
-      lastDismissalTimeMs + IOS_DISMISSAL_DURATION_MS - Date.now();
+    const elapsedMs = Date.now() - store.getState().lastDismissalTimeMs;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    if (Platform.OS === 'ios' && delayMs > 0) {
-      timer = setTimeout(
-        () => setIsPresented(true),
-        Math.min(delayMs, IOS_DISMISSAL_DURATION_MS),
-      );
+    if (Platform.OS === 'ios' && elapsedMs < IOS_DISMISSAL_DURATION_MS) {
+      timer = setTimeout(() => setIsPresented(true), IOS_DISMISSAL_DURATION_MS);
     } else {
       setIsPresented(true);
     }
     return () => {
       clearTimeout(timer);
       setIsPresented(false);
-      lastDismissalTimeMs = Date.now();
+      store.setState({ lastDismissalTimeMs: Date.now() });
     };
-  }, [isFirst]);
+  }, [isFirst, store]);
 
   return isRequested && isPresented;
 }

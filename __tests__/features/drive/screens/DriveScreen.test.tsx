@@ -12,6 +12,7 @@ import { StepDistance } from '../../../../src/features/drive/components/StepDist
 import { StepProgressBar } from '../../../../src/features/drive/components/StepProgressBar';
 import { TripProgress } from '../../../../src/features/drive/components/TripProgress';
 import { DriveScreen } from '../../../../src/features/drive/screens/DriveScreen';
+import { showToast } from '../../../../src/store/toastStore';
 import { pressControl } from '../../../support/renderApp';
 import {
   renderDrive,
@@ -131,6 +132,17 @@ test('ends a route simulation on a back action', async () => {
 
   expect(screen.queryByLabelText('End rehearsal')).toBeNull();
   expect(screen.getByLabelText('Start')).toBeOnTheScreen();
+});
+
+test('hides a toast left from Route Preview', async () => {
+  await renderTripPreview();
+  await waitForRoute();
+  act(() => showToast('Saved'));
+
+  await pressControl('Start');
+
+  await screen.findByLabelText('End drive');
+  expect(screen.queryByText('Saved')).toBeNull();
 });
 
 test('reports a weak signal after 10 s without a fix', async () => {

@@ -6,6 +6,7 @@ import { Card } from '../../../shared/components/Card';
 import { SelectionMark } from '../../../shared/components/SelectionMark';
 import { Touchable } from '../../../shared/components/Touchable';
 import { spacing } from '../../../shared/constants/theme';
+import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 
 type Props = {
   billingPackage: BillingPackage;
@@ -23,6 +24,8 @@ function formatMonthlyPrice(annualPackage: BillingPackage): string {
 export function PackageCard({ billingPackage, isSelected, onSelect }: Props) {
   const { t } = useTranslation();
   const { period, displayPrice } = billingPackage;
+  const isLargeText = useIsLargeText();
+  const price = <AppText variant="heading">{displayPrice}</AppText>;
   return (
     <Card isSelected={isSelected} hasPadding={false}>
       <Touchable
@@ -35,6 +38,7 @@ export function PackageCard({ billingPackage, isSelected, onSelect }: Props) {
         <SelectionMark isSelected={isSelected} />
         <View style={styles.text}>
           <AppText variant="bodyStrong">{t(`billing.${period}.name`)}</AppText>
+          {isLargeText && price}
           {period === 'annual' && (
             <AppText variant="caption" color="textSecondary">
               {t('billing.pricePerMonth', {
@@ -43,7 +47,7 @@ export function PackageCard({ billingPackage, isSelected, onSelect }: Props) {
             </AppText>
           )}
         </View>
-        <AppText variant="heading">{displayPrice}</AppText>
+        {!isLargeText && price}
       </Touchable>
     </Card>
   );

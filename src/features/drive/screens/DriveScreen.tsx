@@ -1,10 +1,11 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../../shared/constants/theme';
 import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import { useLayoutHeight } from '../../../shared/hooks/useLayoutHeight';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { hideToast } from '../../../store/toastStore';
 import {
   getLandscapeMapPadding,
   getPortraitMapPadding,
@@ -17,6 +18,8 @@ import { useDriveExit } from '../hooks/useDriveExit';
 /** Each panel selects its own values from the drive store, so a fix never renders this. */
 export function DriveScreen({ navigation }: ScreenProps<'Drive'>) {
   useDriveExit(navigation);
+  // A toast left from the last screen would cover the manoeuvre panel.
+  useEffect(() => hideToast(), []);
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactHeight();

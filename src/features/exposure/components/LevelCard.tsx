@@ -1,6 +1,8 @@
+import { useContext, useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
+import { ScrollTargetContext } from '../../../shared/components/AutoScrollView';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
@@ -49,6 +51,8 @@ export function LevelCard({
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const hasRoomForBadge = width / fontScale >= MIN_WIDTH_FOR_BADGE;
+  const setScrollTarget = useContext(ScrollTargetContext);
+  const cardRef = useRef<ComponentRef<typeof View>>(null);
   const { definition, needsPremium, isComplete, isUnlocked } = progress;
   const { level } = definition;
   const status = getStatus(progress);
@@ -64,48 +68,53 @@ export function LevelCard({
   ];
 
   return (
-    <Card hasPadding={false} isSelected={isExpanded}>
-      <ListRow
-        icon={isPadlocked ? 'lock-outline' : LEVEL_ICONS[level]}
-        tone={STATUS_TONES[status]}
-        overline={t('exposure.levelOverline', {
-          level,
-          stage: t(`exposure.stages.${level}`),
-        })}
-        title={definition.name}
-        subtitle={subtitle.filter(Boolean).join(' · ')}
-        trailingLabel={trailingLabel.filter(Boolean).join(', ')}
-        trailing={
-          <>
-            {needsPremium &&
-              (hasRoomForBadge ? (
-                <PremiumBadge />
-              ) : (
-                <Icon name="crown-outline" color="premium" />
-              ))}
-            {isComplete && <Icon name="check-circle" color="success" />}
-            {!needsPremium && !isComplete && !isExpanded && (
-              <Icon name="chevron-right" color="textSecondary" />
-            )}
-          </>
-        }
-        onPress={isExpanded ? undefined : onPress}
-      />
-      {isExpanded && (
-        <View style={styles.details}>
-          <AppText variant="caption" color="textSecondary">
-            {t(`exposure.criteria.${level}`, { ...definition })}
-          </AppText>
-          {!isUnlocked && (
-            <AppText variant="caption" color="caution">
-              {t('exposure.suggestPreviousLevel', { level: level - 1 })}
+    <View ref={cardRef} collapsable={false}>
+      <Card hasPadding={false} isSelected={isExpanded}>
+        <ListRow
+          icon={isPadlocked ? 'lock-outline' : LEVEL_ICONS[level]}
+          tone={STATUS_TONES[status]}
+          overline={t('exposure.levelOverline', {
+            level,
+            stage: t(`exposure.stages.${level}`),
+          })}
+          title={definition.name}
+          subtitle={subtitle.filter(Boolean).join(' · ')}
+          trailingLabel={trailingLabel.filter(Boolean).join(', ')}
+          trailing={
+            <>
+              {needsPremium &&
+                (hasRoomForBadge ? (
+                  <PremiumBadge />
+                ) : (
+                  <Icon name="crown-outline" color="premium" />
+                ))}
+              {isComplete && <Icon name="check-circle" color="success" />}
+              {!needsPremium && !isComplete && !isExpanded && (
+                <Icon name="chevron-right" color="textSecondary" />
+              )}
+            </>
+          }
+          onPress={isExpanded ? undefined : onPress}
+        />
+        {isExpanded && (
+          <View
+            onLayout={() => setScrollTarget?.(cardRef)}
+            style={styles.details}
+          >
+            <AppText variant="caption" color="textSecondary">
+              {t(`exposure.criteria.${level}`, { ...definition })}
             </AppText>
-          )}
-          <LevelProgressBar progress={progress} />
-          <Button label={t('exposure.buildRoute')} onPress={onBuildRoute} />
-        </View>
-      )}
-    </Card>
+            {!isUnlocked && (
+              <AppText variant="caption" color="caution">
+                {t('exposure.suggestPreviousLevel', { level: level - 1 })}
+              </AppText>
+            )}
+            <LevelProgressBar progress={progress} />
+            <Button label={t('exposure.buildRoute')} onPress={onBuildRoute} />
+          </View>
+        )}
+      </Card>
+    </View>
   );
 }
 

@@ -42,7 +42,11 @@ export function StartPointDialog({ onSelect, onSearch, onCancel }: Props) {
       {ownPosition && (
         <Card hasPadding={false}>
           <ListRow
-            icon="crosshairs-gps"
+            icon={
+              position?.source === 'live'
+                ? 'crosshairs-gps'
+                : 'map-marker-radius-outline'
+            }
             title={ownPosition.label}
             onPress={() => onSelect(ownPosition)}
           />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../shared/account/useProfile';
-import { ApiError, hasErrorCode } from '../../../shared/api/ApiError';
+import { hasErrorCode, isTransientError } from '../../../shared/api/ApiError';
 import exposureLevels from '../../../shared/api/generated/exposureLevels.json';
 import { getErrorMessage } from '../../../shared/api/getErrorMessage';
 import { Chip } from '../../../shared/components/Chip';
@@ -61,7 +61,7 @@ export function PracticePreview({ level, origin, polyline }: Props) {
   }
 
   function getErrorAction(routeError: Error) {
-    if (routeError instanceof ApiError && routeError.isTransient) {
+    if (isTransientError(routeError)) {
       return { label: t('common.retry'), onPress: refetch };
     }
     // The roads may have changed since a repeated loop was first driven.
@@ -103,7 +103,11 @@ export function PracticePreview({ level, origin, polyline }: Props) {
     if (error) {
       return (
         <RouteStatus
-          icon="map-marker-question-outline"
+          icon={
+            isTransientError(error)
+              ? 'cloud-off-outline'
+              : 'map-marker-question-outline'
+          }
           message={getErrorMessage(error)}
           action={getErrorAction(error)}
         />
