@@ -91,7 +91,7 @@ def _add_houses(
         ]
         for index, centre in enumerate(centres):
             builder.add_area(
-                shapely.Point(centre).buffer(HOUSE_HALF_WIDTH_M, cap_style="square"),
+                shapely.box(*shapely.Point(centre).buffer(HOUSE_HALF_WIDTH_M).bounds),
                 {"building": "house", "addr:housenumber": str(first_number + 2 * index)}
                 | address_tags,
             )
