@@ -21,7 +21,6 @@ import {
 } from './fakeServer';
 
 // The first render of a screen loads its modules, which is slow on a busy machine.
-jest.setTimeout(60_000);
 configure({ asyncUtilTimeout: 10_000 });
 
 // React Query's five-minute cache timers would keep Jest from exiting.

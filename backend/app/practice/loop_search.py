@@ -25,7 +25,7 @@ TRY_COUNT = 5
 # Once a loop is found, the search for alternatives to it ends with this try.
 MAX_VARIETY_TRY_COUNT = 2
 # An anchor's work grows with the graph, so a large graph gets fewer of them.
-VERTEX_BUDGET_PER_TRY = 70_000
+MAX_VERTICES_PER_ATTEMPT = 70_000
 MIN_ANCHOR_COUNT = 3
 MAX_ANCHOR_COUNT = 12
 CANDIDATES_PER_ANCHOR = 5
@@ -94,11 +94,11 @@ class LoopSearch:
             *TARGET_DURATION_RANGE
         ) * (level.max_duration_s - level.min_duration_s)
         outward = self.search_graph.search_from(self.start_vertices, weights_s)
-        outward_features = outward.accumulate(self.arc_features)
+        outward_features = outward.sum_along_paths(self.arc_features)
         anchor_costs = self._compute_anchor_costs(outward, outward_features, weights_s)
         duration_shares = outward_features[:, Feature.DURATION_S] / target_duration_s
         candidates: list[Candidate] = []
-        anchor_count = VERTEX_BUDGET_PER_TRY // len(anchor_costs)
+        anchor_count = MAX_VERTICES_PER_ATTEMPT // len(anchor_costs)
         for _ in range(min(max(anchor_count, MIN_ANCHOR_COUNT), MAX_ANCHOR_COUNT)):
             share = self.generator.uniform(*ANCHOR_DURATION_SHARE_RANGE)
             costs = anchor_costs + ANCHOR_DURATION_WEIGHT * np.abs(duration_shares - share)
@@ -125,7 +125,7 @@ class LoopSearch:
         """Favour anchors on the level's own roads, whose round trip has what it must include."""
         graph, segments = self.search_graph.graph, self.search_graph.vertex_segments
         inward = self.search_graph.search_to(self.start_vertices, weights_s)
-        features = outward_features + inward.accumulate(self.arc_features)
+        features = outward_features + inward.sum_along_paths(self.arc_features)
         is_feasible = (outward.arcs != NO_ARC) & (inward.arcs != NO_ARC)
         is_feasible &= features[:, Feature.PEAK_DURATION_S] <= self.level.max_duration_s
         costs = (
@@ -138,7 +138,7 @@ class LoopSearch:
 
     def _discourage_anchors_beyond(self, outward: Tree, vertex: int) -> None:
         arc_costs = ANCHOR_REUSE_COST * (self.search_graph.arc_targets == vertex)
-        self.anchor_reuse_costs[:] += outward.accumulate(arc_costs)
+        self.anchor_reuse_costs[:] += outward.sum_along_paths(arc_costs)
 
     def _complete_loops(
         self,
@@ -161,8 +161,8 @@ class LoopSearch:
         vias, plateau_durations_s = self._list_plateaus(onward, inward)
         features = (
             first_leg_features
-            + onward.accumulate(arc_features)[vias]
-            + inward.accumulate(arc_features)[vias]
+            + onward.sum_along_paths(arc_features)[vias]
+            + inward.sum_along_paths(arc_features)[vias]
         )
         fits = (
             (features[:, Feature.DURATION_S] >= level.min_duration_s)
@@ -190,7 +190,7 @@ class LoopSearch:
         is_last = np.isfinite(onward.costs + inward.costs)
         is_last[onward.parents[is_shared]] = False
         vias = np.flatnonzero(is_last)
-        return vias, plateaus.accumulate(self.arc_features[:, Feature.DURATION_S])[vias]
+        return vias, plateaus.sum_along_paths(self.arc_features[:, Feature.DURATION_S])[vias]
 
     def _build_path(self, vertices: list[int]) -> RoadPath:
         segments = self.search_graph.vertex_segments[vertices]

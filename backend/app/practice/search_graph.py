@@ -43,7 +43,7 @@ class Tree:
             vertex = self.parents.item(vertex)
         return vertices
 
-    def accumulate(self, arc_values: FloatArray) -> FloatArray:
+    def sum_along_paths(self, arc_values: FloatArray) -> FloatArray:
         """Sum the rows of `arc_values` along every vertex's path at once, by pointer doubling."""
         has_arc = self.arcs != NO_ARC
         # A root is its own ancestor and adds nothing. Single precision halves the memory traffic.

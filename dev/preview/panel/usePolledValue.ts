@@ -7,14 +7,14 @@ export function usePolledValue<Value>(
 ): Value | undefined {
   const [value, setValue] = useState<Value>();
   useEffect(() => {
-    async function poll() {
+    async function pollValue() {
       const [result] = await Promise.allSettled([readValue()]);
       if (result.status === 'fulfilled') {
         setValue(result.value);
       }
     }
-    poll();
-    const timer = setInterval(poll, intervalMs);
+    pollValue();
+    const timer = setInterval(pollValue, intervalMs);
     return () => clearInterval(timer);
   }, [readValue, intervalMs]);
   return value;

@@ -148,7 +148,7 @@ describe('fix timestamps that are offset from the clock', () => {
   });
 });
 
-describe('fixes far from the line that are too vague to reroute from', () => {
+describe('fixes far from the line that are too inaccurate to reroute from', () => {
   it('are announced as a weak signal, because directions have stopped', () => {
     const runner = driveToOffset(leftTurnRoute, 300);
 

@@ -218,7 +218,7 @@ describe('lost GPS', () => {
     expect(totals.distanceM).toBeCloseTo(tracking.progressM, 0);
   });
 
-  it('treats fixes that are vaguer than 100 m as no signal', () => {
+  it('treats fixes that are less accurate than 100 m as no signal', () => {
     const runner = driveToOffset(leftTurnRoute, 100);
 
     continueWith(
@@ -264,7 +264,7 @@ describe('bad fixes', () => {
     expect(runner.state.totals).toEqual(driveRoute(leftTurnRoute).state.totals);
   });
 
-  it('keeps guiding when vague fixes put the vehicle 50 m from the road', () => {
+  it('keeps guiding when inaccurate fixes put the vehicle 50 m from the road', () => {
     const runner = driveToOffset(leftTurnRoute, 300);
 
     continueWith(

@@ -1,6 +1,6 @@
 import { buildRoute, type Leg } from '../../../../dev/driveHarness/buildRoute';
 
-export const LEFT_TURN_OFFSET_M = 1000;
+const LEFT_TURN_OFFSET_M = 1000;
 
 export const leftTurnRoute = buildRoute([
   { lengthM: LEFT_TURN_OFFSET_M, limitMph: 30, road_name: 'Mill Lane' },

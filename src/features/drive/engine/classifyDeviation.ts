@@ -9,7 +9,7 @@ const ALIGNED_HEADING_DEG = 45;
 const REVERSED_HEADING_DEG = 135;
 const REVERSED_DISTANCE_M = 15;
 /** Car-park speed, about 11 mph. */
-const CRAWL_SPEED_MPS = 5;
+const LOW_SPEED_MPS = 5;
 const DEPARTURE_ZONE_M = 50;
 /** The server snaps a start to a road this far away at most. */
 const MAX_DEPARTURE_GAP_M = 500;
@@ -32,7 +32,7 @@ export function isAligned(projection: Projection): boolean {
 /** Whether the driver may still be finding the way from a car park or driveway to the route. */
 function isDeparting(tracking: Tracking, motion: Motion): boolean {
   const { hasJoined, progressM, departure } = tracking;
-  if (motion.speedMps < CRAWL_SPEED_MPS) {
+  if (motion.speedMps < LOW_SPEED_MPS) {
     return !hasJoined || progressM < DEPARTURE_ZONE_M;
   }
   return (
@@ -51,7 +51,7 @@ export function classifyDeviation(
   const isReversed =
     headingErrorDeg >= REVERSED_HEADING_DEG &&
     tracking.progressM - offsetM + distanceM > REVERSED_DISTANCE_M;
-  // A vague fix that could be on the line keeps directions going, as between tall buildings.
+  // An inaccurate fix that could be on the line keeps directions going, as between tall buildings.
   const toleranceM = Math.max(OFF_ROUTE_DISTANCE_M, motion.fix.accuracyM);
   if (distanceM <= toleranceM && !isReversed) {
     return distanceM > ALIGNED_DISTANCE_M &&

@@ -36,8 +36,8 @@ export function detectGpsLoss(state: DriveState): DriveState {
   };
 }
 
-/** A vague fix away from the line gives neither directions nor a reroute. */
-function isTooVagueToGuide(state: DriveState, motion: Motion): boolean {
+/** An inaccurate fix away from the line gives neither directions nor a reroute. */
+function isTooInaccurateToGuide(state: DriveState, motion: Motion): boolean {
   return (
     state.tracking.isDiverging &&
     state.rerouting.request === null &&
@@ -48,7 +48,7 @@ function isTooVagueToGuide(state: DriveState, motion: Motion): boolean {
 
 /** `state.tracking` must already reflect `motion`. */
 export function recordSignal(state: DriveState, motion: Motion): DriveState {
-  if (isTooVagueToGuide(state, motion)) {
+  if (isTooInaccurateToGuide(state, motion)) {
     return state;
   }
   const received = { ...state, isGpsLost: false, lastSignalAtMs: state.timeMs };

@@ -6,7 +6,7 @@ import type { DriveState, Motion } from './types';
 const MIN_MOVING_SPEED_MPS = 1;
 const MAX_PLAUSIBLE_SPEED_MPS = 90;
 const JUMP_TOLERANCE_M = 100;
-/** A vaguer fix comes from a mast or Wi-Fi, and counts as no signal. */
+/** A less accurate fix comes from a mast or Wi-Fi, and counts as no signal. */
 const MAX_USABLE_ACCURACY_M = 100;
 const OUTLIER_CONFIRMATION_COUNT = 3;
 const DERIVED_VELOCITY_INTERVAL_S = 3;
@@ -61,7 +61,7 @@ function deriveVelocity(
   const distanceM = getDistanceM(anchor.point, fix.point);
   const noiseM = anchor.accuracyM + fix.accuracyM;
   if (distanceM <= noiseM) {
-    // Vague fixes need longer to show movement, so the anchor stays until they should have.
+    // Inaccurate fixes need longer to show movement, so the anchor stays until they should have.
     const hasStopped =
       previous.speedMps * elapsedS > 2 * noiseM ||
       elapsedS >= MAX_DERIVED_VELOCITY_INTERVAL_S;
@@ -131,7 +131,7 @@ export type FixVerdict =
   /** `previous` is null when the fix does not continue from an earlier one. */
   | { isAccepted: true; motion: Motion; previous: Motion | null };
 
-/** Rejects repeated, vague and impossible fixes. A run of outliers that agree replaces the track. */
+/** Rejects repeated, inaccurate and impossible fixes. A run of outliers that agree replaces the track. */
 export function filterFix(state: DriveState, fix: LocationFix): FixVerdict {
   const { motion, outliers, timeMs } = state;
   const accept = (previous: Motion | null): FixVerdict => ({

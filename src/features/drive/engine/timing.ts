@@ -76,7 +76,7 @@ export function getManeuverDistanceM(state: DriveState): number {
   return getNextManeuver(state).startOffsetM - estimateOffsetM(state);
 }
 
-export function getFinalDistanceM(step: Step, speedMps: number): number {
+function getFinalDistanceM(step: Step, speedMps: number): number {
   return Math.max(
     step.maneuver === 'motorway_exit'
       ? EXIT_FINAL_DISTANCE_M
@@ -100,7 +100,7 @@ export function isFinalDueByAcceleration(state: DriveState): boolean {
   return getManeuverDistanceM(state) <= meanSpeedMps * MIN_FINAL_LEAD_S;
 }
 
-export function getJunctionPromptDistanceM(state: DriveState): number {
+function getJunctionPromptDistanceM(state: DriveState): number {
   const roadSpeedMph =
     getSpeedLimitMph(state.route, state.tracking.progressM) ??
     Math.round((state.motion?.recentSpeedMps ?? 0) / MPS_PER_MPH);

@@ -2,7 +2,7 @@ import { i18n } from '../../../i18n';
 import type { Step } from '../../../shared/api/types';
 import { getManeuverSide } from '../engine/maneuverSide';
 
-export function capitalise(text: string): string {
+export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -83,7 +83,7 @@ function formatDisplayedAction(step: Step): string {
 
 /** The headline for a banner or a step list, without the road: "2nd exit, straight ahead". */
 export function formatInstruction(step: Step): string {
-  return capitalise(formatDisplayedAction(step));
+  return capitalizeFirstLetter(formatDisplayedAction(step));
 }
 
 /** The text beside the road number: the road's name, else its signed destinations. */

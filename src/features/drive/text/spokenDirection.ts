@@ -3,7 +3,7 @@ import type { Step } from '../../../shared/api/types';
 import type { Direction } from '../engine/types';
 import { formatSpokenDistance } from './distanceText';
 import {
-  capitalise,
+  capitalizeFirstLetter,
   formatAction,
   formatExitDirection,
   formatSide,
@@ -21,7 +21,9 @@ type Advance = Extract<Direction, { kind: 'advance' }>;
 type Final = Extract<Direction, { kind: 'final' }>;
 
 function formatSentence(text: string): string {
-  return i18n.t('directions.spoken.sentence', { text: capitalise(text) });
+  return i18n.t('directions.spoken.sentence', {
+    text: capitalizeFirstLetter(text),
+  });
 }
 
 /** Signs show the number on main roads and the name on streets. Only one is spoken. */
