@@ -135,3 +135,19 @@ test('leaves nothing of a deleted account on the phone', async ({
   const storedText = await page.evaluate(() => JSON.stringify(localStorage));
   expect(storedText).not.toContain(account.id);
 });
+
+test('clears the phone when another device deletes the account', async ({
+  account,
+  app,
+  page,
+}) => {
+  await account.addPlace({ label: 'Work' });
+  await app.open({ account });
+  await expect(getVisibleText(page, 'Work')).toBeVisible();
+
+  await account.api.DELETE('/account');
+
+  await expect(getVisibleText(page, 'have been deleted')).toBeVisible();
+  const storedText = await page.evaluate(() => JSON.stringify(localStorage));
+  expect(storedText).not.toContain(account.id);
+});

@@ -36,7 +36,7 @@ def delete_account(profile: CurrentProfileDep, session: SessionDep, services: Se
         delete_code(session, services.settings, profile.email)
     session.exec(delete(Profile).where(col(Profile.id) == profile.id))
     session.commit()
-    services.live_updates.publish_revocation(profile.id)
+    services.live_updates.publish_deletion(profile.id)
     if profile.apple_subject is not None:
         try:
             services.task_queue.enqueue(TaskName.REVOKE_APPLE_TOKENS)

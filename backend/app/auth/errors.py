@@ -9,6 +9,12 @@ class UnauthorizedError(ApiError):
         super().__init__(message, {"WWW-Authenticate": "Bearer"})
 
 
+class AccountDeletedError(UnauthorizedError):
+    """Tells the token's device to erase its copy of the account."""
+
+    code = "account_deleted"
+
+
 class InvalidCodeError(ApiError):
     status_code = 400
     code = "invalid_code"

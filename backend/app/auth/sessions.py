@@ -9,7 +9,7 @@ from sqlalchemy import Engine, bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, delete, select
 
-from app.auth.errors import UnauthorizedError
+from app.auth.errors import AccountDeletedError, UnauthorizedError
 from app.auth.keys import derive_key
 from app.auth.models import AuthSession
 from app.auth.schemas import SessionToken
@@ -70,7 +70,7 @@ def authenticate_token(engine: Engine, settings: Settings, token: str) -> Princi
             load_signing_key(settings),
             algorithms=[TOKEN_ALGORITHM],
             audience=TOKEN_AUDIENCE,
-            options={"require": ["exp", "jti"]},
+            options={"require": ["exp", "jti", "sub"]},
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("The session token is invalid or has expired.") from error
@@ -78,6 +78,8 @@ def authenticate_token(engine: Engine, settings: Settings, token: str) -> Princi
     # A session of its own, so that no connection is held while a route is computed.
     with open_session(engine) as session:
         profile = session.exec(PROFILE_BY_SESSION_ID, params={"session_id": session_id}).first()
+        if profile is None and session.get(Profile, UUID(claims["sub"])) is None:
+            raise AccountDeletedError("The account has been deleted.")
     if profile is None:
         raise UnauthorizedError("The session has been revoked.")
     return Principal(session_id, profile)

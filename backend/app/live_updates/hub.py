@@ -19,6 +19,7 @@ from app.live_updates.schemas import (
     AccountEvent,
     ChangeEvent,
     CloseCode,
+    DeletionEvent,
     Resource,
 )
 
@@ -41,7 +42,9 @@ class Subscriber:
         if isinstance(event, ChangeEvent):
             self.changed_resources.update(event.resources)
             self.has_output.set()
-        elif event.session_id in (None, self.session_id):
+        elif isinstance(event, DeletionEvent):
+            self.request_close(CloseCode.ACCOUNT_DELETED)
+        elif event.session_id == self.session_id:
             self.request_close(CloseCode.UNAUTHORIZED)
 
     def request_close(self, close_code: CloseCode) -> None:

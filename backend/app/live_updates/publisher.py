@@ -3,7 +3,13 @@ from uuid import UUID
 
 from redis import Redis, RedisError
 
-from app.live_updates.schemas import AccountEvent, ChangeEvent, Resource, RevocationEvent
+from app.live_updates.schemas import (
+    AccountEvent,
+    ChangeEvent,
+    DeletionEvent,
+    Resource,
+    RevocationEvent,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -20,8 +26,11 @@ class LiveUpdatePublisher:
     def publish_changes(self, user_id: UUID, *resources: Resource) -> None:
         self._publish(ChangeEvent(user_id=user_id, resources=list(resources)))
 
-    def publish_revocation(self, user_id: UUID, session_id: UUID | None = None) -> None:
+    def publish_revocation(self, user_id: UUID, session_id: UUID) -> None:
         self._publish(RevocationEvent(user_id=user_id, session_id=session_id))
+
+    def publish_deletion(self, user_id: UUID) -> None:
+        self._publish(DeletionEvent(user_id=user_id))
 
     def _publish(self, event: AccountEvent) -> None:
         try:

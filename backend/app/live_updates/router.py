@@ -14,7 +14,7 @@ from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
 from app.auth.dependencies import admit_token
-from app.auth.errors import UnauthorizedError
+from app.auth.errors import AccountDeletedError, UnauthorizedError
 from app.errors import ApiError
 from app.live_updates.hub import LiveUpdateHub, Subscriber
 from app.live_updates.schemas import AuthenticationMessage, CloseCode
@@ -74,6 +74,8 @@ async def stream_live_updates(websocket: WebSocket, services: ServicesDep) -> No
             close_code = await serve_connection(websocket, services)
         except (ValidationError, TimeoutError):
             close_code = CloseCode.PROTOCOL_VIOLATION
+        except AccountDeletedError:
+            close_code = CloseCode.ACCOUNT_DELETED
         except UnauthorizedError:
             close_code = CloseCode.UNAUTHORIZED
         except (ApiError, SQLAlchemyError):

@@ -19,6 +19,7 @@ class CloseCode(IntEnum):
     PROTOCOL_VIOLATION = 1008
     TRY_AGAIN_LATER = 1013
     UNAUTHORIZED = 4401
+    ACCOUNT_DELETED = 4410
 
 
 class AuthenticationMessage(BaseModel):
@@ -34,8 +35,13 @@ class ChangeEvent(BaseModel):
 class RevocationEvent(BaseModel):
     type: Literal["revocation"] = "revocation"
     user_id: UUID
-    session_id: UUID | None = Field(description="None revokes every session of the account.")
+    session_id: UUID
 
 
-AccountEvent = Annotated[ChangeEvent | RevocationEvent, Field(discriminator="type")]
+class DeletionEvent(BaseModel):
+    type: Literal["deletion"] = "deletion"
+    user_id: UUID
+
+
+AccountEvent = Annotated[ChangeEvent | RevocationEvent | DeletionEvent, Field(discriminator="type")]
 ACCOUNT_EVENT_ADAPTER: TypeAdapter[AccountEvent] = TypeAdapter(AccountEvent)

@@ -2,7 +2,7 @@ import pytest
 from sqlmodel import SQLModel, func, select
 
 from app.billing.gateway import ProductId
-from tests.api_helpers import build_drive, build_place
+from tests.api_helpers import build_drive, build_place, get_error
 
 
 @pytest.fixture
@@ -72,4 +72,4 @@ def test_deletion_removes_every_row(populated_client, session):
 def test_deletion_revokes_token(signed_in_client):
     signed_in_client.delete("/account")
 
-    assert signed_in_client.get("/profile").status_code == 401
+    assert get_error(signed_in_client.get("/profile")) == (401, "account_deleted")

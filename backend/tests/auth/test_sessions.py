@@ -45,7 +45,7 @@ def test_malformed_token_is_refused(get_profile):
 def test_sign_out_revokes_token(client, account, get_profile):
     client.post("/auth/sign-out", headers=account.headers)
 
-    assert get_profile(account.token).status_code == 401
+    assert get_error(get_profile(account.token)) == (401, "unauthorized")
 
 
 def test_sign_out_keeps_other_devices_signed_in(client, account, get_profile, session, settings):
