@@ -58,4 +58,8 @@ def recheck_due_subscriptions(services: Services) -> None:
     for store, reference in due_keys:
         if time.monotonic() > deadline:
             return
-        recheck_subscription(services, Store(store), reference)
+        try:
+            recheck_subscription(services, Store(store), reference)
+        except Exception:
+            # The failed row stays first in every batch, so it must not end the batch.
+            logger.exception("Subscription check failed unexpectedly")

@@ -4,7 +4,7 @@ import jwt
 import pytest
 from sqlmodel import select, update
 
-from app.billing.gateway import ProductId
+from app.billing.gateway import ProductId, Store
 from app.billing.models import Subscription
 from app.clock import get_current_time
 from app.task_queue import TaskName
@@ -185,6 +185,26 @@ def test_recheck_removes_expired_premium(
 ):
     verify_proof(proof)
     app_store.update_purchase(purchase, expires_at=get_current_time())
+
+    run_recheck()
+
+    assert is_premium() is False
+
+
+def test_recheck_continues_after_unexpected_error(
+    verify_proof, app_store, purchase, proof, run_recheck, is_premium, other_account, session
+):
+    session.add(
+        Subscription(
+            store=Store.APP_STORE,
+            reference="malformed",
+            user_id=other_account.profile.id,
+            product_id=ProductId.MONTHLY,
+        )
+    )
+    session.commit()
+    verify_proof(proof)
+    app_store.update_purchase(purchase, is_refunded=True)
 
     run_recheck()
 
