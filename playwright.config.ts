@@ -12,7 +12,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  globalSetup: './e2e/support/servePreview.ts',
+  globalSetup: [
+    './e2e/support/servePreview.ts',
+    './e2e/support/waitForWorker.ts',
+  ],
   webServer: serverEnvironment && {
     command: 'npm run --silent dev -- --server-only',
     url: `${API_BASE_URL}/health`,

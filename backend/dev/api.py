@@ -17,9 +17,9 @@ from app.errors import NotFoundError
 from app.logs import configure_logging
 from app.main import create_app
 from app.road_data.dependencies import RoadDataDep
-from app.services import Integrations
 from dev.app_store_stand_in import AppStoreStandIn
 from dev.apple_id_stand_in import AppleIdStandIn
+from dev.integrations import create_stand_in_integrations
 from dev.settings import LOOPBACK_HOST, DevSettings
 from dev.smtp_catcher import SmtpCatcher
 from dev.start_points import StartPoint, list_start_points
@@ -73,12 +73,6 @@ def create_dev_router(
         return apple_id.issue_credential(subject, nonce)
 
     return router
-
-
-def create_stand_in_integrations(
-    apple_id: AppleIdStandIn, app_store: AppStoreStandIn
-) -> Integrations:
-    return Integrations(apple_id.create_client(), {Store.APP_STORE: app_store.create_gateway()})
 
 
 def create_dev_app() -> FastAPI:

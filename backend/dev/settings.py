@@ -2,10 +2,10 @@
 
 import secrets
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
 from filelock import FileLock
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, SecretStr, field_validator, model_validator
 from pydantic_settings import NoDecode
 from sqlalchemy import make_url
 
@@ -31,10 +31,6 @@ def load_token_secret() -> SecretStr:
 class DevSettings(Settings):
     database_url: DatabaseUrl = Field(default_factory=get_default_database_url)
     redis_url: RedisUrl = DEFAULT_REDIS_URL
-    # One prefix per database keeps two local servers from sharing a task queue.
-    redis_key_prefix: str = Field(
-        default_factory=lambda fields: make_url(fields["database_url"]).database or "steadyway"
-    )
     token_secret: SecretStr = Field(default_factory=load_token_secret)
 
     smtp_host: str = LOOPBACK_HOST
@@ -54,6 +50,16 @@ class DevSettings(Settings):
         if not isinstance(value, str):
             return value
         return [Path(part.strip()).expanduser() for part in value.split(",") if part.strip()]
+
+    @model_validator(mode="after")
+    def set_default_key_prefix(self) -> Self:
+        """Give each local server its own task queue.
+
+        A worker that shared one would send another server's sign-in email to its own catcher.
+        """
+        if "redis_key_prefix" not in self.model_fields_set:
+            self.redis_key_prefix = f"{make_url(self.database_url).database}-{self.smtp_port}"
+        return self
 
     @property
     def generated_data_directory(self) -> Path:

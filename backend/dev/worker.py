@@ -8,9 +8,9 @@ from celery.signals import setup_logging
 from app.logs import configure_logging
 from app.services import create_services
 from app.tasks import create_worker
-from dev.api import create_stand_in_integrations
 from dev.app_store_stand_in import AppStoreStandIn
 from dev.apple_id_stand_in import AppleIdStandIn
+from dev.integrations import create_stand_in_integrations
 from dev.settings import DevSettings
 
 

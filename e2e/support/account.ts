@@ -18,24 +18,34 @@ const ST_MARYS_HOSPITAL = { lat: 50.7109, lng: -1.3013 };
 
 export const devServer = createDevServerClient(API_BASE_URL);
 
+const publicApi = createClient<paths>({ baseUrl: API_BASE_URL });
+
 export const generateEmailAddress = () =>
   `driver-${randomUUID().slice(0, 8)}@example.com`;
 
 /** The code in the email that the server sent to `email` by SMTP. */
-export async function waitForSignInCode(email: string): Promise<string> {
+export async function waitForSignInCode(
+  email: string,
+  timeoutMs = 30_000,
+): Promise<string> {
   let code = '';
   await expect(async () => {
     code = await devServer.getSignInCode(email);
-  }).toPass({ intervals: [50, 100, 250], timeout: 30_000 });
+  }).toPass({ intervals: [50, 100, 250], timeout: timeoutMs });
   return code;
 }
 
+export async function requestSignInCode(email: string): Promise<void> {
+  await unwrapResponse(
+    publicApi.POST('/auth/email/request', { body: { email } }),
+  );
+}
+
 async function signInByEmail(email: string) {
-  const client = createClient<paths>({ baseUrl: API_BASE_URL });
-  await unwrapResponse(client.POST('/auth/email/request', { body: { email } }));
+  await requestSignInCode(email);
   const code = await waitForSignInCode(email);
   return unwrapResponse(
-    client.POST('/auth/email/verify', { body: { email, code } }),
+    publicApi.POST('/auth/email/verify', { body: { email, code } }),
   );
 }
 

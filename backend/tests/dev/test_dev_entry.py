@@ -12,6 +12,7 @@ from dev.prerequisites import (
     require_redis,
 )
 from dev.processes import find_free_port
+from dev.settings import DevSettings
 
 
 @pytest.fixture
@@ -54,6 +55,15 @@ def test_only_loopback_origin_is_allowed(client, origin, is_allowed):
     response = client.get("/dev/emails/latest", headers={"Origin": origin})
 
     assert ("Access-Control-Allow-Origin" in response.headers) is is_allowed
+
+
+def test_servers_with_one_database_have_separate_task_queues(settings):
+    key_prefixes = {
+        DevSettings(token_secret=settings.token_secret, smtp_port=smtp_port).redis_key_prefix
+        for smtp_port in (8025, 8026)
+    }
+
+    assert len(key_prefixes) == 2
 
 
 def test_missing_database_is_named_in_one_line(tmp_path):
