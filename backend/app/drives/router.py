@@ -29,7 +29,7 @@ def list_drives(
     session: SessionDep,
 ) -> DrivePage:
     """List drives, newest first."""
-    return service.get_drive_page(session, profile.id, **parameters.model_dump())
+    return service.get_drive_page(session, profile.id, parameters.limit, parameters.cursor)
 
 
 @router.post("/drives")

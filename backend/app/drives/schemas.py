@@ -87,7 +87,6 @@ class DriveListParameters(BaseModel):
         pattern=r"^[0-9]{1,16}_[0-9a-f]{32}$",
         description="The previous page's `next_cursor`.",
     )
-    is_practice_only: bool = False
 
 
 class DrivePage(BaseModel):

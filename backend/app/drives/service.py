@@ -11,9 +11,7 @@ from app.errors import NotFoundError
 MIN_COMPLETION_PERCENT = 80
 
 
-def get_drive_page(
-    session: Session, user_id: UUID, limit: int, cursor: str | None, is_practice_only: bool = False
-) -> DrivePage:
+def get_drive_page(session: Session, user_id: UUID, limit: int, cursor: str | None) -> DrivePage:
     statement = (
         select(Drive)
         .where(Drive.user_id == user_id)
@@ -23,8 +21,6 @@ def get_drive_page(
     if cursor is not None:
         sort_key = tuple_(col(Drive.started_at), col(Drive.id))
         statement = statement.where(sort_key < decode_cursor(cursor))
-    if is_practice_only:
-        statement = statement.where(col(Drive.exposure_level).is_not(None))
     drives = fetch_models(session, statement, DrivePublic)
     next_cursor = encode_cursor(drives[limit - 1]) if len(drives) > limit else None
     return DrivePage(items=drives[:limit], next_cursor=next_cursor)

@@ -1959,7 +1959,6 @@ export interface operations {
                 limit?: number;
                 /** @description The previous page's `next_cursor`. */
                 cursor?: string | null;
-                is_practice_only?: boolean;
             };
             header?: never;
             path?: never;
