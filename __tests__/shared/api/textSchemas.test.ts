@@ -1,3 +1,4 @@
+import openApiDocument from '../../../backend/openapi.json';
 import {
   driveNoteSchema,
   placeLabelSchema,
@@ -6,9 +7,20 @@ import {
 
 const DECOMPOSED_E_ACUTE = 'e\u0301';
 
+const { SavedPlaceCreate, DriveUpsert } = openApiDocument.components.schemas;
+
+// The limits are the server's, so that the two cannot drift apart.
 describe.each([
-  ['placeLabelSchema', placeLabelSchema, 40],
-  ['driveNoteSchema', driveNoteSchema, 500],
+  [
+    'placeLabelSchema',
+    placeLabelSchema,
+    SavedPlaceCreate.properties.label.maxLength,
+  ],
+  [
+    'driveNoteSchema',
+    driveNoteSchema,
+    DriveUpsert.properties.note.anyOf[0].maxLength,
+  ],
 ])('%s', (_name, schema, maxLength) => {
   it.each(['a', '🚗', DECOMPOSED_E_ACUTE])('accepts the limit in %s', unit => {
     const text = `  ${unit.repeat(maxLength)}\n`;
