@@ -24,7 +24,7 @@ from app.search.models import House
 from app.search.normalization import normalize_text
 from app.search.projection import Coordinates, project_to_degrees
 from app.search.schemas import PlaceKind
-from app.search.streets import Street, group_streets
+from app.search.streets import Street, group_numbered_roads, group_streets
 
 COORDINATE_DECIMALS = 6
 MAX_POSTCODE_DISTANCE_M = 1000
@@ -76,6 +76,7 @@ def build_entries(map_data: MapData) -> list[Entry]:
     others = [
         *(entry for entry in places if entry.category.kind != PlaceKind.SETTLEMENT),
         *street_entries,
+        *map(_build_numbered_road_entry, group_numbered_roads(map_data.roads, locality_finder)),
         *postcodes,
     ]
     return [
@@ -149,8 +150,17 @@ def _build_street_entry(street: Street) -> Entry:
         aliases=[alias for road in street.roads for alias in road.aliases],
         postal_town=_find_most_common(towns),
         postcode=_find_most_common(_get_district(postcode) for postcode in postcodes),
-        context=list({*postcodes, *towns}),
+        context=list({*postcodes, *towns, *(road.ref for road in street.roads)}),
         houses=_index_houses(street.addresses),
+    )
+
+
+def _build_numbered_road_entry(stretch: Street) -> Entry:
+    return Entry(
+        place_id=f"road:{min(road.way_id for road in stretch.roads)}",
+        name=stretch.roads[0].ref,
+        category=STREET,
+        point=stretch.find_central_point(),
     )
 
 

@@ -10,6 +10,7 @@ import shapely
 from osmium.filter import EntityFilter, KeyFilter
 from osmium.osm import AREA, NODE, WAY, Area, Node, TagList, Way
 
+from app.road_data.tags import parse_signed_ref
 from app.search.categories import NAMED_BUILDING, NAMED_HOUSE, find_category
 from app.search.map_data import Address, CarPark, MapData, Place, Road
 from app.search.normalization import format_postcode
@@ -101,6 +102,7 @@ class _ExtractReader:
         road = Road(
             way_id=way.id,
             name="" if is_place else tags.get("name", ""),
+            ref=parse_signed_ref(tags),
             aliases=_get_aliases(tags),
             postcode=format_postcode(tags.get("postal_code", "")),
             allows_stopping=_allows_stopping(tags),

@@ -20,6 +20,8 @@ EMPTY_GEOMETRY = shapely.Point()
 class Road:
     way_id: int
     name: str
+    ref: str
+    """The signed number, such as A3020."""
     aliases: tuple[str, ...]
     postcode: str
     allows_stopping: bool

@@ -12,6 +12,7 @@ MAX_WORD_COUNT = 12
 _IGNORED_TEXT_PATTERN = re.compile(
     r"^(flat|apartment|apt|unit) (\d+[a-z]?|[a-z]) (?=.)| (near me|nearby|uk|united kingdom)$"
 )
+_SPACED_ROAD_NUMBER_PATTERN = re.compile(r"^((?:the )?[ab]) (?=\d)")
 _LEADING_HOUSE_NUMBER_PATTERN = re.compile(r"(\d{1,4}[a-z]?)(?: \d{1,4}[a-z]?)? (?=[a-z])")
 
 
@@ -25,6 +26,7 @@ class ParsedQuery:
 
 def parse_query(query_text: str) -> ParsedQuery:
     text = _IGNORED_TEXT_PATTERN.sub("", normalize_text(query_text))
+    text = _SPACED_ROAD_NUMBER_PATTERN.sub(r"\1", text)
     house_number = ""
     if match := _LEADING_HOUSE_NUMBER_PATTERN.match(text):
         house_number, text = match[1], text[match.end() :]

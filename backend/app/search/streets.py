@@ -9,6 +9,7 @@ import shapely
 from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 
+from app.search.localities import LocalityFinder
 from app.search.map_data import Address, MapData, Road, get_positions
 from app.search.normalization import normalize_text
 
@@ -45,6 +46,16 @@ def group_streets(map_data: MapData) -> Iterator[Street]:
     namesakes.pop("", None)
     for group in namesakes.values():
         yield from _split_by_proximity(group.roads, group.addresses)
+
+
+def group_numbered_roads(roads: Sequence[Road], locality_finder: LocalityFinder) -> list[Street]:
+    """Return one stretch of each numbered road for every locality where a drive can end."""
+    numbered = [road for road in roads if road.ref and road.allows_stopping]
+    centres = shapely.get_coordinates(shapely.centroid([road.geometry for road in numbered]))
+    stretches: dict[tuple[str, str, str], Street] = defaultdict(Street)
+    for road, locality in zip(numbered, locality_finder.find_localities(centres), strict=True):
+        stretches[road.ref, locality.district, locality.town].roads.append(road)
+    return list(stretches.values())
 
 
 def get_street_key(name: str) -> str:

@@ -112,6 +112,26 @@ def test_common_street_name_lists_each_town_once_nearest_first(
     assert [place.address.split(",")[0] for place in places] == expected_towns
 
 
+@pytest.mark.parametrize("query", ["A3020", "a 3020", "the a3020", "a302"])
+def test_road_number_lists_each_town_on_it_nearest_first(find_places, query):
+    assert [(place.name, place.address) for place in find_places(query)] == [
+        ("A3020", "Newport"),
+        ("A3020", "Cowes"),
+    ]
+
+
+def test_road_number_with_a_town_finds_that_stretch(find_places, measure_offset_m):
+    assert measure_offset_m(find_places("a3020 cowes")[0], (-20_000, -250)) < 5
+
+
+def test_street_with_its_road_number_finds_the_street(find_places):
+    assert find_places("b3323 newport road")[0].name == "Newport Road"
+
+
+def test_motorway_is_not_a_destination(find_places):
+    assert find_places("m27") == []
+
+
 def test_named_town_outranks_distance(find_places):
     assert find_places("high street cowes")[0].address == "Cowes"
 
