@@ -147,6 +147,14 @@ describe('the Paywall', () => {
     expect(await screen.findByText(/couldn’t check the roads/)).toBeVisible();
   });
 
+  it('does not take the roads at the map’s centre for the driver’s own', async () => {
+    await openPaywallWithAvailability(() => [
+      { level: 5, has_roads_nearby: true },
+    ]);
+
+    expect(await screen.findByText(/couldn’t check the roads/)).toBeVisible();
+  });
+
   it.each([
     ['Terms', 'You are the driver'],
     ['Privacy', 'What we keep'],

@@ -9,14 +9,6 @@ type Props = { availability: LevelsWithoutRoads };
 export function LevelAvailabilityNote({ availability }: Props) {
   const { t } = useTranslation();
   const { levelsWithoutRoads, status } = availability;
-  if (status !== 'success') {
-    return (
-      <IconNote
-        icon="map-marker-question-outline"
-        text={t(`billing.availability.${status}`)}
-      />
-    );
-  }
   const levelNames = exposureLevels
     .filter(
       ({ level, premium }) => premium && levelsWithoutRoads.includes(level),
@@ -25,7 +17,12 @@ export function LevelAvailabilityNote({ availability }: Props) {
       t('billing.levelName', { level, name: name.toLowerCase() }),
     );
   if (levelNames.length === 0) {
-    return null;
+    return status === 'checked' ? null : (
+      <IconNote
+        icon="map-marker-question-outline"
+        text={t(`billing.availability.${status}`)}
+      />
+    );
   }
   return (
     <IconNote

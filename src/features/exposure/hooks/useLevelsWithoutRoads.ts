@@ -9,9 +9,9 @@ function roundCoordinate(degrees = 0): number {
 }
 
 export interface LevelsWithoutRoads {
-  /** Empty unless `status` is `success`. */
   levelsWithoutRoads: number[];
-  status: 'pending' | 'error' | 'success';
+  /** `unchecked` when the request failed, or the driver's position is unknown. */
+  status: 'pending' | 'unchecked' | 'checked';
 }
 
 /** The levels whose kind of road is missing near the driver. */
@@ -22,7 +22,11 @@ export function useLevelsWithoutRoads(): LevelsWithoutRoads {
     lat: roundCoordinate(position?.point.lat),
     lng: roundCoordinate(position?.point.lng),
   };
-  const { data: levels = [], status } = useQuery({
+  const {
+    data: levels = [],
+    isPending,
+    isSuccess,
+  } = useQuery({
     queryKey: ['levelAvailability', query],
     queryFn: ({ signal }) =>
       unwrapResponse(
@@ -35,10 +39,12 @@ export function useLevelsWithoutRoads(): LevelsWithoutRoads {
     staleTime: Infinity,
     placeholderData: keepPreviousData,
   });
-  return {
-    levelsWithoutRoads: levels
-      .filter(level => !level.has_roads_nearby)
-      .map(({ level }) => level),
-    status: positionError ? 'error' : status,
-  };
+  const levelsWithoutRoads = levels
+    .filter(level => !level.has_roads_nearby)
+    .map(({ level }) => level);
+  if (isPending && !positionError) {
+    return { levelsWithoutRoads, status: 'pending' };
+  }
+  const isChecked = isSuccess && position?.source !== 'coverage';
+  return { levelsWithoutRoads, status: isChecked ? 'checked' : 'unchecked' };
 }
