@@ -28,13 +28,15 @@ from app.routing.router import router as routing_router
 from app.search.router import router as search_router
 from app.services import Integrations, create_services
 
+# At the default of 700, objects of requests in progress trigger a collection every few requests.
+GC_ALLOCATION_THRESHOLD = 5000
+
 
 @asynccontextmanager
 async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
     yield
     await app.state.live_update_hub.close()
-    app.state.services.redis.close()
-    app.state.engine.dispose()
+    app.state.services.close_connections()
 
 
 def create_api() -> FastAPI:
@@ -73,7 +75,6 @@ def create_app(settings: Settings, integrations: Integrations | None = None) -> 
     app.state.settings = settings
     app.state.road_data_store = RoadDataStore(settings.road_data_directory)
     app.state.services = create_services(settings, integrations)
-    app.state.engine = app.state.services.engine
     app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSIONS)
     app.state.live_update_hub = LiveUpdateHub(settings.redis_url, settings.redis_key_prefix)
     app.add_middleware(BodyLimitMiddleware)
@@ -88,4 +89,5 @@ def create_production_app() -> FastAPI:
     app = create_app(settings)
     # Otherwise each full collection scans every imported module, and stalls all requests.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app

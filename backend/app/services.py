@@ -14,7 +14,7 @@ from app.billing.app_store import create_app_store_gateway
 from app.billing.gateway import Store, StoreGateway
 from app.billing.google_play import create_google_play_gateway
 from app.config import Settings
-from app.database import create_database_engine
+from app.database import create_database_engine, create_lookup_engine
 from app.live_updates.publisher import LiveUpdatePublisher
 from app.rate_limits import RateLimiter
 from app.redis_client import create_redis_client
@@ -34,10 +34,16 @@ class Services:
     settings: Settings
     integrations: Integrations
     engine: Engine
+    lookup_engine: Engine
     redis: Redis
     rate_limiter: RateLimiter
     live_updates: LiveUpdatePublisher
     task_queue: TaskQueue
+
+    def close_connections(self) -> None:
+        self.redis.close()
+        self.engine.dispose()
+        self.lookup_engine.dispose()
 
 
 def create_integrations(settings: Settings) -> Integrations:
@@ -58,6 +64,7 @@ def create_services(settings: Settings, integrations: Integrations | None = None
         settings=settings,
         integrations=integrations or create_integrations(settings),
         engine=create_database_engine(settings.database_url),
+        lookup_engine=create_lookup_engine(settings.database_url),
         redis=redis,
         rate_limiter=RateLimiter(redis, settings.redis_key_prefix),
         live_updates=LiveUpdatePublisher(redis, settings.redis_key_prefix),

@@ -81,7 +81,7 @@ def app(settings, integrations):
 @pytest.fixture
 def services(app):
     yield app.state.services
-    app.state.services.engine.dispose()
+    app.state.services.close_connections()
 
 
 @pytest.fixture

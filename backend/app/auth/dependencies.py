@@ -18,17 +18,17 @@ BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(au
 
 def admit_token(services: Services, token: str) -> Principal:
     """Authenticate `token` and count the request against its account's rate limit."""
-    principal = authenticate_token(services.engine, services.settings, token)
+    principal = authenticate_token(services.lookup_engine, services.settings, token)
     services.rate_limiter.consume(
         services.settings.account_rate_limit, f"account:{principal.profile.id}"
     )
     return principal
 
 
-def get_principal(credentials: BearerDep, services: ServicesDep) -> Principal:
+def get_principal(credentials: BearerDep, request: Request) -> Principal:
     if credentials is None:
         raise UnauthorizedError("The Authorization header has no bearer token.")
-    return admit_token(services, credentials.credentials)
+    return admit_token(request.app.state.services, credentials.credentials)
 
 
 PrincipalDep = Annotated[Principal, Depends(get_principal)]

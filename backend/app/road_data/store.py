@@ -58,6 +58,13 @@ class RoadDataStore:
         self._road_data: RoadData | None = None
         self._attempted_version_id: str | None = None
 
+    def get_if_loaded(self) -> RoadData | None:
+        """Return the current version, or None if `get_current` may have to load it."""
+        road_data = self._road_data
+        if road_data and road_data.version_id == read_current_version_id(self._directory):
+            return road_data
+        return None
+
     def get_current(self) -> RoadData:
         version_id = read_current_version_id(self._directory)
         with self._lock:

@@ -1,4 +1,5 @@
 from fastapi import APIRouter
+from fastapi.concurrency import run_in_threadpool
 
 from app.auth.dependencies import CurrentProfileDep
 from app.road_data.dependencies import RoadDataDep
@@ -9,11 +10,12 @@ router = APIRouter(tags=["routing"])
 
 
 @router.post("/route")
-def create_route(
+async def create_route(
     request: RouteRequest, profile: CurrentProfileDep, road_data: RoadDataDep
 ) -> Route:
     """Plan a drive. Errors: `outside_coverage`, `no_route`, `no_route_without_motorways`."""
-    return plan_route(road_data, request, profile.licence_type)
+    # A sync endpoint would take a second trip to the thread pool, to validate its response.
+    return await run_in_threadpool(plan_route, road_data, request, profile.licence_type)
 
 
 @router.get("/route/coverage")
