@@ -14,10 +14,11 @@ MIN_CORRECTABLE_PREFIX_LENGTH = 5
 MAX_CORRECTABLE_LENGTH = 24
 
 # One typo can leave a short word no trigram in common with the original, so single edits are
-# looked up exactly. Trigrams find the long words that are two edits away.
+# looked up exactly. Trigrams find the long words that are two edits away. The edits are sent
+# as one string, because psycopg escapes the elements of a list one by one, in Python.
 FIND_TERMS = text("""
     SELECT term FROM search_term
-    WHERE version_id = :version_id AND term = ANY(CAST(:edits AS text[]))
+    WHERE version_id = :version_id AND term = ANY(string_to_array(:edits, ' '))
     UNION
     SELECT similar_term.term
     FROM unnest(CAST(:long_words AS text[])) AS word, LATERAL (
@@ -52,7 +53,7 @@ def find_corrections(
     edits = {edit for word in words if get_typo_limit(word) for edit in _list_single_edits(word)}
     parameters = {
         "version_id": version_id,
-        "edits": list(edits),
+        "edits": " ".join(edits),
         "long_words": [word for word in words if get_typo_limit(word) > 1],
     }
     terms = connection.scalars(FIND_TERMS, parameters).all()
@@ -63,7 +64,7 @@ def find_corrections(
 
 
 def find_indexed_terms(connection: Connection, version_id: str, terms: list[str]) -> set[str]:
-    parameters = {"version_id": version_id, "edits": terms, "long_words": []}
+    parameters = {"version_id": version_id, "edits": " ".join(terms), "long_words": []}
     return set(connection.scalars(FIND_TERMS, parameters))
 
 

@@ -99,7 +99,7 @@ def find_places(session, search_version_id):
 
     def find(query_text, position=(0, 0)):
         origin = position and convert_to_point(ORIGIN, position)
-        return search_places(session, search_version_id, query_text, origin)
+        return search_places(session.connection(), search_version_id, query_text, origin)
 
     return find
 

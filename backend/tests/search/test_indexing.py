@@ -6,7 +6,8 @@ from app.search.service import search_places
 
 
 def list_names(session, version_id, query_text):
-    return [place.name for place in search_places(session, version_id, query_text, None)]
+    places = search_places(session.connection(), version_id, query_text, None)
+    return [place.name for place in places]
 
 
 def test_version_holds_only_its_own_extracts(
