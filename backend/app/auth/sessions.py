@@ -1,7 +1,8 @@
 """Session tokens: JWTs that are valid only while their `AuthSession` row exists."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -15,17 +16,24 @@ from app.auth.models import AuthSession
 from app.auth.schemas import SessionToken
 from app.clock import get_current_time
 from app.config import Settings
-from app.database import open_session
 from app.profiles.models import Profile
 
 SESSION_LIFETIME = timedelta(days=365)
 TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "steadyway-api"
+MAX_CACHED_TOKEN_COUNT = 4096
 
 # Built once, because it runs on every request.
 PROFILE_BY_SESSION_ID = (
     select(Profile).join(AuthSession).where(col(AuthSession.id) == bindparam("session_id"))
 )
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    session_id: UUID
+    user_id: UUID
+    expires_at: datetime
 
 
 @dataclass(frozen=True)
@@ -63,26 +71,35 @@ def create_session_token(session: Session, settings: Settings, user_id: UUID) ->
     return SessionToken(token=token, account_id=user_id)
 
 
-def authenticate_token(engine: Engine, settings: Settings, token: str) -> Principal:
+@lru_cache(maxsize=MAX_CACHED_TOKEN_COUNT)
+def decode_token(token: str, secret: bytes) -> TokenClaims:
+    """Verify `token`. A cached result may have expired since."""
     try:
         claims = jwt.decode(
             token,
-            load_signing_key(settings),
+            jwt.Key.from_secret(secret, TOKEN_ALGORITHM),
             algorithms=[TOKEN_ALGORITHM],
             audience=TOKEN_AUDIENCE,
             options={"require": ["exp", "jti", "sub"]},
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("The session token is invalid or has expired.") from error
-    session_id = UUID(claims["jti"])
-    # A session of its own, so that no connection is held while a route is computed.
-    with open_session(engine) as session:
-        profile = session.exec(PROFILE_BY_SESSION_ID, params={"session_id": session_id}).first()
-        if profile is None and session.get(Profile, UUID(claims["sub"])) is None:
+    expires_at = datetime.fromtimestamp(claims["exp"], UTC)
+    return TokenClaims(UUID(claims["jti"]), UUID(claims["sub"]), expires_at)
+
+
+def authenticate_token(engine: Engine, settings: Settings, token: str) -> Principal:
+    claims = decode_token(token, derive_key(settings, "session_token"))
+    if claims.expires_at <= get_current_time():
+        raise UnauthorizedError("The session token has expired.")
+    # A connection of its own, so that none is held while a route is computed.
+    with engine.connect() as connection:
+        parameters = {"session_id": claims.session_id}
+        if row := connection.execute(PROFILE_BY_SESSION_ID, parameters).mappings().first():
+            return Principal(claims.session_id, Profile(**row))
+        if connection.scalar(select(Profile.id).where(Profile.id == claims.user_id)) is None:
             raise AccountDeletedError("The account has been deleted.")
-    if profile is None:
-        raise UnauthorizedError("The session has been revoked.")
-    return Principal(session_id, profile)
+    raise UnauthorizedError("The session has been revoked.")
 
 
 def revoke_session(session: Session, session_id: UUID) -> None:

@@ -1,4 +1,5 @@
 import secrets
+from datetime import UTC, datetime
 
 import jwt
 import pytest
@@ -26,6 +27,15 @@ def test_token_with_invalid_claim_is_refused(get_profile, settings, claims, chan
     token = jwt.encode(claims | changes, load_signing_key(settings))
 
     assert get_error(get_profile(token)) == (401, "unauthorized")
+
+
+def test_cached_token_is_refused_once_expired(get_profile, account, claims, monkeypatch):
+    get_profile(account.token).raise_for_status()
+    expiry_time = datetime.fromtimestamp(claims["exp"], UTC)
+
+    monkeypatch.setattr("app.auth.sessions.get_current_time", lambda: expiry_time)
+
+    assert get_error(get_profile(account.token)) == (401, "unauthorized")
 
 
 def test_token_signed_with_another_key_is_refused(get_profile, claims):
