@@ -35,18 +35,18 @@ def list_drives(
 @router.post("/drives")
 def upsert_drive(fields: DriveUpsert, write: AccountWriteDep) -> DrivePublic:
     """Create or replace a drive. A deleted id is 410 `deleted`."""
-    write.lock_profile()
+    write.lock_account()
     write.reject_deleted_id(fields.id)
     if not write.claim_idempotency_key():
         return DrivePublic.model_validate(
             service.get_drive(write.session, write.user_id, fields.id)
         )
-    drive = service.upsert_drive(write.session, write.user_id, fields)
-    if service.record_completion(write.session, drive):
+    service.upsert_drive(write.session, write.user_id, fields)
+    if service.record_completion(write.session, write.user_id, fields):
         write.commit(Resource.DRIVES, Resource.COMPLETIONS)
     else:
         write.commit(Resource.DRIVES)
-    return DrivePublic.model_validate(drive)
+    return DrivePublic.model_validate(fields)
 
 
 @router.get("/drives/{id:uuid}")
@@ -56,7 +56,7 @@ def get_drive(drive_id: DriveId, profile: CurrentProfileDep, session: SessionDep
 
 @router.delete("/drives/{id:uuid}", status_code=204)
 def delete_drive(drive_id: DriveId, write: AccountWriteDep) -> None:
-    write.lock_profile()
+    write.lock_account()
     write.delete_row(Drive, drive_id)
     write.commit(Resource.DRIVES)
 

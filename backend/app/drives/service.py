@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select, tuple_
 
 from app.database import fetch_models
@@ -9,6 +10,15 @@ from app.drives.schemas import DrivePage, DrivePublic, DriveUpsert, ExposureComp
 from app.errors import NotFoundError
 
 MIN_COMPLETION_PERCENT = 80
+
+INSERT_DRIVE = insert(Drive)
+UPSERT_DRIVE = INSERT_DRIVE.on_conflict_do_update(
+    index_elements=["user_id", "id"],
+    set_={name: INSERT_DRIVE.excluded[name] for name in DriveUpsert.model_fields if name != "id"},
+)
+INSERT_COMPLETION = (
+    insert(ExposureCompletion).on_conflict_do_nothing().returning(col(ExposureCompletion.drive_id))
+)
 
 
 def get_drive_page(session: Session, user_id: UUID, limit: int, cursor: str | None) -> DrivePage:
@@ -33,11 +43,11 @@ def get_drive(session: Session, user_id: UUID, drive_id: UUID) -> Drive:
     return drive
 
 
-def upsert_drive(session: Session, user_id: UUID, fields: DriveUpsert) -> Drive:
-    return session.merge(Drive(user_id=user_id, **fields.model_dump()))
+def upsert_drive(session: Session, user_id: UUID, fields: DriveUpsert) -> None:
+    session.connection().execute(UPSERT_DRIVE, {"user_id": user_id, **fields.model_dump()})
 
 
-def record_completion(session: Session, drive: Drive) -> bool:
+def record_completion(session: Session, user_id: UUID, drive: DriveUpsert) -> bool:
     """Count a qualifying practice drive once. Return whether it was counted by this call."""
     has_covered_route = (
         drive.planned_distance_m > 0
@@ -45,12 +55,8 @@ def record_completion(session: Session, drive: Drive) -> bool:
     )
     if drive.exposure_level is None or not drive.completed or not has_covered_route:
         return False
-    if session.get(ExposureCompletion, (drive.user_id, drive.id)) is not None:
-        return False
-    session.add(
-        ExposureCompletion(user_id=drive.user_id, drive_id=drive.id, level=drive.exposure_level)
-    )
-    return True
+    fields = {"user_id": user_id, "drive_id": drive.id, "level": drive.exposure_level}
+    return session.connection().scalar(INSERT_COMPLETION, fields) is not None
 
 
 def list_completions(session: Session, user_id: UUID) -> list[ExposureCompletionPublic]:

@@ -25,7 +25,7 @@ def list_places(profile: CurrentProfileDep, session: SessionDep) -> list[SavedPl
 @router.post("")
 def create_place(fields: SavedPlaceCreate, write: AccountWriteDep) -> SavedPlacePublic:
     """An existing id returns that place unchanged. A deleted id is 410 `deleted`."""
-    write.lock_profile()
+    write.lock_account()
     write.reject_deleted_id(fields.id)
     place = service.create_place(write.session, write.user_id, fields)
     write.commit(Resource.PLACES)
@@ -36,7 +36,7 @@ def create_place(fields: SavedPlaceCreate, write: AccountWriteDep) -> SavedPlace
 def update_place(
     saved_place_id: SavedPlaceId, update: SavedPlaceUpdate, write: AccountWriteDep
 ) -> SavedPlacePublic:
-    write.lock_profile()
+    write.lock_account()
     place = service.get_place(write.session, write.user_id, saved_place_id)
     if write.claim_idempotency_key():
         place.label = update.label
@@ -46,6 +46,6 @@ def update_place(
 
 @router.delete("/{id:uuid}", status_code=204)
 def delete_place(saved_place_id: SavedPlaceId, write: AccountWriteDep) -> None:
-    write.lock_profile()
+    write.lock_account()
     write.delete_row(SavedPlace, saved_place_id)
     write.commit(Resource.PLACES)

@@ -2,8 +2,9 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, SQLModel, col, delete
+from sqlmodel import Session, SQLModel, col, delete, select
 
 from app.auth.errors import UnauthorizedError
 from app.clock import get_current_time
@@ -15,28 +16,46 @@ from app.writes.models import AppliedWrite, Tombstone
 
 IDEMPOTENCY_KEY_LIFETIME = timedelta(days=30)
 
+# Built once and run outside the ORM, which takes twice the CPU time, because every write runs them.
+LOCK_ACCOUNT = (
+    select(Profile.id).where(Profile.id == bindparam("user_id")).with_for_update(key_share=True)
+)
+CLAIM_IDEMPOTENCY_KEY = (
+    insert(AppliedWrite).on_conflict_do_nothing().returning(col(AppliedWrite.user_id))
+)
+FIND_TOMBSTONE = select(Tombstone.row_id).where(
+    Tombstone.user_id == bindparam("user_id"), Tombstone.row_id == bindparam("row_id")
+)
+
 
 class RowDeletedError(ApiError):
     status_code = 410
     code = "deleted"
 
 
-def lock_profile(session: Session, user_id: UUID) -> Profile:
+def lock_account(session: Session, user_id: UUID) -> None:
     """Serialise the account's writes until the transaction ends."""
-    profile = session.get(Profile, user_id, with_for_update={"key_share": True})
-    if profile is None:
+    if session.connection().scalar(LOCK_ACCOUNT, {"user_id": user_id}) is None:
         raise UnauthorizedError("The account has been deleted.")
-    return profile
+
+
+def lock_profile(session: Session, user_id: UUID) -> Profile:
+    """Call `lock_account`, and return the profile as it stands under the lock."""
+    lock_account(session, user_id)
+    return session.get_one(Profile, user_id, populate_existing=True)
 
 
 @dataclass(frozen=True)
 class AccountWrite:
-    """One request's change to an account. Call `lock_profile` first and `commit` last."""
+    """One request's change to an account. Take the lock first and call `commit` last."""
 
     session: Session
     user_id: UUID
     idempotency_key: str | None
     live_updates: LiveUpdatePublisher
+
+    def lock_account(self) -> None:
+        lock_account(self.session, self.user_id)
 
     def lock_profile(self) -> Profile:
         return lock_profile(self.session, self.user_id)
@@ -45,20 +64,19 @@ class AccountWrite:
         """Return false for a duplicate, which must not overwrite a later write."""
         if self.idempotency_key is None:
             return True
-        statement = (
-            insert(AppliedWrite)
-            .values(
-                user_id=self.user_id,
-                idempotency_key=self.idempotency_key,
-                created_at=get_current_time(),
-            )
-            .on_conflict_do_nothing()
-            .returning(col(AppliedWrite.user_id))
-        )
-        return self.session.exec(statement).first() is not None
+        fields = {
+            "user_id": self.user_id,
+            "idempotency_key": self.idempotency_key,
+            "created_at": get_current_time(),
+        }
+        return self.session.connection().scalar(CLAIM_IDEMPOTENCY_KEY, fields) is not None
+
+    def has_tombstone(self, row_id: UUID) -> bool:
+        parameters = {"user_id": self.user_id, "row_id": row_id}
+        return self.session.connection().scalar(FIND_TOMBSTONE, parameters) is not None
 
     def reject_deleted_id(self, row_id: UUID) -> None:
-        if self.session.get(Tombstone, (self.user_id, row_id)) is not None:
+        if self.has_tombstone(row_id):
             raise RowDeletedError(f"The row with id {row_id} has been deleted.")
 
     def delete_row(self, model: type[SQLModel], row_id: UUID) -> None:
@@ -67,7 +85,7 @@ class AccountWrite:
         if row is not None:
             self.session.delete(row)
             self.session.merge(Tombstone(user_id=self.user_id, row_id=row_id))
-        elif self.session.get(Tombstone, (self.user_id, row_id)) is None:
+        elif not self.has_tombstone(row_id):
             raise NotFoundError(f"No {model.__name__} has id {row_id}.")
 
     def commit(self, *changed_resources: Resource) -> None:
