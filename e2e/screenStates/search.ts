@@ -26,6 +26,17 @@ function createQueryState(
 
 export const states: ScreenState[] = [
   {
+    name: '50-saved-places',
+    async arrange({ account, app, page }) {
+      for (let number = 1; number <= 50; number += 1) {
+        await account.addPlace({ label: `Place ${number}` });
+      }
+      await app.open({ account });
+      await getButton(page, 'Where to?').click();
+      await expect(getVisibleText(page, 'Type a name')).toBeVisible();
+    },
+  },
+  {
     name: 'empty',
     async arrange({ account, app, page }) {
       await app.open({ account });

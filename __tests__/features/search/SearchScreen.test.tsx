@@ -89,3 +89,16 @@ test('lists three saved places above predictions, label matches first', async ()
   expect(rows).toHaveLength(3);
   expect(rows[0]).toHaveTextContent('Newport office');
 });
+
+test('lists twelve of many saved places, and says how to find the rest', async () => {
+  await renderHome(
+    Array.from({ length: 50 }, (_, index) =>
+      buildPlace({ label: `Place ${index}` }),
+    ),
+  );
+
+  await pressControl('Where to?');
+
+  expect(screen.getAllByText(/^Place \d/)).toHaveLength(12);
+  expect(screen.getByText(/^Type a name/)).toBeOnTheScreen();
+});

@@ -16,7 +16,7 @@ type Props = {
 };
 
 /** Search lists the rest. */
-const MAX_PLACE_COUNT = 3;
+const MAX_PLACE_COUNT = 2;
 
 export function StartPointDialog({ onSelect, onSearch, onCancel }: Props) {
   const { t } = useTranslation();
@@ -52,18 +52,15 @@ export function StartPointDialog({ onSelect, onSearch, onCancel }: Props) {
           />
         </Card>
       )}
-      {places
-        .slice(0, MAX_PLACE_COUNT)
-        .map(({ id, label, address, lat, lng }) => (
-          <Card key={id} hasPadding={false}>
-            <ListRow
-              icon={getPlaceIcon(label)}
-              title={label}
-              subtitle={address}
-              onPress={() => onSelect({ label, point: { lat, lng } })}
-            />
-          </Card>
-        ))}
+      {places.slice(0, MAX_PLACE_COUNT).map(({ id, label, lat, lng }) => (
+        <Card key={id} hasPadding={false}>
+          <ListRow
+            icon={getPlaceIcon(label)}
+            title={label}
+            onPress={() => onSelect({ label, point: { lat, lng } })}
+          />
+        </Card>
+      ))}
       <Card hasPadding={false}>
         <ListRow
           icon="magnify"

@@ -5,6 +5,7 @@ import { Card } from '../../../shared/components/Card';
 import type { IconName } from '../../../shared/components/Icon';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { colors, spacing } from '../../../shared/constants/theme';
+import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 
 type Props = {
   message: string;
@@ -15,19 +16,23 @@ type Props = {
 
 /** Stands in for the route's figures, at their height, so that the controls under it stay put. */
 export function RouteStatus({ message, icon, action }: Props) {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       <View role="status" aria-live="polite" style={styles.status}>
-        {icon ? (
-          <IconBadge icon={icon} tone="textSecondary" />
-        ) : (
+        {icon && !isLargeText && <IconBadge icon={icon} tone="textSecondary" />}
+        {!icon && (
           <ActivityIndicator
             aria-label={message}
             size="large"
             color={colors.accent}
           />
         )}
-        <AppText align="center" color={icon ? 'text' : 'textSecondary'}>
+        <AppText
+          align="center"
+          maxFontSizeMultiplier={1.5}
+          color={icon ? 'text' : 'textSecondary'}
+        >
           {message}
         </AppText>
       </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { Point } from '../../../shared/api/types';
 import { Card } from '../../../shared/components/Card';
+import { IconNote } from '../../../shared/components/IconNote';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
 import type {
@@ -19,6 +20,8 @@ import { SearchResults } from '../components/SearchResults';
 import { filterSavedPlaces } from '../filterSavedPlaces';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
 
+/** The list is not virtualised, and typing finds the rest. */
+const MAX_SAVED_PLACE_COUNT = 12;
 /** A town's name can match every saved place, which would push predictions off the screen. */
 const MAX_SAVED_MATCH_COUNT = 3;
 
@@ -37,10 +40,12 @@ export function SearchScreen({
     params.purpose === 'saved_place' ? [] : filterSavedPlaces(places, text);
   const hasPredictions =
     search.status === 'success' && search.predictions.length > 0;
-  const savedPlaces =
+  const savedPlaces = matchingPlaces.slice(
+    0,
     hasPredictions || search.status === 'loading'
-      ? matchingPlaces.slice(0, MAX_SAVED_MATCH_COUNT)
-      : matchingPlaces;
+      ? MAX_SAVED_MATCH_COUNT
+      : MAX_SAVED_PLACE_COUNT,
+  );
   const isChoosingOrigin =
     params.purpose === 'origin' || params.purpose === 'practice_origin';
   const driverPoint = position?.source === 'live' ? position.point : undefined;
@@ -115,6 +120,9 @@ export function SearchScreen({
           driverPoint={driverPoint}
           onSelect={selectPlace}
         />
+      )}
+      {text === '' && matchingPlaces.length > savedPlaces.length && (
+        <IconNote icon="magnify" text={t('search.moreSavedPlaces')} />
       )}
       <SearchResults
         search={search}

@@ -7,12 +7,23 @@ import { SettingsCard } from './SettingsCard';
 
 const LICENCE_TYPES = ['full', 'provisional'] as const;
 
+/** The licence is first, so that a learner cannot finish onboarding without seeing it. */
 export function RouteSettings() {
   const { t } = useTranslation();
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
   return (
     <SettingsCard>
+      <SegmentedControl
+        label={t('settings.licence.label')}
+        description={t(`settings.licence.${profile.licence_type}.detail`)}
+        options={LICENCE_TYPES.map(value => ({
+          value,
+          label: t(`settings.licence.${value}.label`),
+        }))}
+        value={profile.licence_type}
+        onValueChange={value => updateProfile({ licence_type: value })}
+      />
       <ToggleRow
         label={t('settings.routes.avoidMotorways')}
         description={t('settings.routes.avoidMotorwaysDetail')}
@@ -24,16 +35,6 @@ export function RouteSettings() {
         description={t('settings.routes.avoidTrafficDetail')}
         value={profile.avoid_traffic}
         onValueChange={value => updateProfile({ avoid_traffic: value })}
-      />
-      <SegmentedControl
-        label={t('settings.licence.label')}
-        description={t(`settings.licence.${profile.licence_type}.detail`)}
-        options={LICENCE_TYPES.map(value => ({
-          value,
-          label: t(`settings.licence.${value}.label`),
-        }))}
-        value={profile.licence_type}
-        onValueChange={value => updateProfile({ licence_type: value })}
       />
     </SettingsCard>
   );
