@@ -13,6 +13,7 @@ from osmium.osm import Node, Relation, Way
 from app.road_data import tags as osm_tags
 from app.road_data.codes import NO_TEXT
 from app.road_data.errors import RoadDataImportError
+from app.road_data.truncation import is_truncated
 
 # Stands in for a missing `population` tag when settlements are ranked.
 DEFAULT_POPULATIONS = {"city": 100_000, "town": 10_000, "village": 1_000, "hamlet": 100}
@@ -70,6 +71,7 @@ def read_extracts(extract_paths: Sequence[Path]) -> OsmRoads:
     # Neighbouring extracts both hold the ways that cross their border.
     seen_way_hashes: set[int] = set()
     for extract_path in extract_paths:
+        restriction_count = len(roads.restrictions)
         try:
             way_count = _read_extract(extract_path, roads, seen_way_hashes)
         except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
@@ -79,6 +81,12 @@ def read_extracts(extract_paths: Sequence[Path]) -> OsmRoads:
         if way_count == 0:
             raise RoadDataImportError(
                 f"{extract_path} contains no drivable road. It may be truncated or unsorted."
+            )
+        # Only a file that gave no turn restriction can have lost all of its relations.
+        if len(roads.restrictions) == restriction_count and is_truncated(extract_path):
+            raise RoadDataImportError(
+                f"{extract_path} is truncated: it has no relations, and has untagged nodes or "
+                "ways that belong to nothing."
             )
     return roads
 
