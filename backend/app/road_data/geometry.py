@@ -5,6 +5,7 @@ import math
 import numpy as np
 from numpy.typing import NDArray
 
+type Coordinate = tuple[float, float]
 type FloatArray = NDArray[np.float64]
 type IndexArray = NDArray[np.integer]
 type BoolArray = NDArray[np.bool_]
@@ -29,6 +30,12 @@ def compute_bearings_deg(starts: FloatArray, ends: FloatArray) -> FloatArray:
     return np.degrees(np.arctan2(east_m, north_m)) % 360
 
 
+def compute_bearing_deg(start: Coordinate, end: Coordinate) -> float:
+    """`compute_bearings_deg` for one pair, where NumPy's overhead would be most of the cost."""
+    east_deg = (end[1] - start[1]) * math.cos(math.radians(start[0]))
+    return math.degrees(math.atan2(east_deg, end[0] - start[0])) % 360
+
+
 def normalize_angle_deg[T: (float, FloatArray)](angle_deg: T) -> T:
     """Wrap to [-180, 180). For a change of bearing, negative is left."""
     return (angle_deg + 180) % 360 - 180
@@ -49,6 +56,17 @@ def interpolate_coordinates(
     result[:, 0] = np.interp(targets_m, distances_m, coordinates[:, 0])
     result[:, 1] = np.interp(targets_m, distances_m, coordinates[:, 1])
     return result
+
+
+def interpolate_coordinate(
+    coordinates: FloatArray, distances_m: FloatArray, target_m: float
+) -> Coordinate:
+    """`interpolate_coordinates` for one target."""
+    index = min(max(int(distances_m.searchsorted(target_m)), 1), len(distances_m) - 1)
+    start_m, end_m = distances_m.item(index - 1), distances_m.item(index)
+    fraction = min(max((target_m - start_m) / (end_m - start_m), 0), 1) if end_m > start_m else 0
+    (lat, lng), (end_lat, end_lng) = coordinates[index - 1 : index + 1].tolist()
+    return lat + (end_lat - lat) * fraction, lng + (end_lng - lng) * fraction
 
 
 def expand_counts(counts: IndexArray) -> tuple[IndexArray, IndexArray]:

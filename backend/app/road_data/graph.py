@@ -18,7 +18,7 @@ from app.road_data.geometry import (
     FloatArray,
     IndexArray,
     expand_counts,
-    interpolate_coordinates,
+    interpolate_coordinate,
 )
 
 
@@ -116,7 +116,8 @@ class TextTable:
     def get_text(self, text_id: int) -> str | None:
         if text_id == NO_TEXT:
             return None
-        return self.utf8_bytes[self.offsets[text_id] : self.offsets[text_id + 1]].tobytes().decode()
+        start, end = self.offsets.item(text_id), self.offsets.item(text_id + 1)
+        return self.utf8_bytes[start:end].tobytes().decode()
 
 
 @dataclass(frozen=True)
@@ -167,7 +168,7 @@ class RoadGraph:
     def get_turn_indexes(self, path_segments: IndexArray) -> IndexArray:
         """Return the turn between each pair of consecutive segments, which must share a node."""
         sources, targets = path_segments[:-1], path_segments[1:]
-        first_targets = self.nodes.segment_offsets[self.segments.to_node[sources]]
+        first_targets = self.nodes.segment_offsets.take(self.segments.to_node[sources])
         return self.turns.offsets[sources] + targets - first_targets
 
     def list_legal_turns(self, segment: int) -> list[int]:
@@ -190,11 +191,7 @@ class RoadGraph:
         return coordinates[::-1], distances_m[-1] - distances_m[::-1]
 
     def get_coordinate_at(self, segment: int, offset_m: float) -> FloatArray:
-        coordinates, distances_m = self.get_segment_geometry(segment)
-        coordinate: FloatArray = interpolate_coordinates(
-            coordinates, distances_m, np.array([offset_m])
-        )[0]
-        return coordinate
+        return np.array(interpolate_coordinate(*self.get_segment_geometry(segment), offset_m))
 
     def list_path_points(self, path_segments: IndexArray) -> tuple[IndexArray, IndexArray]:
         """Return every segment's points in driving order, and the position of each one's segment.

@@ -58,8 +58,9 @@ def find_road_positions(
     edges = graph.edges
     points = _find_nearby_pieces(graph.grid, lat, lng, radius_m)
     scale = np.array([METERS_PER_DEGREE, METERS_PER_DEGREE * math.cos(math.radians(lat))])
-    starts_m = (edges.coordinates[points] - (lat, lng)) * scale
-    vectors_m = (edges.coordinates[points + 1] - (lat, lng)) * scale - starts_m
+    starts = edges.coordinates.take(points, axis=0)
+    starts_m = (starts - (lat, lng)) * scale
+    vectors_m = (edges.coordinates.take(points + 1, axis=0) - starts) * scale
     fractions, distances_m = project_origin(starts_m, vectors_m)
     order = distances_m.argsort(kind="stable")
     order = order[: distances_m[order].searchsorted(radius_m, side="right")]
@@ -110,4 +111,4 @@ def _find_nearby_pieces(grid: Grid, lat: float, lng: float, radius_m: float) -> 
         for row in range(first_row, last_row + 1)
     ]
     bounds = grid.cell_keys.searchsorted(key_ranges).tolist()
-    return np.concatenate([grid.points[start:end] for start, end in bounds])
+    return np.concatenate([grid.points[start:end] for start, end in bounds], dtype=np.intp)

@@ -34,9 +34,8 @@ class RunningCosts:
     stress_s: list[float]
 
     def sum_range(self, start: int, end: int) -> tuple[float, float]:
-        return self.duration_s[end] - self.duration_s[start], self.stress_s[end] - self.stress_s[
-            start
-        ]
+        duration_s = self.duration_s[end] - self.duration_s[start]
+        return duration_s, self.stress_s[end] - self.stress_s[start]
 
 
 def limit_extra_time(

@@ -2,16 +2,12 @@
 
 from dataclasses import dataclass
 
-import numpy as np
-
 from app.road_data.codes import DirectionCode, ManeuverCode, SegmentFlag
-from app.road_data.geometry import compute_distances_m
 from app.road_data.maneuvers import classify_direction
 from app.road_data.restrictions import MAX_CROSSOVER_LENGTH_M
 from app.routing.line import Line
 from app.routing.path import RoadPath
 from app.routing.schemas import Roundabout
-from app.routing.stress_events import list_two_step_u_turns
 
 # A shorter slip road is a filter lane, which drivers think of as the turn itself.
 MAX_FILTER_LANE_LENGTH_M = 80
@@ -19,6 +15,7 @@ MAX_FILTER_LANE_LENGTH_M = 80
 MAX_JUNCTION_WIDTH_M = 12
 # Entries and exits flare to the left, so their bearings are measured between these distances.
 FLARE_SPAN_M = (15, 60)
+BEARING_SPAN_M = 20
 MIN_EXIT_ANGLE_DEG = 30
 JUNCTION_CODES = (ManeuverCode.TURN, ManeuverCode.END_OF_ROAD, ManeuverCode.FORK)
 
@@ -35,10 +32,11 @@ class Instruction:
 def list_instructions(path: RoadPath, line: Line) -> list[Instruction]:
     table = path.graph.turns
     codes, directions = table.maneuver[path.turns], table.direction[path.turns]
-    u_turns = list_two_step_u_turns(path)
-    codes[u_turns] = ManeuverCode.U_TURN
+    u_turns = path.two_step_u_turns
+    for turn in u_turns:
+        codes[turn] = ManeuverCode.U_TURN
     instructions: list[Instruction] = []
-    for turn in np.flatnonzero(codes).tolist():
+    for turn in codes.nonzero()[0].tolist():
         position = turn + 1
         if instructions and position <= instructions[-1].road_position:
             continue
@@ -61,11 +59,12 @@ def _add_roundabout(path: RoadPath, line: Line, instruction: Instruction) -> Non
     exit_position = entry
     while (
         exit_position < len(path.segments)
-        and graph.segments.flags.item(path.segments[exit_position]) & SegmentFlag.ROUNDABOUT
+        and graph.segments.flags.item(path.segments.item(exit_position)) & SegmentFlag.ROUNDABOUT
     ):
         exit_position += 1
-    exit_number = int(graph.turns.exit_count[path.turns[entry - 1 : exit_position]].sum())
-    exit_number += exit_position == len(path.segments)  # The destination is on the ring.
+    exit_number = sum(graph.turns.exit_count[path.turns[entry - 1 : exit_position]].tolist())
+    # An imported track can end on the ring. The next exit is then the one to aim for.
+    exit_number += exit_position == len(path.segments)
     angle_deg = _compute_exit_angle_deg(path, line, entry, exit_position)
     instruction.road_position = min(exit_position, len(path.segments) - 1)
     instruction.direction = (
@@ -84,18 +83,10 @@ def _compute_exit_angle_deg(path: RoadPath, line: Line, entry: int, exit_positio
     # Near an end of the line, the chord shrinks towards the ring and may extend onto it.
     before_m = min(near_m, entry_m - 1)
     after_m = min(near_m, path.distances_m[-1] - exit_m - 1)
-    entry_bearing_deg, exit_bearing_deg = line.compute_bearings_deg(
+    turn_deg = line.compute_turn_deg(
         (entry_m - far_m, entry_m - before_m), (exit_m + after_m, exit_m + far_m)
     )
-    angle_deg = round(exit_bearing_deg - entry_bearing_deg + 180) % 360
-    if 90 <= angle_deg <= 300:
-        return angle_deg
-    # A sharp left and a full circuit leave on similar bearings, but drive different arcs.
-    entry_point, exit_point = (line.coordinates[line.indexes[p]] for p in (entry, exit_position))
-    is_long_arc = exit_m - entry_m > 1.6 * compute_distances_m(entry_point, exit_point)
-    if angle_deg < 90:
-        return 360 if is_long_arc else max(angle_deg, MIN_EXIT_ANGLE_DEG)
-    return angle_deg if is_long_arc else MIN_EXIT_ANGLE_DEG
+    return min(max(round(turn_deg) + 180, MIN_EXIT_ANGLE_DEG), 360)
 
 
 def _classify_exit_direction(exit_angle_deg: int) -> DirectionCode:
@@ -120,8 +111,12 @@ def _absorb_instruction(
         return is_absorbed
     if not _is_one_junction(first, second, gap_m) or end_m - start_m > MAX_FILTER_LANE_LENGTH_M:
         return False
-    before_deg, after_deg = line.compute_bearings_deg((start_m - 20, start_m), (end_m, end_m + 20))
-    direction = classify_direction((after_deg - before_deg + 180) % 360 - 180)
+    turn_deg = line.compute_turn_deg(
+        (start_m - BEARING_SPAN_M, start_m), (end_m, end_m + BEARING_SPAN_M)
+    )
+    direction = classify_direction(turn_deg)
+    if abs(turn_deg) > 180:
+        return False  # This is a loop, not one junction.
     if first.code == ManeuverCode.SLIP_ROAD and direction == DirectionCode.STRAIGHT:
         return False
     if second.code == ManeuverCode.MOTORWAY_JOIN:

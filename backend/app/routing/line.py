@@ -1,12 +1,25 @@
 """The geometry of a path."""
 
+import math
 from dataclasses import dataclass
+from itertools import pairwise
 
 import numpy as np
 
 from app.geo import Point
-from app.road_data.geometry import FloatArray, compute_bearings_deg, interpolate_coordinates
+from app.road_data.geometry import (
+    FloatArray,
+    IndexArray,
+    compute_bearing_deg,
+    interpolate_coordinate,
+    normalize_angle_deg,
+)
 from app.routing.path import RoadPath
+
+type Span = tuple[float, float]  # Two distances along a line.
+
+MAX_UNAMBIGUOUS_TURN_DEG = 100
+MAX_CHORD_LENGTH_M = 15
 
 
 @dataclass(frozen=True)
@@ -19,33 +32,65 @@ class Line:
         lat, lng = self.coordinates[self.indexes[position]].tolist()
         return Point(lat=lat, lng=lng)
 
-    def compute_bearings_deg(self, *spans_m: tuple[float, float]) -> list[float]:
-        """Return the bearing of each chord, given as two distances along the line."""
-        ends = interpolate_coordinates(self.coordinates, self.distances_m, np.ravel(spans_m))
-        bearings_deg: list[float] = compute_bearings_deg(ends[::2], ends[1::2]).tolist()
-        return bearings_deg
+    def compute_bearing_deg(self, start_m: float, end_m: float) -> float:
+        """Return the bearing of the chord between two distances along the line."""
+        return compute_bearing_deg(
+            interpolate_coordinate(self.coordinates, self.distances_m, start_m),
+            interpolate_coordinate(self.coordinates, self.distances_m, end_m),
+        )
+
+    def compute_turn_deg(self, approach_m: Span, departure_m: Span) -> float:
+        """Return the change of bearing between two chords. Negative is left.
+
+        It is not wrapped: a loop of 200° to the right is 200, although it leaves at -160.
+        """
+        start_deg = self.compute_bearing_deg(*approach_m)
+        turn_deg = normalize_angle_deg(self.compute_bearing_deg(*departure_m) - start_deg)
+        if abs(turn_deg) <= MAX_UNAMBIGUOUS_TURN_DEG:
+            return turn_deg
+        # Following the line in short chords shows which way it went round.
+        chord_count = math.ceil((departure_m[0] - approach_m[1]) / MAX_CHORD_LENGTH_M)
+        marks_m = np.linspace(approach_m[1], departure_m[0], max(chord_count, 0) + 1).tolist()
+        chords = [approach_m, *pairwise(marks_m), departure_m]
+        bearings_deg = [self.compute_bearing_deg(*chord) for chord in chords]
+        return sum(normalize_angle_deg(end - start) for start, end in pairwise(bearings_deg))
 
 
 def trace_line(path: RoadPath) -> Line:
-    edges = path.graph.edges
-    points, positions = path.graph.list_path_points(path.segments)
-    is_new = np.ones(len(points), dtype=np.bool_)
-    is_new[1:] = positions[1:] == positions[:-1]
-    point_distances_m = edges.point_distances_m[points]
-    piece_lengths_m = np.zeros(len(points))
-    piece_lengths_m[1:] = np.abs(point_distances_m[1:] - point_distances_m[:-1])
-    coordinates = edges.coordinates[points[is_new]]
-    distances_m = piece_lengths_m[is_new].cumsum() - path.start_offset_m
+    coordinates, distances_m, node_indexes = _trace_whole_segments(path)
+    distances_m -= path.start_offset_m
 
     # Keep the points inside the path and one beyond each end, then move those two onto the ends.
-    ends_m = np.array([0, path.distances_m[-1]])
-    first = min(int(distances_m.searchsorted(0, side="right")), len(distances_m) - 1) - 1
-    last = min(max(int(distances_m.searchsorted(ends_m[1])), first + 1), len(distances_m) - 1)
-    coordinates[[first, last]] = interpolate_coordinates(coordinates, distances_m, ends_m).round(6)
-    distances_m[[first, last]] = ends_m
-    node_indexes = np.flatnonzero(~is_new) - np.arange(1, len(path.segments)) - first
+    length_m = path.distances_m[-1]
+    first = min(int(distances_m.searchsorted(0.0, side="right")), len(distances_m) - 1) - 1
+    last = min(max(int(distances_m.searchsorted(length_m)), first + 1), len(distances_m) - 1)
+    ends = [interpolate_coordinate(coordinates, distances_m, end_m) for end_m in (0.0, length_m)]
+    coordinates[first], coordinates[last] = ((round(lat, 6), round(lng, 6)) for lat, lng in ends)
+    distances_m[first], distances_m[last] = 0, length_m
+    inner_indexes = np.maximum(np.minimum(node_indexes, last) - first, 0)
     return Line(
         coordinates=coordinates[first : last + 1],
         distances_m=distances_m[first : last + 1],
-        indexes=[0, *node_indexes.clip(0, last - first).tolist(), last - first],
+        indexes=[0, *inner_indexes.tolist(), last - first],
     )
+
+
+def _trace_whole_segments(path: RoadPath) -> tuple[FloatArray, FloatArray, IndexArray]:
+    """Return the points, their distances from the first, and the index of each turn's point."""
+    table, edges = path.graph.segments, path.graph.edges
+    path_edges, is_forward = table.edge.take(path.segments), table.is_forward.take(path.segments)
+    first_points = edges.point_offsets.take(path_edges)
+    piece_counts = edges.point_offsets.take(path_edges + 1) - first_points - 1
+    end_indexes = piece_counts.cumsum()
+
+    # Pieces are numbered along the path. Point indexes rise with them, or fall on a reversed edge.
+    steps = np.where(is_forward, 1, -1).repeat(piece_counts)
+    origins = first_points + np.where(is_forward, piece_counts - end_indexes, end_indexes)
+    starts = origins.repeat(piece_counts) + steps * np.arange(len(steps))
+    ends = starts + steps
+
+    coordinates = edges.coordinates.take(np.concatenate((starts[:1], ends)), axis=0)
+    distances_m = np.zeros(len(coordinates))
+    lengths_m = np.abs(edges.point_distances_m[ends] - edges.point_distances_m[starts])
+    lengths_m.cumsum(out=distances_m[1:])
+    return coordinates, distances_m, end_indexes[:-1]

@@ -27,11 +27,18 @@ class RoadPath:
         return self.graph.get_turn_indexes(self.segments)
 
     @cached_property
+    def two_step_u_turns(self) -> list[int]:
+        """The first turn of each U-turn through a central reservation."""
+        is_first_turn = self.graph.turns.u_turn_segment[self.turns[:-1]] == self.segments[2:]
+        turns: list[int] = is_first_turn.nonzero()[0].tolist()
+        return turns
+
+    @cached_property
     def lengths_m(self) -> FloatArray:
         """The distance driven on each segment."""
         lengths_m = self.graph.segments.length_m[self.segments]
-        lengths_m[-1] = min(self.end_offset_m, lengths_m[-1])
-        lengths_m[0] = max(lengths_m[0] - self.start_offset_m, 0)
+        lengths_m[-1] = min(self.end_offset_m, lengths_m.item(-1))
+        lengths_m[0] = max(lengths_m.item(0) - self.start_offset_m, 0)
         return lengths_m
 
     @cached_property

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from app.road_data.codes import NO_SEGMENT
-from app.road_data.geometry import IndexArray, compute_bearings_deg
+from app.road_data.geometry import IndexArray, compute_bearing_deg
 from app.road_data.graph import RoadGraph
 from app.road_data.osrm_engine import Waypoint
 from app.road_data.spatial_index import RoadPosition
@@ -71,6 +71,8 @@ def _find_direct_path(
     graph: RoadGraph, origin: RoadPosition, destination: RoadPosition, is_directed: bool
 ) -> RoadPath | None:
     """Return the path within one edge, if the destination is ahead on the origin's own edge."""
+    if graph.segments.edge.item(origin.segment) != graph.segments.edge.item(destination.segment):
+        return None
     reverse_segment = NO_SEGMENT if is_directed else graph.get_reverse_segment(origin.segment)
     for segment in (origin.segment, reverse_segment):
         if segment == NO_SEGMENT:
@@ -90,16 +92,16 @@ def _create_waypoint(graph: RoadGraph, position: RoadPosition, is_directed: bool
     start_m, end_m = distances_m[index - 1 : index + 1].tolist()
     margin = min(WAYPOINT_MARGIN_M / (end_m - start_m), 0.5)
     fraction = min(max((position.offset_m - start_m) / (end_m - start_m), margin), 1 - margin)
-    piece = coordinates[index - 1 : index + 1]
-    lat, lng = (start + (end - start) * fraction for start, end in piece.T.tolist())
-    return Waypoint(lat, lng, float(compute_bearings_deg(*piece)) if is_directed else None)
+    start, end = coordinates[index - 1 : index + 1].tolist()
+    lat, lng = start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction
+    return Waypoint(lat, lng, compute_bearing_deg(start, end) if is_directed else None)
 
 
 def _is_connected(graph: RoadGraph, segments: IndexArray) -> bool:
-    if len(segments) == 0 or segments.min() == NO_SEGMENT:
+    if len(segments) == 0 or NO_SEGMENT in segments.tolist():
         return False
     table = graph.segments
-    return bool((table.to_node[segments[:-1]] == table.from_node[segments[1:]]).all())
+    return not np.count_nonzero(table.to_node[segments[:-1]] != table.from_node[segments[1:]])
 
 
 def _trim_ends(path: RoadPath, is_directed: bool) -> RoadPath:

@@ -14,11 +14,14 @@ CHUNK_SHIFTS = np.arange(0, 30, 5)  # Six chunks hold any difference of longitud
 def encode_polyline(coordinates: FloatArray) -> str:
     values = np.rint(coordinates * SCALE).astype(np.int32).ravel()
     values[2:] -= values[:-2].copy()
-    remainders = ((values << 1) ^ (values >> 31))[:, None] >> CHUNK_SHIFTS
-    chunks = (remainders & CHUNK_MASK) + (remainders > CHUNK_MASK) * CONTINUATION_BIT
+    values = (values << 1) ^ (values >> 31)
+    # Row `i` holds chunk `i` of every value, because NumPy is quickest along long rows.
+    remainders = values >> CHUNK_SHIFTS[:, None].astype(np.int32)
+    chunks = (remainders & CHUNK_MASK).astype(np.uint8) + CHARACTER_OFFSET
     is_used = remainders > 0
-    is_used[:, 0] = True
-    return (chunks[is_used] + CHARACTER_OFFSET).astype(np.uint8).tobytes().decode()
+    chunks[:-1] += is_used[1:] * np.uint8(CONTINUATION_BIT)
+    is_used[0] = True
+    return chunks.T[is_used.T].tobytes().decode()
 
 
 def decode_polyline(polyline: str) -> FloatArray:

@@ -4,8 +4,6 @@ from collections.abc import Iterator
 from datetime import datetime, timedelta
 from itertools import pairwise
 
-import numpy as np
-
 from app.geo import Point
 from app.road_data.geometry import BoolArray, IndexArray
 from app.routing.line import Line, trace_line
@@ -48,7 +46,7 @@ def build_route(
             MotorwaySegment(start_idx=start_idx, end_idx=end_idx)
             for start_idx, end_idx, _ in _iterate_runs(path.is_motorway, line)
         ],
-        motorway_m=round(path.lengths_m[path.is_motorway].sum()),
+        motorway_m=round(float(path.lengths_m.dot(path.is_motorway))),
         junction_count=maneuver_count - roundabout_count,
         roundabout_count=roundabout_count,
         speed_limits=[
@@ -70,7 +68,7 @@ def build_route(
 
 def _iterate_runs(values: IndexArray | BoolArray, line: Line) -> Iterator[tuple[int, int, int]]:
     """Yield the polyline range and value of each run of equal, non-zero per-segment values."""
-    changes = np.flatnonzero(values[1:] != values[:-1]) + 1
+    changes = (values[1:] != values[:-1]).nonzero()[0] + 1
     for start, end in pairwise([0, *changes.tolist(), len(values)]):
         if values.item(start) and line.indexes[start] < line.indexes[end]:
             yield line.indexes[start], line.indexes[end], values.item(start)

@@ -10,6 +10,7 @@ from app.road_data.graph import RoadGraph
 from app.road_data.spatial_index import RoadPosition
 from app.road_data.store import RoadData
 from app.road_data.weights import Dataset
+from app.routing.arrival import move_off_roundabout
 from app.routing.detours import limit_extra_time
 from app.routing.errors import NoRouteError, NoRouteWithoutMotorwaysError
 from app.routing.licence import may_use_motorways
@@ -53,7 +54,9 @@ def plan_path(
 
 
 def _find_fastest_path(search: PathSearch, request: RouteRequest) -> tuple[Ends, RoadPath]:
-    for ends in _iterate_ends(search.road_data.graph, request, not search.excludes_motorways):
+    graph = search.road_data.graph
+    for origin, destination in _iterate_ends(graph, request, not search.excludes_motorways):
+        ends = origin, move_off_roundabout(graph, destination)
         if path := _find_path(search, request, ends):
             return ends, path
         unrestricted_search = replace(search, excludes_motorways=False)

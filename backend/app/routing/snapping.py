@@ -9,7 +9,7 @@ from app.routing.errors import OutsideCoverageError
 
 COVERAGE_RADIUS_M = 500
 # Most points are beside a road, and a small search is much quicker.
-SEARCH_RADII_M = (40, 150, COVERAGE_RADIUS_M)
+SEARCH_RADII_M = (15, 50, 150, COVERAGE_RADIUS_M)
 # Each is added to the distance, so a street slightly further away wins.
 SERVICE_ROAD_PENALTY_M = 8
 PRIVATE_ROAD_PENALTY_M = 15

@@ -20,8 +20,10 @@ MANEUVER_TYPES = {
 CONNECTOR_FLAGS = SegmentFlag.LINK | SegmentFlag.ROUNDABOUT
 # An unnamed piece of road this short belongs to the junction, so the road beyond it is named.
 MAX_UNNAMED_LENGTH_M = 60
-# A destination nearer to the centre line than this is on neither side.
+# A destination nearer to the centre line than this, or nearly ahead or behind, is on neither side.
 MIN_SIDE_DISTANCE_M = 4
+MIN_SIDE_ANGLE_DEG = 30
+MIN_MINI_ROUNDABOUT_ARM_COUNT = 3
 
 
 def build_steps(
@@ -103,6 +105,10 @@ def _split_destinations(destinations: str) -> list[str]:
 def _count_arms(path: RoadPath, instruction: Instruction, node: int) -> int:
     """Count a node's arms or, at a roundabout, the exits all the way round the ring."""
     graph = path.graph
+    if instruction.code == ManeuverCode.MINI_ROUNDABOUT:
+        # An arm that divides round a traffic island is two roads in the graph, but one exit.
+        offsets = graph.nodes.segment_offsets
+        return max(offsets.item(node + 1) - offsets.item(node), MIN_MINI_ROUNDABOUT_ARM_COUNT)
     first_segment = segment = path.segments.item(instruction.position)
     if not graph.segments.flags.item(segment) & SegmentFlag.ROUNDABOUT:
         return int(graph.nodes.arm_count.item(node))
@@ -123,11 +129,11 @@ def _get_destination_side(line: Line, destination: Point | None) -> TurnDirectio
     if destination is None:
         return TurnDirection.STRAIGHT
     end, target = line.coordinates[-1], np.array([destination.lat, destination.lng])
-    end_m = line.distances_m[-1]
+    end_m = line.distances_m.item(-1)
     if end_m < 1 or compute_distances_m(end, target) < MIN_SIDE_DISTANCE_M:
         return TurnDirection.STRAIGHT
-    [travel_bearing_deg] = line.compute_bearings_deg((end_m - 10, end_m))
+    travel_bearing_deg = line.compute_bearing_deg(end_m - 10, end_m)
     angle_deg = normalize_angle_deg(float(compute_bearings_deg(end, target)) - travel_bearing_deg)
-    if abs(angle_deg) < 30:
+    if not MIN_SIDE_ANGLE_DEG <= abs(angle_deg) <= 180 - MIN_SIDE_ANGLE_DEG:
         return TurnDirection.STRAIGHT
     return TurnDirection.RIGHT if angle_deg > 0 else TurnDirection.LEFT

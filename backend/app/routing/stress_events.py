@@ -4,9 +4,8 @@ The graph classifies single turns. A junction on a dual carriageway is several n
 are combined here into one event.
 """
 
+from functools import cache
 from typing import NamedTuple
-
-import numpy as np
 
 from app.road_data.codes import StressFlag
 from app.road_data.junctions import MIN_TURN_ANGLE_DEG
@@ -28,22 +27,18 @@ class PathStressEvent(NamedTuple):
 
 def list_stress_events(path: RoadPath) -> list[PathStressEvent]:
     flags = path.graph.turns.stress_flags[path.turns]
-    for turn in list_two_step_u_turns(path):
+    for turn in path.two_step_u_turns:
         flags[turn] |= int(StressFlag.U_TURN)
     events: list[PathStressEvent] = []
-    for turn in np.flatnonzero(flags).tolist():
-        turn_flags = flags.item(turn)
-        for flag in StressFlag:
-            if turn_flags & flag:
-                _add_event(path, events, PathStressEvent(turn + 1, _refine_flag(path, turn, flag)))
+    for turn in flags.nonzero()[0].tolist():
+        for flag in _split_flags(flags.item(turn)):
+            _add_event(path, events, PathStressEvent(turn + 1, _refine_flag(path, turn, flag)))
     return events
 
 
-def list_two_step_u_turns(path: RoadPath) -> list[int]:
-    """Return the first turn of each U-turn through a central reservation."""
-    is_first_turn = path.graph.turns.u_turn_segment[path.turns[:-1]] == path.segments[2:]
-    turns: list[int] = np.flatnonzero(is_first_turn).tolist()
-    return turns
+@cache
+def _split_flags(flags: int) -> tuple[StressFlag, ...]:
+    return tuple(flag for flag in StressFlag if flags & flag)
 
 
 def _refine_flag(path: RoadPath, turn: int, flag: StressFlag) -> StressFlag:

@@ -99,6 +99,16 @@ def test_equal_branches_are_a_fork(import_network):
     assert list_maneuvers(route) == ["fork slight_left"]
 
 
+def test_loop_to_the_right_is_never_announced_as_a_left_turn(import_network):
+    network = Network().add_way("primary", (-300, 0), (0, 0), (300, 50))
+    network.add_way("primary", (0, 0), (20, -10), (40, -300))
+    network.add_way("primary", (20, -10), (10, -11), (-10, -4), (-200, 150))
+
+    route = plan_trip(import_network(network), (-200, 0), (-105, 73))
+
+    assert ["right" in maneuver for maneuver in list_maneuvers(route)] == [True, True]
+
+
 def test_traffic_island_beside_a_side_road_is_silent(import_network):
     network = Network()
     network.add_way("secondary", (0, -300), (0, 0), name="High Street")

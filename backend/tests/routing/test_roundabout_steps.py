@@ -63,10 +63,40 @@ def test_full_circuit_is_the_last_exit(roundabout):
     assert (step.roundabout.exit_number, step.direction) == (4, "u_turn")
 
 
+def test_exit_that_bends_back_from_a_large_roundabout_is_on_the_right(import_network):
+    network = Network()
+    network.add_roundabout((0, 0), 60, {"highway": "secondary"})
+    network.add_way("secondary", (0, -400), (0, 0))
+    network.add_way("secondary", (0, 0), (0, 70), (300, -200))
+
+    step = plan_trip(import_network(network), SOUTH, (270, -173)).steps[1]
+
+    assert (step.direction, step.roundabout.exit_angle_deg) == ("right", 312)
+
+
 def test_route_that_starts_on_the_ring_announces_its_exit(roundabout):
     route = plan_trip(roundabout, (-14, 14), EAST, heading_deg=45, speed_mps=0)
 
     assert list_maneuvers(route) == ["turn left"]
+
+
+@pytest.mark.parametrize("destination", [(-14, 14), (0, 21)], ids=["on_ring", "at_its_edge"])
+def test_trip_to_a_roundabout_ends_clear_of_it_on_the_announced_exit(roundabout, destination):
+    route = plan_trip(roundabout, SOUTH, destination)
+
+    end, expected = route.steps[-1].location, get_point((0, 45))
+    assert (end.lat, end.lng) == pytest.approx((expected.lat, expected.lng), abs=2e-6)
+    assert (route.steps[1].roundabout.exit_number, route.steps[1].direction) == (2, "straight")
+
+
+def test_destination_left_behind_on_the_ring_has_no_side(roundabout):
+    assert plan_trip(roundabout, SOUTH, (-9, 18)).steps[-1].direction == "straight"
+
+
+def test_trip_to_a_roundabout_does_not_end_on_a_private_exit(import_network):
+    road_data = import_network(create_roundabout(west_highway="service", access="private"))
+
+    assert plan_trip(road_data, SOUTH, (-14, -14)).steps[-1].road_name == "North"
 
 
 def test_shop_entrance_counts_as_an_exit(import_network):
@@ -96,6 +126,16 @@ def test_mini_roundabout_has_an_exit_number_and_angle(mini_roundabout):
     details = plan_trip(mini_roundabout, SOUTH, EAST).steps[1].roundabout
 
     assert (details.exit_number, details.exit_angle_deg) == (3, 270)
+
+
+def test_mini_roundabout_counts_an_arm_with_a_traffic_island_once(import_network):
+    network = Network().add_way("tertiary", (-400, 0), (0, 0), (400, 0))
+    network.add_way("tertiary", (0, -400), (0, -30))
+    network.add_way("tertiary", (0, -30), (-4, -15), (0, 0), oneway="yes")
+    network.add_way("tertiary", (0, 0), (4, -15), (0, -30), oneway="yes")
+    network.add_node((0, 0), MINI_ROUNDABOUT)
+
+    assert plan_trip(import_network(network), WEST, EAST).steps[1].arm_count == 3
 
 
 def test_two_mini_roundabouts_30_m_apart_are_two_steps(import_network):
