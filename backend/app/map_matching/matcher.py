@@ -16,12 +16,13 @@ from app.road_data.spatial_index import RoadPosition, find_road_positions
 from app.routing.path import RoadPath
 
 MAX_UNMATCHED_M = 1_500
-MIN_SPARSE_GAP_M = 200
 MAX_CANDIDATE_COUNT = 16
 MAX_SKIPPED_STATE_COUNT = 12
 # An outlier is skipped at this cost plus a multiple of its gap, if reaching it would cost more.
 SKIP_COST_M = 150
-SKIP_GAP_FACTOR = 4
+# A few fixes in a row can drift onto another road, but a sparse point was put there on purpose.
+DENSE_SKIP_GAP_FACTOR = 2
+SPARSE_SKIP_GAP_FACTOR = 4
 # A shorter first or last piece is an end of the line that lies on a junction.
 MIN_END_LENGTH_M = 1.0
 
@@ -56,14 +57,14 @@ def match_line(graph: RoadGraph, coordinates: FloatArray, accuracy: LineAccuracy
 def _find_candidates(
     graph: RoadGraph, observation: Observation, accuracy: LineAccuracy
 ) -> list[RoadPosition]:
-    is_sparse = observation.gap_m >= MIN_SPARSE_GAP_M
-    radius_m = accuracy.sparse_radius_m if is_sparse else accuracy.radius_m
+    radius_m = accuracy.sparse_radius_m if observation.is_sparse else accuracy.radius_m
     positions = find_road_positions(graph, observation.lat, observation.lng, radius_m)
     return positions[:MAX_CANDIDATE_COUNT]
 
 
 def _compute_skip_cost_m(observation: Observation) -> float:
-    return SKIP_COST_M + SKIP_GAP_FACTOR * observation.gap_m
+    factor = SPARSE_SKIP_GAP_FACTOR if observation.is_sparse else DENSE_SKIP_GAP_FACTOR
+    return SKIP_COST_M + factor * observation.gap_m
 
 
 def _skip_observation(

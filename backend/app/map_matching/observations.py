@@ -10,6 +10,7 @@ from app.road_data.geometry import FloatArray, compute_distances_m, convert_to_c
 MAX_LINE_LENGTH_M = 500_000
 # A longer line is thinned further, so that the work stays bounded.
 MAX_OBSERVATION_COUNT = 3_000
+MIN_SPARSE_GAP_M = 200
 MIN_DENSE_POINT_COUNT = 20
 MIN_SPIKE_LENGTH_M = 100
 # An end has one neighbour, so only a much larger jump marks it as an error.
@@ -37,6 +38,10 @@ class Observation(NamedTuple):
     lat: float
     lng: float
     gap_m: float  # From the observation before; for the first, to the second.
+
+    @property
+    def is_sparse(self) -> bool:
+        return self.gap_m >= MIN_SPARSE_GAP_M
 
 
 def list_observations(coordinates: FloatArray, accuracy: LineAccuracy) -> list[Observation]:

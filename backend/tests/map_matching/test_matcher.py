@@ -67,6 +67,13 @@ def test_drift_while_stopped_at_a_side_road_adds_no_detour(grid):
     assert list_path_names(match_positions(grid, positions)) == ["South Road"]
 
 
+def test_fixes_that_drift_along_a_side_road_add_no_detour(grid):
+    drift = [(465, -35), (490, -70), (520, -100), (565, -90), (600, -60), (630, -30)]
+    positions = [*sample_line((0, 0), (440, 0)), *drift, *sample_line((670, 0), (2000, 0))]
+
+    assert list_path_names(match_positions(grid, positions)) == ["South Road"]
+
+
 def test_drive_into_a_dead_end_and_back_is_kept(grid):
     positions = sample_line((100, 0), (500, 0), (500, -200), (500, 0), (900, 0))
 
