@@ -16,6 +16,7 @@ DEFAULT_MAX_BODY_BYTES = 64 * 1024
 MAX_BODY_BYTES_BY_PATH = {
     # These carry an encoded polyline.
     "/drives": MEBIBYTE,
+    "/route/practice": MEBIBYTE,
     "/route/practice/repeat": MEBIBYTE,
     "/route/rejoin": MEBIBYTE,
     "/route/import": 5 * MEBIBYTE + MULTIPART_OVERHEAD_BYTES,

@@ -69,6 +69,29 @@ test('sends a new seed for each different loop', async () => {
   expect(buildRequests[0]?.seed).not.toBe(buildRequests[1]?.seed);
 });
 
+test('asks for a loop that differs from the one shown', async () => {
+  const { buildRequests } = await renderRepeatPreview();
+
+  await pressControl('Build a different one');
+  await waitForRoute();
+
+  expect(buildRequests).toMatchObject([
+    { previous_polylines: [LOOP.polyline] },
+  ]);
+});
+
+test('returns to the loop shown when the start has no other', async () => {
+  const { repeatRequests } = await renderRepeatPreview({
+    buildResult: createErrorResponse(422, 'no_different_practice_route'),
+  });
+  await pressControl('Build a different one');
+
+  await pressControl('Keep that route');
+  await waitForRoute();
+
+  expect(repeatRequests[1]).toMatchObject({ polyline: LOOP.polyline });
+});
+
 test('suggests another start when no loop is found', async () => {
   await renderRepeatPreview({
     buildResult: createErrorResponse(422, 'practice_route_not_found'),

@@ -6,6 +6,11 @@ class PracticeRouteNotFoundError(ApiError):
     code = "practice_route_not_found"
 
 
+class NoDifferentPracticeRouteError(ApiError):
+    status_code = 422
+    code = "no_different_practice_route"
+
+
 class InstructorRequiredError(ApiError):
     status_code = 403
     code = "instructor_required"

@@ -9,34 +9,51 @@ from scipy.sparse.csgraph import connected_components
 from app.geo import Point
 from app.practice.levels import ExposureLevel
 from app.practice.preferences import PREFERENCES
-from app.practice.road_rules import find_permitted_segments, find_permitted_turns
+from app.practice.road_rules import (
+    find_permitted_segments,
+    find_permitted_turns,
+    find_required_segments,
+)
 from app.practice.search_graph import SearchGraph, build_search_graph
-from app.road_data.codes import NO_SEGMENT, RoadRank, SegmentFlag
+from app.road_data.codes import NO_SEGMENT, NodeFlag, RoadRank, SegmentFlag
 from app.road_data.geometry import IndexArray
 from app.road_data.graph import RoadGraph
 from app.road_data.spatial_index import RoadPosition, find_nearby_segments, find_road_positions
-from app.routing.snapping import COVERAGE_RADIUS_M
 
 # Further out, a loop keeps to through roads, which also bounds the search in a large city.
 RESIDENTIAL_RADIUS_M = 4_000
-# The origin's own street may be one that the level excludes.
-MAX_START_DISTANCE_M = COVERAGE_RADIUS_M
 # A start this far from a junction has an unambiguous first and last road.
 START_MARGIN_M = 10
 NO_STOPPING_FLAGS = SegmentFlag.ROUNDABOUT | SegmentFlag.LINK | SegmentFlag.DUAL_CARRIAGEWAY
 
 
 @dataclass(frozen=True)
-class LoopStart:
-    """One point of one edge. A loop may leave and return in either direction."""
-
-    offset_m_by_segment: dict[int, float]
-
-    def find_vertices(self, search_graph: SearchGraph) -> IndexArray:
-        return search_graph.find_vertices(list(self.offset_m_by_segment))
+class LoopArea:
+    search_graph: SearchGraph
+    # The start is one point of one edge. A loop may leave and return in either direction.
+    start_offset_m_by_segment: dict[int, float]
 
 
-def build_loop_graph(graph: RoadGraph, level: ExposureLevel, origin: Point) -> SearchGraph:
+def find_loop_area(
+    graph: RoadGraph, level: ExposureLevel, origin: Point, max_start_distance_m: float
+) -> LoopArea | None:
+    """Return the roads within a round trip of the start, or None if they cannot meet `level`."""
+    segments = _list_permitted_segments(graph, level, origin)
+    if not _has_required_roads(graph, level, segments):
+        return None
+    turn_filter = partial(find_permitted_turns, graph, level)
+    search_graph = build_search_graph(graph, segments, turn_filter)
+    start = _find_start(search_graph, level, origin, max_start_distance_m)
+    if start is None:
+        return None
+    start_offset_m_by_segment = list_offsets_both_ways_m(graph, start)
+    segments = _list_round_trip_segments(search_graph, level, list(start_offset_m_by_segment))
+    if not _has_required_roads(graph, level, segments):
+        return None
+    return LoopArea(build_search_graph(graph, segments, turn_filter), start_offset_m_by_segment)
+
+
+def _list_permitted_segments(graph: RoadGraph, level: ExposureLevel, origin: Point) -> IndexArray:
     radius_m = PREFERENCES[level.level].search_radius_m
     segments = find_nearby_segments(graph, origin.lat, origin.lng, radius_m)
     segments = segments[find_permitted_segments(graph, level, segments)]
@@ -44,12 +61,28 @@ def build_loop_graph(graph: RoadGraph, level: ExposureLevel, origin: Point) -> S
         near_segments = find_nearby_segments(graph, origin.lat, origin.lng, RESIDENTIAL_RADIUS_M)
         is_through_road = graph.segments.rank[segments] > RoadRank.RESIDENTIAL
         segments = segments[is_through_road | np.isin(segments, near_segments)]
-    return build_search_graph(graph, segments, partial(find_permitted_turns, graph, level))
+    return segments
 
 
-def find_loop_start(
-    search_graph: SearchGraph, level: ExposureLevel, origin: Point
-) -> LoopStart | None:
+def _has_required_roads(graph: RoadGraph, level: ExposureLevel, segments: IndexArray) -> bool:
+    table = graph.segments
+    required_segments = segments[find_required_segments(graph, level, segments)]
+    # A two-way road is two segments, and it counts once.
+    _, indexes = np.unique(table.edge[required_segments], return_index=True)
+    required_m = table.length_m[required_segments[indexes]].sum()
+    has_roundabout = np.any(table.flags[segments] & SegmentFlag.ROUNDABOUT) or np.any(
+        graph.nodes.flags[table.to_node[segments]] & NodeFlag.MINI_ROUNDABOUT
+    )
+    return bool(
+        len(segments) > 0
+        and required_m >= level.required_road_m
+        and (has_roundabout or level.min_roundabouts == 0)
+    )
+
+
+def _find_start(
+    search_graph: SearchGraph, level: ExposureLevel, origin: Point, max_distance_m: float
+) -> RoadPosition | None:
     """Return the nearest point from which enough road for a loop can be reached and left."""
     graph, segments = search_graph.graph, search_graph.vertex_segments
     if len(search_graph.arc_turns) == 0:
@@ -66,33 +99,32 @@ def find_loop_start(
     usable_edges = np.intersect1d(
         graph.segments.edge[segments[can_depart]], graph.segments.edge[segments[can_arrive]]
     )
-    for position in find_road_positions(graph, origin.lat, origin.lng, MAX_START_DISTANCE_M):
+    for position in find_road_positions(graph, origin.lat, origin.lng, max_distance_m):
         is_usable = graph.segments.edge[position.segment] in usable_edges
         if is_usable and not graph.segments.flags[position.segment] & NO_STOPPING_FLAGS:
-            return _create_start(graph, position)
+            return _move_from_junctions(graph, position)
     return None
 
 
-def trim_loop_graph(
-    search_graph: SearchGraph, level: ExposureLevel, start: LoopStart
-) -> SearchGraph:
-    """Drop the segments that no round trip from `start` passes within the level's duration."""
-    graph, roots = search_graph.graph, start.find_vertices(search_graph)
+def _list_round_trip_segments(
+    search_graph: SearchGraph, level: ExposureLevel, start_segments: list[int]
+) -> IndexArray:
+    """Return the segments that some round trip passes within the level's duration."""
+    graph, roots = search_graph.graph, search_graph.find_vertices(start_segments)
     durations_s = graph.segments.duration_s[search_graph.arc_segments]
     durations_s += graph.turns.duration_s[search_graph.arc_turns]
     round_trips_s = (
         search_graph.search_from(roots, durations_s).costs
         + search_graph.search_to(roots, durations_s).costs
     )
-    segments = np.unique(search_graph.vertex_segments[round_trips_s <= level.max_duration_s])
-    return build_search_graph(graph, segments, partial(find_permitted_turns, graph, level))
+    return np.unique(search_graph.vertex_segments[round_trips_s <= level.max_duration_s])
 
 
-def _create_start(graph: RoadGraph, position: RoadPosition) -> LoopStart:
+def _move_from_junctions(graph: RoadGraph, position: RoadPosition) -> RoadPosition:
     length_m = graph.segments.length_m.item(position.segment)
     margin_m = min(START_MARGIN_M, length_m / 2)
     offset_m = min(max(position.offset_m, margin_m), length_m - margin_m)
-    return LoopStart(list_offsets_both_ways_m(graph, position._replace(offset_m=offset_m)))
+    return position._replace(offset_m=offset_m)
 
 
 def list_offsets_both_ways_m(graph: RoadGraph, position: RoadPosition) -> dict[int, float]:

@@ -4,28 +4,29 @@ A loop has three legs: from the start to an anchor, from there to a via vertex, 
 anchor, a shortest-path tree out of it and one into the start give a loop through every vertex.
 """
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 import numpy as np
 
 from app.geo import Point
-from app.practice.availability import has_required_roads
 from app.practice.levels import ExposureLevel
-from app.practice.loop_area import LoopStart, build_loop_graph, find_loop_start, trim_loop_graph
+from app.practice.loop_area import find_loop_area
 from app.practice.loop_features import Feature, compute_arc_features, compute_shortfalls
 from app.practice.loop_scoring import compute_layout_cost, estimate_costs
-from app.practice.loop_selection import MAX_CHOICE_COUNT, MIN_CHOICE_COUNT, Candidate, select_loops
+from app.practice.loop_selection import Candidate, select_loop
 from app.practice.preferences import compute_road_multipliers
 from app.practice.search_graph import NO_ARC, SearchGraph, Tree
 from app.road_data.geometry import FloatArray, IndexArray
 from app.road_data.graph import RoadGraph
 from app.routing.path import RoadPath
+from app.routing.snapping import COVERAGE_RADIUS_M
 
 TRY_COUNT = 5
-# Once a loop is found, the search for alternatives to it ends with this try.
-MAX_VARIETY_TRY_COUNT = 2
+# The origin's own street may be one that the level excludes.
+MAX_START_DISTANCE_M = COVERAGE_RADIUS_M
 # An anchor's work grows with the graph, so a large graph gets fewer of them.
-MAX_VERTICES_PER_ATTEMPT = 70_000
+MAX_VERTICES_PER_TRY = 70_000
 MIN_ANCHOR_COUNT = 3
 MAX_ANCHOR_COUNT = 12
 CANDIDATES_PER_ANCHOR = 5
@@ -42,45 +43,46 @@ ROAD_WEIGHT_NOISE = 0.2
 LOOP_COST_NOISE = 0.1
 
 
-def find_loop(graph: RoadGraph, level: ExposureLevel, origin: Point, seed: int) -> RoadPath | None:
-    """Return a loop that `list_violations` accepts. The same `seed` gives the same loop.
+def find_loop(
+    graph: RoadGraph,
+    level: ExposureLevel,
+    origin: Point,
+    seed: int,
+    previous_lines: Sequence[FloatArray] = (),
+) -> RoadPath | None:
+    """Return a loop that `list_violations` accepts. The same arguments give the same loop.
 
-    Consecutive seeds share a search and take its best loops in turn, so they differ if they can.
+    It differs from the last of `previous_lines` and, where the streets allow, from all of them.
     """
-    search_seed, choice = divmod(seed, MAX_CHOICE_COUNT)
-    search_graph = build_loop_graph(graph, level, origin)
-    start = find_loop_start(search_graph, level, origin)
-    if start is None:
+    area = find_loop_area(graph, level, origin, MAX_START_DISTANCE_M)
+    if area is None:
         return None
-    search_graph = trim_loop_graph(search_graph, level, start)
-    if not has_required_roads(graph, level, np.unique(search_graph.vertex_segments)):
-        return None
+    search_graph = area.search_graph
     search = LoopSearch(
         search_graph,
         level,
-        start,
-        start_vertices=start.find_vertices(search_graph),
+        area.start_offset_m_by_segment,
+        start_vertices=search_graph.find_vertices(list(area.start_offset_m_by_segment)),
         arc_features=compute_arc_features(search_graph, level, origin),
         anchor_reuse_costs=np.zeros(len(search_graph.vertex_segments)),
-        generator=np.random.default_rng(search_seed),
+        generator=np.random.default_rng(seed),
     )
-    candidates: list[Candidate] = []
-    loops: list[RoadPath] = []
-    for try_number in range(1, TRY_COUNT + 1):
-        candidates += search.list_candidates()
-        loops = select_loops(candidates, level)
-        if len(loops) >= MIN_CHOICE_COUNT or (loops and try_number >= MAX_VARIETY_TRY_COUNT):
-            break
-        if not loops:
-            candidates.clear()
-    return loops[choice % len(loops)] if loops else None
+    all_candidates: list[Candidate] = []
+    for _ in range(TRY_COUNT):
+        candidates = search.list_candidates()
+        if loop := select_loop(candidates, level, previous_lines):
+            return loop
+        all_candidates += candidates
+    if len(previous_lines) > 1:
+        return select_loop(all_candidates, level, previous_lines[-1:])
+    return None
 
 
 @dataclass(frozen=True)
 class LoopSearch:
     search_graph: SearchGraph
     level: ExposureLevel
-    start: LoopStart
+    start_offset_m_by_segment: dict[int, float]
     start_vertices: IndexArray
     arc_features: FloatArray
     anchor_reuse_costs: FloatArray  # Raised along each first leg, so that anchors spread out.
@@ -98,7 +100,7 @@ class LoopSearch:
         anchor_costs = self._compute_anchor_costs(outward, outward_features, weights_s)
         duration_shares = outward_features[:, Feature.DURATION_S] / target_duration_s
         candidates: list[Candidate] = []
-        anchor_count = MAX_VERTICES_PER_ATTEMPT // len(anchor_costs)
+        anchor_count = MAX_VERTICES_PER_TRY // len(anchor_costs)
         for _ in range(min(max(anchor_count, MIN_ANCHOR_COUNT), MAX_ANCHOR_COUNT)):
             share = self.generator.uniform(*ANCHOR_DURATION_SHARE_RANGE)
             costs = anchor_costs + ANCHOR_DURATION_WEIGHT * np.abs(duration_shares - share)
@@ -195,6 +197,6 @@ class LoopSearch:
     def _build_path(self, vertices: list[int]) -> RoadPath:
         segments = self.search_graph.vertex_segments[vertices]
         start_offset_m, end_offset_m = (
-            self.start.offset_m_by_segment[segments.item(position)] for position in (0, -1)
+            self.start_offset_m_by_segment[segments.item(position)] for position in (0, -1)
         )
         return RoadPath(self.search_graph.graph, segments, start_offset_m, end_offset_m)

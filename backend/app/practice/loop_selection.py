@@ -1,17 +1,22 @@
-"""Picks the valid loops that are good enough, and unlike each other, to offer in turn."""
+"""Picks the best valid loop that differs from the loops that the driver has just seen."""
 
+from collections.abc import Sequence
+from itertools import pairwise
 from typing import NamedTuple
 
 import numpy as np
 
 from app.practice.levels import ExposureLevel
 from app.practice.validation import list_violations
+from app.road_data.geometry import FloatArray, compute_distances_m
+from app.routing.line import trace_line
 from app.routing.path import RoadPath
+from app.routing.polyline import SCALE
 
-MIN_CHOICE_COUNT = 3
-MAX_CHOICE_COUNT = 6
-# Beyond the minimum count, a loop may cost this much more than the best.
-MAX_EXTRA_COST = 0.5
+# Two consecutive points of a line, in driving order and in the polyline's integer units.
+type Piece = tuple[tuple[int, int], tuple[int, int]]
+type PieceLengths = dict[Piece, float]
+
 MAX_COMMON_SHARE = 0.8
 
 
@@ -20,22 +25,31 @@ class Candidate(NamedTuple):
     path: RoadPath
 
 
-def select_loops(candidates: list[Candidate], level: ExposureLevel) -> list[RoadPath]:
-    """Return the selection, best first."""
-    selected: list[Candidate] = []
-    for candidate in sorted(candidates, key=lambda candidate: candidate.cost):
-        if len(selected) == MAX_CHOICE_COUNT or (
-            len(selected) >= MIN_CHOICE_COUNT and candidate.cost > selected[0].cost + MAX_EXTRA_COST
-        ):
-            break
-        is_new = all(_are_different(candidate.path, other.path) for other in selected)
-        if is_new and not list_violations(candidate.path, level):
-            selected.append(candidate)
-    return [candidate.path for candidate in selected]
+def select_loop(
+    candidates: list[Candidate], level: ExposureLevel, excluded_lines: Sequence[FloatArray]
+) -> RoadPath | None:
+    """Compare by geometry, since segment indexes change with each version of the road data."""
+    excluded = [_measure_pieces_m(line) for line in excluded_lines]
+    for _, path in sorted(candidates, key=lambda candidate: candidate.cost):
+        if _differs_from_all(path, excluded) and not list_violations(path, level):
+            return path
+    return None
 
 
-def _are_different(first: RoadPath, second: RoadPath) -> bool:
-    """Compare directed segments: a loop driven the other way has different turns."""
-    common_m = first.lengths_m[np.isin(first.segments, second.segments)].sum()
-    combined_m = first.distances_m[-1] + second.distances_m[-1] - common_m
-    return bool(common_m <= MAX_COMMON_SHARE * combined_m)
+def _differs_from_all(path: RoadPath, others: list[PieceLengths]) -> bool:
+    """Pieces are directed, because a loop driven the other way has different turns."""
+    if not others:
+        return True
+    lengths_m = _measure_pieces_m(trace_line(path).coordinates)
+    return all(_compute_common_share(lengths_m, other) <= MAX_COMMON_SHARE for other in others)
+
+
+def _measure_pieces_m(coordinates: FloatArray) -> PieceLengths:
+    points = map(tuple, np.rint(coordinates * SCALE).astype(np.int64).tolist())
+    lengths_m = compute_distances_m(coordinates[:-1], coordinates[1:]).tolist()
+    return dict(zip(pairwise(points), lengths_m, strict=True))
+
+
+def _compute_common_share(first: PieceLengths, second: PieceLengths) -> float:
+    common_m = sum(length_m for piece, length_m in first.items() if piece in second)
+    return common_m / (sum(first.values()) + sum(second.values()) - common_m)

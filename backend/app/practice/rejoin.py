@@ -47,7 +47,7 @@ def find_rejoin_path(
     center = graph.get_coordinate_at(origin.segment, origin.offset_m)
     for radius_m in SEARCH_RADII_M:
         search_graph = _build_rejoin_graph(line, center, radius_m)
-        weights_s = _compute_weights_s(search_graph, level, lead)
+        weights_s = _compute_weights_s(search_graph, line, level, lead)
         roots = search_graph.find_vertices(list(offset_m_by_segment))
         tree = search_graph.search_from(roots, weights_s)
         cost_s, path = _join_line(search_graph, tree, weights_s, line, offset_m_by_segment)
@@ -60,20 +60,20 @@ def find_rejoin_path(
 
 def _build_rejoin_graph(line: RoadPath, center: FloatArray, radius_m: float) -> SearchGraph:
     graph = line.graph
+    ranks, allows_motorway = graph.segments.rank, line.is_motorway.any()
 
     def find_usable_turns(turns: IndexArray) -> BoolArray:
-        ranks = graph.segments.rank
-        enters_motorway: BoolArray = (ranks[graph.turns.to_segment[turns]] == RoadRank.MOTORWAY) & (
-            ranks[graph.turns.from_segment[turns]] != RoadRank.MOTORWAY
-        )
-        return np.logical_or(~enters_motorway, line.is_motorway.any())
+        is_from_motorway = ranks[graph.turns.from_segment[turns]] == RoadRank.MOTORWAY
+        is_to_motorway = ranks[graph.turns.to_segment[turns]] == RoadRank.MOTORWAY
+        is_usable: BoolArray = allows_motorway | is_from_motorway | ~is_to_motorway
+        return is_usable
 
     segments = find_nearby_segments(graph, center.item(0), center.item(1), radius_m)
     return build_search_graph(graph, segments, find_usable_turns)
 
 
 def _compute_weights_s(
-    search_graph: SearchGraph, level: ExposureLevel | None, lead: list[int]
+    search_graph: SearchGraph, line: RoadPath, level: ExposureLevel | None, lead: list[int]
 ) -> FloatArray:
     graph, turns, segments = search_graph.graph, search_graph.arc_turns, search_graph.arc_segments
     sources = graph.turns.from_segment[turns]
@@ -81,6 +81,9 @@ def _compute_weights_s(
     if level is None:
         weights_s = compute_segment_weights_s(graph, LOW_STRESS_DATASET, segments)
         weights_s += compute_turn_weights_s(graph, LOW_STRESS_DATASET, turns)
+        if not line.is_motorway.any():
+            is_motorway = graph.segments.rank[segments] == RoadRank.MOTORWAY
+            weights_s[is_motorway] *= EXCLUDED_ROAD_MULTIPLIER
     else:
         weights_s = compute_arc_weights_s(search_graph, level)
         is_excluded = ~find_permitted_segments(graph, level, segments)

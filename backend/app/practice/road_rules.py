@@ -32,18 +32,11 @@ def estimate_limits_mph(graph: RoadGraph, segments: IndexArray) -> IndexArray:
     return np.where(mapped_mph > 0, mapped_mph, assumed_mph)
 
 
-def find_ordinary_segments(graph: RoadGraph, segments: IndexArray) -> BoolArray:
-    """Return which segments some level permits: no car park, lane, ford or private road."""
-    is_ordinary: BoolArray = (graph.segments.rank[segments] > RoadRank.SERVICE) & (
-        graph.segments.flags[segments] & EXCLUDED_SEGMENT_FLAGS == 0
-    )
-    return is_ordinary
-
-
 def find_permitted_segments(
     graph: RoadGraph, level: ExposureLevel, segments: IndexArray
 ) -> BoolArray:
-    is_permitted = find_ordinary_segments(graph, segments)
+    is_permitted: BoolArray = graph.segments.rank[segments] > RoadRank.SERVICE
+    is_permitted &= graph.segments.flags[segments] & EXCLUDED_SEGMENT_FLAGS == 0
     is_permitted &= estimate_limits_mph(graph, segments) <= level.max_limit_mph
     if not level.allow_dual_carriageway:
         is_permitted &= graph.segments.flags[segments] & SegmentFlag.DUAL_CARRIAGEWAY == 0

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Form, UploadFile
 
 from app.auth.dependencies import CurrentProfileDep, limit_practice_requests
-from app.geo import Latitude, Longitude
+from app.geo import Latitude, Longitude, Point
 from app.practice import service
 from app.practice.availability import list_availability
 from app.practice.schemas import (
@@ -27,8 +27,8 @@ def create_practice_route(
 ) -> Route:
     """Build a loop within a level's limits.
 
-    Errors: `premium_required`, `instructor_required`, `outside_coverage`,
-    `practice_route_not_found`.
+    Errors: `premium_required`, `instructor_required`, `outside_coverage`, `invalid_polyline`,
+    `practice_route_not_found`, `no_different_practice_route`.
     """
     return service.plan_practice_route(road_data.graph, request, profile)
 
@@ -45,12 +45,12 @@ def repeat_practice_route(
     return service.repeat_practice_route(road_data.graph, request, profile)
 
 
-@router.get("/practice/availability")
+@router.get("/practice/availability", dependencies=RATE_LIMITED)
 def list_level_availability(
     lat: Latitude, lng: Longitude, _profile: CurrentProfileDep, road_data: RoadDataDep
 ) -> list[LevelAvailability]:
-    """Say for each level whether its roads exist near a point, which need not be on a road."""
-    return list_availability(road_data.graph, lat, lng)
+    """Say for each level whether its roads are within a round trip of an approximate point."""
+    return list_availability(road_data.graph, Point(lat=lat, lng=lng))
 
 
 @router.post("/rejoin")

@@ -7,6 +7,8 @@ from pydantic import BaseModel, Field
 from app.geo import Point
 from app.routing.schemas import HeadingDegrees, Route, SpeedMps
 
+MAX_PREVIOUS_LOOP_COUNT = 4
+
 LevelNumber = Annotated[int, Field(ge=1, le=5)]
 EncodedPolyline = Annotated[str, Field(min_length=4, max_length=400_000)]
 
@@ -14,8 +16,11 @@ EncodedPolyline = Annotated[str, Field(min_length=4, max_length=400_000)]
 class PracticeRouteRequest(BaseModel):
     level: LevelNumber
     origin: Point
-    seed: int | None = Field(
-        default=None, ge=0, lt=2**31, description="Add 1 for a different loop. Random if absent."
+    seed: int | None = Field(default=None, ge=0, lt=2**31, description="Random if absent.")
+    previous_polylines: list[EncodedPolyline] = Field(
+        default_factory=list,
+        max_length=MAX_PREVIOUS_LOOP_COUNT,
+        description="Loops already shown, oldest first. The result differs from at least the last.",
     )
     has_approved_instructor: bool = False
 

@@ -13,6 +13,7 @@ from app.practice.errors import (
     GpxTooLongError,
     InstructorRequiredError,
     InvalidPolylineError,
+    NoDifferentPracticeRouteError,
     PracticeRouteNotFoundError,
 )
 from app.practice.gpx import read_gpx
@@ -27,6 +28,7 @@ from app.practice.schemas import (
 )
 from app.practice.validation import list_violations
 from app.profiles.models import Profile
+from app.road_data.geometry import FloatArray
 from app.road_data.graph import RoadGraph
 from app.routing.errors import NoRouteError
 from app.routing.licence import may_use_motorways
@@ -45,7 +47,12 @@ def plan_practice_route(graph: RoadGraph, request: PracticeRouteRequest, profile
     # Raises OutsideCoverageError, which another start point nearby would not fix.
     snap_point(graph, request.origin)
     seed = secrets.randbits(31) if request.seed is None else request.seed
-    path = find_loop(graph, level, request.origin, seed)
+    previous_lines = [_decode_line(polyline) for polyline in request.previous_polylines]
+    path = find_loop(graph, level, request.origin, seed, previous_lines)
+    if path is None and previous_lines:
+        raise NoDifferentPracticeRouteError(
+            f"No loop differed from the last of previous_polylines in {TRY_COUNT} tries."
+        )
     if path is None:
         raise PracticeRouteNotFoundError(
             f"No loop from origin met level {level.level} in {TRY_COUNT} tries."
@@ -71,9 +78,10 @@ def rejoin_route(graph: RoadGraph, request: RejoinRouteRequest, profile: Profile
     line = _match_polyline(graph, request.remaining_polyline)
     if line is None:
         raise NoRouteError("remaining_polyline does not follow the current roads.")
-    if line.is_motorway.any():
+    has_motorway = bool(line.is_motorway.any())
+    if has_motorway:
         _authorize_motorway(profile, request.has_approved_instructor)
-    origin = snap_point(graph, request.origin, request.heading_deg)
+    origin = snap_point(graph, request.origin, request.heading_deg, allows_motorway=has_motorway)
     speed_mps = DEFAULT_SPEED_MPS if request.speed_mps is None else request.speed_mps
     path = find_rejoin_path(
         line,
@@ -121,12 +129,15 @@ def _authorize_motorway(profile: Profile, has_approved_instructor: bool) -> None
         )
 
 
-def _match_polyline(graph: RoadGraph, polyline: str) -> RoadPath | None:
+def _decode_line(polyline: str) -> FloatArray:
     try:
-        coordinates = decode_polyline(polyline)
+        return decode_polyline(polyline)
     except ValueError as error:
         raise InvalidPolylineError(f"{error}.") from None
+
+
+def _match_polyline(graph: RoadGraph, polyline: str) -> RoadPath | None:
     try:
-        return match_line(graph, coordinates, PLANNED_LINE)
+        return match_line(graph, _decode_line(polyline), PLANNED_LINE)
     except (LineOffRoadError, LineTooLongError):
         return None

@@ -105,6 +105,35 @@ def test_start_with_no_loop_is_reported(post_json, premium_account):
     assert get_error(response) == (422, "practice_route_not_found")
 
 
+def test_loop_just_shown_is_not_returned_again(post_json, account, build_loop):
+    polyline = build_loop(1)["polyline"]
+
+    response = post_json(
+        "/route/practice", account, level=1, origin=ORIGIN, seed=1, previous_polylines=[polyline]
+    )
+
+    assert response.json()["polyline"] != polyline
+
+
+def test_start_with_no_other_loop_is_reported(post_json, premium_account, build_loop):
+    body = {
+        "origin": CRESTHAVEN_POINT.model_dump(),
+        "previous_polylines": [build_loop(4)["polyline"]],
+    }
+
+    response = post_json("/route/practice", premium_account, level=4, **body)
+
+    assert get_error(response) == (422, "no_different_practice_route")
+
+
+def test_malformed_previous_polyline_is_refused(post_json, account):
+    response = post_json(
+        "/route/practice", account, level=1, origin=ORIGIN, previous_polylines=["not a polyline"]
+    )
+
+    assert get_error(response) == (422, "invalid_polyline")
+
+
 @pytest.mark.parametrize("level", [1, 2, 3, 4, 5])
 def test_repeat_returns_the_same_steps(post_json, premium_account, build_loop, level):
     loop = build_loop(level)

@@ -2,13 +2,19 @@ import pytest
 
 from app.practice.levels import LEVELS
 from app.practice.rejoin import find_rejoin_path
+from app.practice.schemas import RejoinRouteRequest
+from app.practice.service import rejoin_route
+from app.profiles.models import Profile
+from app.profiles.schemas import LicenceType
+from app.routing.polyline import encode_polyline
 from app.routing.snapping import snap_point
-from tests.lines import create_restricted_junction, list_path_names, trace_path
+from tests.lines import create_restricted_junction, get_coordinates, list_path_names, trace_path
 from tests.road_networks import Network, get_point
 
 EAST, NORTH, SOUTH = 90, 0, 180
 # East along Bottom, north up Planned, west along Top and south down West.
 LINE = ((-100, 0), (0, 0), (0, 300), (-500, 300), (-500, 50))
+HOME_LINE = ((4300, 400), (4300, 800))
 
 
 def create_ladder(**near_tags):
@@ -112,3 +118,37 @@ def test_restriction_forbids_a_sequence_but_not_its_parts(
     path = rejoin_line(road_data, position, heading_deg, level=None, line=((400, 100), (50, 100)))
 
     assert list_path_names(path) == expected
+
+
+@pytest.fixture(scope="module")
+def motorway_beside_lane(import_network):
+    """The second exit is the quicker way to Home, but the first also leads there."""
+    network = Network().add_way("motorway", (0, 0), (1000, 0), (4000, 0), (5000, 0), name="M")
+    network.add_way("motorway_link", (1000, 0), (1300, 200))
+    network.add_way("motorway_link", (4000, 0), (4300, 200))
+    network.add_way("residential", (1300, 200), (4300, 200), name="Lane")
+    return import_network(network.add_way("residential", (4300, 200), (4300, 900), name="Home"))
+
+
+@pytest.mark.parametrize("level", [LEVELS[4], None], ids=["practice", "imported"])
+def test_driver_on_a_motorway_that_the_line_lacks_takes_the_first_exit(motorway_beside_lane, level):
+    path = rejoin_line(motorway_beside_lane, (100, 0), EAST, level=level, line=HOME_LINE)
+
+    assert "Lane" in list_path_names(path)
+
+
+def test_learner_parked_beside_a_motorway_does_not_start_on_it(motorway_beside_lane):
+    polyline = encode_polyline(get_coordinates(*HOME_LINE))
+    request = RejoinRouteRequest(origin=get_point((2500, 60)), remaining_polyline=polyline, level=1)
+    learner = Profile(licence_type=LicenceType.PROVISIONAL)
+
+    assert rejoin_route(motorway_beside_lane.graph, request, learner).motorway_m == 0
+
+
+def test_motorway_is_not_joined_even_as_the_only_way_back(import_network):
+    network = Network().add_way("residential", (0, 0), (500, 0), oneway="yes")
+    network.add_way("motorway", (500, 0), (2000, 0)).add_way("residential", (2000, 0), (3000, 0))
+
+    path = rejoin_line(import_network(network), (100, 0), EAST, line=((2200, 0), (2800, 0)))
+
+    assert path is None

@@ -1,9 +1,11 @@
 import pytest
 
+from app.map_matching.matcher import match_line
+from app.map_matching.observations import RECORDED_LINE
 from app.practice.levels import LEVELS, RequiredRoad
 from app.practice.validation import Violation, list_violations
-from tests.lines import trace_path
-from tests.road_networks import Network
+from tests.lines import get_coordinates, trace_path
+from tests.road_networks import Network, create_roundabout
 
 LEVEL = LEVELS[1]
 LONG_LEVEL = LEVEL.model_copy(update={"max_minutes": 30})
@@ -110,6 +112,16 @@ def test_u_turn_at_a_dead_end_is_excluded(blocks):
     path = trace_path(blocks, start, corner, (700, -50), corner, *rest)
 
     assert list_violations(path, LEVEL) == [Violation.EXCLUDED_TURN]
+
+
+@pytest.mark.parametrize(
+    ("lanes", "number", "is_excluded"), [("2", 1, True), ("1", 1, False), ("2", 2, False)]
+)
+def test_multi_lane_roundabout_is_excluded_at_level_1(import_network, lanes, number, is_excluded):
+    road_data = import_network(create_roundabout({"highway": "secondary", "lanes": lanes}))
+    path = match_line(road_data.graph, get_coordinates((0, -300), (300, 0)), RECORDED_LINE)
+
+    assert (Violation.EXCLUDED_TURN in list_violations(path, LEVELS[number])) is is_excluded
 
 
 def test_two_laps_repeat_too_much(blocks):

@@ -17,6 +17,8 @@ export interface PracticeRequest {
   /** Repeats this loop; without it, `seed` picks a new one. */
   polyline: string | undefined;
   seed: number;
+  /** The loops already shown, oldest first, which a new one differs from. */
+  previousPolylines: string[];
   hasApprovedInstructor: boolean;
 }
 

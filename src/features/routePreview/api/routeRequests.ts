@@ -31,14 +31,26 @@ export async function fetchTripRoutes(
 
 export function fetchPracticeRoute(
   apiClient: ApiClient,
-  { level, origin, polyline, seed, hasApprovedInstructor }: PracticeRequest,
+  {
+    level,
+    origin,
+    polyline,
+    seed,
+    previousPolylines,
+    hasApprovedInstructor,
+  }: PracticeRequest,
   signal: AbortSignal,
 ): Promise<Route> {
   const body = { level, has_approved_instructor: hasApprovedInstructor };
   return polyline === undefined
     ? unwrapResponse(
         apiClient.POST('/route/practice', {
-          body: { ...body, origin, seed },
+          body: {
+            ...body,
+            origin,
+            seed,
+            previous_polylines: previousPolylines,
+          },
           signal,
         }),
       )

@@ -19,9 +19,17 @@ import { RouteStatus } from './RouteStatus';
 type Props = { level: number; origin: NamedPoint; polyline?: string };
 
 const SEED_LIMIT = 2 ** 31;
+const MAX_PREVIOUS_LOOP_COUNT = 4;
 
-function generateSeed(): number {
-  return Math.floor(Math.random() * SEED_LIMIT);
+function createLoopRequest(
+  polyline?: string,
+  previousPolylines: string[] = [],
+) {
+  return {
+    polyline,
+    previousPolylines: previousPolylines.slice(-MAX_PREVIOUS_LOOP_COUNT),
+    seed: Math.floor(Math.random() * SEED_LIMIT),
+  };
 }
 
 function getLevelDefinition(level: number) {
@@ -37,7 +45,7 @@ export function PracticePreview({ level, origin, polyline }: Props) {
   const navigation = useNavigation();
   const isLearner = useProfile().licence_type === 'provisional';
   const isPremium = useIsPremium();
-  const [loop, setLoop] = useState(() => ({ polyline, seed: generateSeed() }));
+  const [loop, setLoop] = useState(() => createLoopRequest(polyline));
   const [hasApprovedInstructor, setHasApprovedInstructor] = useState(false);
 
   const definition = getLevelDefinition(level);
@@ -56,13 +64,22 @@ export function PracticePreview({ level, origin, polyline }: Props) {
   );
 
   function buildDifferentLoop() {
-    // The server gives consecutive seeds different loops; two random seeds can give the same one.
-    setLoop({ polyline: undefined, seed: (loop.seed + 1) % SEED_LIMIT });
+    const shownPolylines = route
+      ? [...loop.previousPolylines, route.polyline]
+      : [];
+    setLoop(createLoopRequest(undefined, shownPolylines));
   }
 
   function getErrorAction(routeError: Error) {
     if (isTransientError(routeError)) {
       return { label: t('common.retry'), onPress: refetch };
+    }
+    if (hasErrorCode(routeError, 'no_different_practice_route')) {
+      return {
+        label: t('routePreview.practice.keepPrevious'),
+        onPress: () =>
+          setLoop(createLoopRequest(loop.previousPolylines.at(-1))),
+      };
     }
     // The roads may have changed since a repeated loop was first driven.
     return loop.polyline

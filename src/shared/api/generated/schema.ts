@@ -232,8 +232,8 @@ export interface paths {
          * Create Practice Route
          * @description Build a loop within a level's limits.
          *
-         *     Errors: `premium_required`, `instructor_required`, `outside_coverage`,
-         *     `practice_route_not_found`.
+         *     Errors: `premium_required`, `instructor_required`, `outside_coverage`, `invalid_polyline`,
+         *     `practice_route_not_found`, `no_different_practice_route`.
          */
         post: operations["create_practice_route"];
         delete?: never;
@@ -274,7 +274,7 @@ export interface paths {
         };
         /**
          * List Level Availability
-         * @description Say for each level whether its roads exist near a point, which need not be on a road.
+         * @description Say for each level whether its roads are within a round trip of an approximate point.
          */
         get: operations["list_level_availability"];
         put?: never;
@@ -802,9 +802,14 @@ export interface components {
             origin: components["schemas"]["Point"];
             /**
              * Seed
-             * @description Add 1 for a different loop. Random if absent.
+             * @description Random if absent.
              */
             seed?: number | null;
+            /**
+             * Previous Polylines
+             * @description Loops already shown, oldest first. The result differs from at least the last.
+             */
+            previous_polylines?: string[];
             /**
              * Has Approved Instructor
              * @default false
