@@ -30,6 +30,10 @@ iframe {
 }
 
 aside {
+  position: sticky;
+  top: 16px;
+  max-height: calc(100vh - 32px);
+  overflow-y: auto;
   display: grid;
   gap: 10px;
   width: 340px;
