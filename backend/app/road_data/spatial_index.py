@@ -62,8 +62,7 @@ def find_road_positions(
     starts_m = (starts - (lat, lng)) * scale
     vectors_m = (edges.coordinates.take(points + 1, axis=0) - starts) * scale
     fractions, distances_m = project_origin(starts_m, vectors_m)
-    order = distances_m.argsort(kind="stable")
-    order = order[: distances_m[order].searchsorted(radius_m, side="right")]
+    order = distances_m.argsort(kind="stable")[: np.count_nonzero(distances_m <= radius_m)]
     points = points[order]
     pieces = zip(
         (edges.point_offsets.searchsorted(points, side="right") - 1).tolist(),

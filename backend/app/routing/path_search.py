@@ -1,6 +1,7 @@
 """Asks OSRM for the path between two road positions, and checks its answer."""
 
 import logging
+from bisect import bisect_left
 from dataclasses import dataclass
 
 import numpy as np
@@ -85,11 +86,12 @@ def _find_direct_path(
 
 def _create_waypoint(graph: RoadGraph, position: RoadPosition, is_directed: bool) -> Waypoint:
     coordinates, distances_m = graph.get_segment_geometry(position.segment)
-    index = min(max(int(distances_m.searchsorted(position.offset_m)), 1), len(distances_m) - 1)
-    if distances_m.item(index) - distances_m.item(index - 1) < WAYPOINT_MARGIN_M:
+    offsets_m = distances_m.tolist()
+    index = bisect_left(offsets_m, position.offset_m, lo=1, hi=len(offsets_m) - 1)
+    if offsets_m[index] - offsets_m[index - 1] < WAYPOINT_MARGIN_M:
         # At the precision of the coordinates, a very short piece has no reliable bearing.
         index = int(np.diff(distances_m).argmax()) + 1
-    start_m, end_m = distances_m[index - 1 : index + 1].tolist()
+    start_m, end_m = offsets_m[index - 1 : index + 1]
     margin = min(WAYPOINT_MARGIN_M / (end_m - start_m), 0.5)
     fraction = min(max((position.offset_m - start_m) / (end_m - start_m), margin), 1 - margin)
     start, end = coordinates[index - 1 : index + 1].tolist()

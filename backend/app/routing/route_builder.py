@@ -70,8 +70,8 @@ def _iterate_runs(values: IndexArray | BoolArray, line: Line) -> Iterator[tuple[
     """Yield the polyline range and value of each run of equal, non-zero per-segment values."""
     changes = (values[1:] != values[:-1]).nonzero()[0] + 1
     for start, end in pairwise([0, *changes.tolist(), len(values)]):
-        if values.item(start) and line.indexes[start] < line.indexes[end]:
-            yield line.indexes[start], line.indexes[end], values.item(start)
+        if (value := values.item(start)) and line.indexes[start] < line.indexes[end]:
+            yield line.indexes[start], line.indexes[end], value
 
 
 def _get_spoken_name(path: RoadPath, position: int) -> str | None:

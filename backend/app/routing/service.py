@@ -46,7 +46,8 @@ def plan_path(
     ends, fastest = _find_fastest_path(search, request)
     if request.route_preference == RoutePreference.FASTEST:
         return fastest
-    low_stress_search = replace(search, dataset=dataset._replace(is_low_stress=True))
+    low_stress_dataset = Dataset(is_low_stress=True, avoids_traffic=dataset.avoids_traffic)
+    low_stress_search = PathSearch(road_data, low_stress_dataset, excludes_motorways)
     low_stress = _find_path(low_stress_search, request, ends)
     if low_stress is None:
         return fastest
