@@ -53,6 +53,8 @@ async function runStack(): Promise<number> {
 
   // The control panel polls the API, which would fill the terminal with access logs.
   process.env.LOG_LEVEL ??= 'WARNING';
+  // Without cached bytecode, each of the four Python processes compiles every import again.
+  delete process.env.PYTHONDONTWRITEBYTECODE;
   // npm sets INIT_CWD to the directory in which the user ran the command.
   const baseDirectory = process.env.INIT_CWD ?? process.cwd();
   Object.assign(process.env, resolveDataPaths(process.env, baseDirectory));
