@@ -1,18 +1,19 @@
 import path from 'node:path';
 import type { BrowserContext, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import {
+  enlargeText,
+  LANDSCAPE_SIZES,
+  LARGE,
+  MEDIUM,
+  openKeyboard,
+  resizeScreen,
+  SMALL,
+  type ScreenSize,
+} from './support/screenEmulation';
 import { loadScreenStates } from './support/screenStates';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../screenshots');
-
-const SMALL = { width: 320, height: 568 };
-const MEDIUM = { width: 390, height: 844 };
-const LARGE = { width: 430, height: 932 };
-const LANDSCAPE_SIZES = [
-  { width: 844, height: 390 },
-  { width: 568, height: 320 },
-];
-const LAYOUT_PASS_COUNT = 6;
 
 interface Capture {
   name: string;
@@ -20,29 +21,14 @@ interface Capture {
   image: Buffer;
 }
 
-/** react-native-web reports a layout in a timer after a frame, and each report can cause another. */
-async function waitForLayout(page: Page) {
-  await page.evaluate(async passCount => {
-    for (let pass = 0; pass < passCount; pass++) {
-      await new Promise(requestAnimationFrame);
-      await new Promise(resolve => setTimeout(resolve));
-    }
-  }, LAYOUT_PASS_COUNT);
-}
-
 async function captureScreen(
   page: Page,
   stateId: string,
-  size: typeof SMALL,
+  size: ScreenSize,
   nameSuffix = '',
 ): Promise<Capture> {
   const name = `${size.width}x${size.height}${nameSuffix}`;
-  // A new size changes the safe-area insets, and a change of padding alone fires no
-  // `onLayout` in a browser. The second resize makes every panel measure itself again.
-  for (const width of [size.width + 1, size.width]) {
-    await page.setViewportSize({ ...size, width });
-    await waitForLayout(page);
-  }
+  await resizeScreen(page, size);
   await expect(page.locator('[data-drawing]:visible')).toHaveCount(0, {
     timeout: 60_000,
   });
@@ -74,9 +60,12 @@ async function writeContactSheet(
 
 test.use({ isMapDrawn: true });
 
-for (const { id, hasLandscape, arrange } of loadScreenStates()) {
+for (const { id, hasKeyboard, hasLandscape, arrange } of loadScreenStates()) {
   test(id, async ({ account, app, context, page, simulator }) => {
     await arrange({ account, app, page, simulator });
+    if (hasKeyboard) {
+      await openKeyboard(page);
+    }
 
     const captures: Capture[] = [];
     for (const size of [MEDIUM, SMALL, LARGE]) {
@@ -86,7 +75,7 @@ for (const { id, hasLandscape, arrange } of loadScreenStates()) {
     for (const size of hasLandscape ? LANDSCAPE_SIZES : []) {
       landscapeCaptures.push(await captureScreen(page, id, size));
     }
-    await page.evaluate(() => window.emulateFontScale?.(2));
+    await enlargeText(page);
     for (const size of [MEDIUM, SMALL]) {
       captures.push(await captureScreen(page, id, size, '-large-text'));
     }

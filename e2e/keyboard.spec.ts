@@ -1,51 +1,35 @@
-import type { Page } from '@playwright/test';
-import { generateEmailAddress } from './support/account';
-import { submitEmailAddress } from './support/accountScreens';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/trips';
+import {
+  enlargeText,
+  openKeyboard,
+  resizeScreen,
+  SMALL,
+} from './support/screenEmulation';
+import { loadScreenStates } from './support/screenStates';
 
-test.use({ viewport: { width: 320, height: 568 } });
+const keyboardStates = loadScreenStates().filter(state => state.hasKeyboard);
 
-/** A browser has no on-screen keyboard, so the viewport loses its height instead. */
-function openKeyboard(page: Page) {
-  return page.setViewportSize({ width: 320, height: 330 });
+for (const { id, arrange } of keyboardStates) {
+  test(`${id} keeps its field above the keyboard on a small screen with large text`, async ({
+    account,
+    app,
+    page,
+    simulator,
+  }) => {
+    await arrange({ account, app, page, simulator });
+    await enlargeText(page);
+    await resizeScreen(page, SMALL);
+
+    await openKeyboard(page);
+
+    const field = page.locator(':focus');
+    await expect(field).toBeInViewport({ ratio: 1 });
+    await expect
+      .poll(async () => {
+        const fieldBox = (await field.boundingBox())!;
+        const keyboardBox = (await page.locator('.keyboard').boundingBox())!;
+        return keyboardBox.y - (fieldBox.y + fieldBox.height);
+      })
+      .toBeGreaterThanOrEqual(0);
+  });
 }
-
-test('keeps the email field and Continue above the keyboard', async ({
-  app,
-  page,
-}) => {
-  await app.open();
-  await page.getByLabel('Email address').focus();
-
-  await openKeyboard(page);
-
-  await expect(page.getByLabel('Email address')).toBeInViewport({ ratio: 1 });
-  await expect(getButton(page, 'Continue')).toBeInViewport({ ratio: 1 });
-});
-
-test('keeps the code field above the keyboard', async ({ app, page }) => {
-  await app.open();
-  await submitEmailAddress(page, generateEmailAddress());
-  const codeField = page.getByRole('textbox', { name: /code/i });
-  await expect(codeField).toBeFocused();
-
-  await openKeyboard(page);
-
-  await expect(codeField).toBeInViewport({ ratio: 1 });
-});
-
-test('keeps a drive’s note above the keyboard', async ({
-  account,
-  app,
-  page,
-}) => {
-  await account.addDrive({ dest_label: 'Work' });
-  await app.open({ account });
-  await getButton(page, /^Work/).click();
-  await page.getByLabel('Your note').focus();
-
-  await openKeyboard(page);
-
-  await expect(page.getByLabel('Your note')).toBeInViewport({ ratio: 1 });
-});

@@ -17,6 +17,14 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'welcome-keyboard',
+    hasKeyboard: true,
+    async arrange({ app, page }) {
+      await app.open();
+      await page.getByLabel('Email address').fill('driver@example.com');
+    },
+  },
+  {
     name: 'welcome-offline',
     async arrange({ app, page }) {
       await app.open({ isOnline: false });
@@ -41,6 +49,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'code',
+    hasKeyboard: true,
     async arrange({ app, page }) {
       await app.open();
       await submitEmailAddress(

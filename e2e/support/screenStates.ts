@@ -9,6 +9,8 @@ export interface ScreenState {
   /** In kebab case; it names the screenshot. */
   name: string;
   hasLandscape?: boolean;
+  /** Opens the keyboard for the text field that `arrange` leaves focused. */
+  hasKeyboard?: boolean;
   /** Opens the app, brings it to the state, and waits until the state is visible. */
   arrange: (fixtures: Fixtures & { page: Page }) => Promise<void>;
 }

@@ -1,28 +1,15 @@
 import { Dimensions, type TextProps } from 'react-native';
+import { getComponentFibers } from './getComponentFibers';
 
 const TEXT_SELECTOR = '[dir="auto"], input, textarea, span[style*="font-size"]';
 
-interface Fiber {
-  type: unknown;
-  memoizedProps: TextProps | null;
-  return: Fiber | null;
-}
-
-/**
- * react-native-web drops the font scaling props before they reach the DOM, so
- * they are read from the components between the element and its parent element.
- */
 function getScaleLimit(element: HTMLElement): number {
-  const fiberEntry = Object.entries(element).find(([key]) =>
-    key.startsWith('__reactFiber$'),
-  );
-  let fiber = (fiberEntry?.[1] as Fiber | undefined)?.return;
-  for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
-    if (fiber.memoizedProps?.allowFontScaling === false) {
+  for (const { memoizedProps } of getComponentFibers<TextProps>(element)) {
+    if (memoizedProps?.allowFontScaling === false) {
       return 1;
     }
-    if (fiber.memoizedProps?.maxFontSizeMultiplier) {
-      return fiber.memoizedProps.maxFontSizeMultiplier;
+    if (memoizedProps?.maxFontSizeMultiplier) {
+      return memoizedProps.maxFontSizeMultiplier;
     }
   }
   return Infinity;

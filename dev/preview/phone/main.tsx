@@ -13,6 +13,7 @@ import { connectBrowserSound } from './browserSound';
 import { createBrowserStorage } from './browserStorage';
 import { createTrackedMapView } from './createTrackedMapView';
 import { emulateFontScale } from './emulateFontScale';
+import { emulateKeyboard } from './emulateKeyboard';
 import { getPreviewOptions } from './previewOptions';
 
 const options = getPreviewOptions();
@@ -65,4 +66,5 @@ createRoot(document.getElementById('root')!).render(
   <App platform={platform} />,
 );
 window.emulateFontScale = emulateFontScale;
+window.emulateKeyboard = emulateKeyboard;
 window.simulator = simulator;
