@@ -62,6 +62,8 @@ const platform: PlatformServices = {
 
 // Text is measured at first layout, so the fonts must be there by then.
 await Promise.all([...document.fonts].map(font => font.load()));
+// The screens benchmark times a launch from here.
+performance.mark('app-start');
 createRoot(document.getElementById('root')!).render(
   <App platform={platform} />,
 );
