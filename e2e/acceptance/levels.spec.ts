@@ -71,7 +71,7 @@ test('shows level 2 as unlocked after the third level 1 drive', async ({
 
   await simulator.driveToDestination();
   await getButton(page, 'Save drive').click();
-  await getButton(page, 'Practise again').click();
+  await getButton(page, /^Level 2 is unlocked/).click();
 
   await expect(getLevelButton(page, 2)).toContainText('Unlocked');
 });

@@ -3,21 +3,13 @@ import {
   selectCalmRatings,
   sumPracticeDrives,
 } from '../../../src/features/exposure/driveStatistics';
-
-const createDrive = overrides => ({
-  exposure_level: 1,
-  distance_m: 2000,
-  duration_s: 400,
-  calm_rating_before: null,
-  calm_rating: null,
-  ...overrides,
-});
+import { buildDrive } from '../../support/accountFixtures';
 
 test('leaves ordinary trips out of the practice totals', () => {
   const drives = [
-    createDrive(),
-    createDrive(),
-    createDrive({ exposure_level: null }),
+    buildDrive({ exposure_level: 1, distance_m: 1500, duration_s: 300 }),
+    buildDrive({ exposure_level: 2, distance_m: 2500, duration_s: 500 }),
+    buildDrive({ exposure_level: null }),
   ];
 
   expect(sumPracticeDrives(drives)).toEqual({
@@ -28,9 +20,9 @@ test('leaves ordinary trips out of the practice totals', () => {
 
 test('charts rated drives only, oldest first', () => {
   const drives = [
-    createDrive({ calm_rating: 5 }),
-    createDrive(),
-    createDrive({ calm_rating_before: 2 }),
+    buildDrive({ calm_rating: 5 }),
+    buildDrive(),
+    buildDrive({ calm_rating_before: 2 }),
   ];
 
   expect(selectCalmRatings(drives)).toEqual([
@@ -41,8 +33,8 @@ test('charts rated drives only, oldest first', () => {
 
 test('charts the ten latest ratings', () => {
   const drives = [
-    ...Array(10).fill(createDrive({ calm_rating: 4 })),
-    createDrive({ calm_rating: 1 }),
+    ...Array(10).fill(buildDrive({ calm_rating: 4 })),
+    buildDrive({ calm_rating: 1 }),
   ];
 
   expect(selectCalmRatings(drives)).toEqual(

@@ -3,7 +3,7 @@ import {
   selectCurrentLevel,
 } from '../../../src/features/exposure/levelProgress';
 
-const createCompletions = (level, count) =>
+const createCompletions = (level: number, count: number) =>
   Array.from({ length: count }, (_, index) => ({
     level,
     drive_id: `${level}-${index}`,
@@ -44,8 +44,13 @@ test.each([
   ['a free driver who has finished level 1', createCompletions(1, 3), false, 1],
   ['a subscriber who has finished level 1', createCompletions(1, 3), true, 2],
   ['a subscriber who has skipped to level 4', createCompletions(4, 1), true, 4],
-])('selects the current level of %s', (_, completions, isPremium, expected) => {
-  const current = selectCurrentLevel(getLevelProgress(completions, isPremium));
+])(
+  'selects the current level of %s',
+  (_, completions, isPremium, expectedLevel) => {
+    const currentLevel = selectCurrentLevel(
+      getLevelProgress(completions, isPremium),
+    );
 
-  expect(current.definition.level).toBe(expected);
-});
+    expect(currentLevel.definition.level).toBe(expectedLevel);
+  },
+);

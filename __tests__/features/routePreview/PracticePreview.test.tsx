@@ -2,11 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ExposureProgressScreen } from '../../../src/features/exposure/screens/ExposureProgressScreen';
 import type { LocationPermissionStatus } from '../../../src/platform/location/LocationPermissions';
 import type { Profile } from '../../../src/shared/api/types';
+import { decodePolyline } from '../../../src/shared/utils/geo';
 import { buildDrive } from '../../support/accountFixtures';
 import { createErrorResponse } from '../../support/fakeServer';
 import { pressControl, renderApp } from '../../support/renderApp';
 import { waitForRoute } from '../../support/renderTrip';
-import { buildRoute, emitFix } from '../../support/tripFixtures';
+import { buildRoute, emitFix, getMapProps } from '../../support/tripFixtures';
 
 const LOOP = buildRoute();
 
@@ -133,6 +134,24 @@ test('leads to Exposure Progress once a practice drive is saved', async () => {
   expect(screen.UNSAFE_queryByType(ExposureProgressScreen)).not.toBeNull();
 });
 
+test('builds the next loop of the same level from Exposure Progress', async () => {
+  const { platform, buildRequests } = await renderRepeatPreview({
+    level: 2,
+    profile: { is_premium: true },
+  });
+  await waitForRoute();
+  await pressControl('Start');
+  await pressControl('End drive');
+  await pressControl('Save drive');
+
+  await pressControl('Practise again');
+  await emitFix(platform);
+  await pressControl('Current location');
+
+  await waitForRoute();
+  expect(buildRequests).toMatchObject([{ level: 2 }]);
+});
+
 test('starts at once when location is allowed from Start', async () => {
   await renderRepeatPreview({ locationPermission: 'undetermined' });
   await waitForRoute();
@@ -142,15 +161,52 @@ test('starts at once when location is allowed from Start', async () => {
   expect(await screen.findByLabelText('End drive')).toBeOnTheScreen();
 });
 
-test('offers a trip to the start of a loop that is far from the driver', async () => {
-  const { platform } = await renderRepeatPreview();
-  await emitFix(platform, -3000);
-  await waitForRoute();
-  await pressControl('Start');
+describe('a loop that starts far from the driver', () => {
+  async function renderTripToStart() {
+    const app = await renderRepeatPreview();
+    app.server.addRoute('POST /route', () => buildRoute({}, 80));
+    await emitFix(app.platform, -3000);
+    await waitForRoute();
+    await pressControl('Start');
+    await pressControl('Take me to the start');
+    // The fake trip begins at the origin, wherever it is requested from.
+    await emitFix(app.platform);
+    await waitForRoute();
+    return app;
+  }
 
-  await pressControl('Take me to the start');
+  async function finishTripToStart() {
+    await pressControl('Start');
+    await pressControl('End drive');
+    await pressControl('Save and open your route');
+  }
 
-  expect(await screen.findByText('Start of Quiet streets')).toBeOnTheScreen();
+  it('offers a trip to its start', async () => {
+    await renderTripToStart();
+
+    expect(screen.getByText('Start of Quiet streets')).toBeOnTheScreen();
+  });
+
+  it('can be started after that trip, without a connection', async () => {
+    const { setOnline } = await renderTripToStart();
+    await setOnline(false);
+    await finishTripToStart();
+
+    await pressControl('Start');
+
+    await screen.findByLabelText('End drive');
+    expect(getMapProps().routeLine).toEqual(decodePolyline(LOOP.polyline));
+  });
+
+  it('is not offered again once it has been driven', async () => {
+    await renderTripToStart();
+    await finishTripToStart();
+
+    await pressControl('Start');
+    await pressControl('End drive');
+
+    expect(await screen.findByLabelText('Save drive')).toBeOnTheScreen();
+  });
 });
 
 test('builds from another start without leaving the level', async () => {

@@ -39,7 +39,8 @@ export type RootStackParamList = {
   History: undefined;
   SavedPlaces: undefined;
   Exposure: undefined;
-  ExposureProgress: undefined;
+  /** `level` is the one to show. The default is the driver's current level. */
+  ExposureProgress: { level: number } | undefined;
   Settings: undefined;
   Paywall: undefined;
   Licences: undefined;

@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -49,13 +50,17 @@ export function DriveSummaryScreen({
   const guard = useDiscardGuard(isDirty);
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
   const isFromHistory = params.source === 'history';
-  const isPractice = Boolean(drive?.exposure_level);
+  const practiceLevel = drive?.exposure_level;
+  // The drive led to the start of a loop or an imported route, whose preview is under this screen.
+  const hasPendingRoute = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === 'RoutePreview'),
+  );
   const repeatParams = drive && getRepeatParams(drive);
 
   function closeScreen() {
     guard.bypassGuard();
-    if (isPractice && !isFromHistory) {
-      navigation.replace('ExposureProgress');
+    if (practiceLevel && !isFromHistory) {
+      navigation.replace('ExposureProgress', { level: practiceLevel });
     } else {
       navigation.goBack();
     }
@@ -68,7 +73,7 @@ export function DriveSummaryScreen({
 
   function getSaveLabel() {
     if (drive && !isFromHistory) {
-      return t('summary.save');
+      return t(hasPendingRoute ? 'summary.saveAndContinue' : 'summary.save');
     }
     return t(isDirty ? 'summary.saveChanges' : 'common.done');
   }
@@ -105,7 +110,7 @@ export function DriveSummaryScreen({
         <>
           <SummaryHeading drive={drive} isFromHistory={isFromHistory} />
           <SummaryStats drive={drive} />
-          {isPractice && !drive.completed && (
+          {drive.exposure_level !== null && !drive.completed && (
             <IconNote
               icon="information-outline"
               text={t('summary.practiceNotCounted')}
@@ -129,7 +134,6 @@ export function DriveSummaryScreen({
               />
             )}
           />
-
           <Controller
             control={control}
             name="note"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
+import { IconNote } from '../../../shared/components/IconNote';
 import { StatusMessage } from '../../../shared/components/StatusMessage';
 import { spacing } from '../../../shared/constants/theme';
 import {
@@ -55,12 +56,13 @@ export function CalmRatingCard({ ratings }: Props) {
         ))}
       </View>
       {calmerCount > 0 && (
-        <View style={styles.item}>
-          <Icon name="trending-up" size={18} color="success" />
-          <AppText variant="caption" color="success" style={styles.insight}>
-            {t('exposure.progress.calmerThanExpected', { count: calmerCount })}
-          </AppText>
-        </View>
+        <IconNote
+          icon="trending-up"
+          color="success"
+          text={t('exposure.progress.calmerThanExpected', {
+            count: calmerCount,
+          })}
+        />
       )}
     </Card>
   );
@@ -71,5 +73,4 @@ const styles = StyleSheet.create({
   card: { gap: 12 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   item: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  insight: { flex: 1 },
 });

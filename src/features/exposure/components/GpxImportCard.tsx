@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { getErrorMessage } from '../../../shared/api/getErrorMessage';
+import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Dialog } from '../../../shared/components/Dialog';
-import { Button } from '../../../shared/components/Button';
 import { Icon } from '../../../shared/components/Icon';
 import { ListRow } from '../../../shared/components/ListRow';
 import { colors } from '../../../shared/constants/theme';

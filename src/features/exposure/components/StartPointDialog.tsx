@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
@@ -9,17 +10,15 @@ import { useCurrentPosition } from '../../location/hooks/useCurrentPosition';
 import { getPlaceIcon } from '../../places/getPlaceIcon';
 import { useSavedPlaces } from '../../places/hooks/useSavedPlaces';
 
-type Props = {
-  onSelect: (origin: NamedPoint) => void;
-  onSearch: () => void;
-  onCancel: () => void;
-};
+type Props = { level: number; onClose: () => void };
 
 /** Search lists the rest. */
 const MAX_PLACE_COUNT = 2;
 
-export function StartPointDialog({ onSelect, onSearch, onCancel }: Props) {
+/** Asks where a loop of `level` starts, then opens its preview. */
+export function StartPointDialog({ level, onClose }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { position } = useCurrentPosition();
   const { places } = useSavedPlaces();
   // A position taken from a saved place is already in the list below.
@@ -31,12 +30,22 @@ export function StartPointDialog({ onSelect, onSearch, onCancel }: Props) {
         }
       : null;
 
+  function openPreview(origin: NamedPoint) {
+    onClose();
+    navigation.navigate('RoutePreview', { kind: 'practice', level, origin });
+  }
+
+  function openSearch() {
+    onClose();
+    navigation.navigate('Search', { purpose: 'practice_origin', level });
+  }
+
   return (
     <Dialog
       isVisible
       title={t('exposure.startPoint.title')}
       message={t('exposure.startPoint.message')}
-      onDismiss={onCancel}
+      onDismiss={onClose}
     >
       <LocationPermissionBanner />
       {ownPosition && (
@@ -48,7 +57,7 @@ export function StartPointDialog({ onSelect, onSearch, onCancel }: Props) {
                 : 'map-marker-radius-outline'
             }
             title={ownPosition.label}
-            onPress={() => onSelect(ownPosition)}
+            onPress={() => openPreview(ownPosition)}
           />
         </Card>
       )}
@@ -57,7 +66,7 @@ export function StartPointDialog({ onSelect, onSearch, onCancel }: Props) {
           <ListRow
             icon={getPlaceIcon(label)}
             title={label}
-            onPress={() => onSelect({ label, point: { lat, lng } })}
+            onPress={() => openPreview({ label, point: { lat, lng } })}
           />
         </Card>
       ))}
@@ -65,13 +74,13 @@ export function StartPointDialog({ onSelect, onSearch, onCancel }: Props) {
         <ListRow
           icon="magnify"
           title={t('exposure.startPoint.search')}
-          onPress={onSearch}
+          onPress={openSearch}
         />
       </Card>
       <Button
         label={t('common.cancel')}
         variant="secondary"
-        onPress={onCancel}
+        onPress={onClose}
       />
     </Dialog>
   );

@@ -1,8 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
+import { Icon } from '../../../shared/components/Icon';
+import { ListRow } from '../../../shared/components/ListRow';
 import { OfflineBanner } from '../../../shared/components/OfflineBanner';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
@@ -14,23 +17,29 @@ import { CalmRatingCard } from '../components/CalmRatingCard';
 import { LevelProgressBar } from '../components/LevelProgressBar';
 import { LevelProgressGate } from '../components/LevelProgressGate';
 import { LevelStepper } from '../components/LevelStepper';
+import { StartPointDialog } from '../components/StartPointDialog';
 import { selectCalmRatings, sumPracticeDrives } from '../driveStatistics';
 import { useAllDrives } from '../hooks/useAllDrives';
 import { useLevelProgress } from '../hooks/useLevelProgress';
 
 export function ExposureProgressScreen({
   navigation,
+  route: { params },
 }: ScreenProps<'ExposureProgress'>) {
   const { t } = useTranslation();
   const { levels, currentLevel, completionCount } = useLevelProgress();
   const drives = useAllDrives();
   const { distanceM, durationS } = sumPracticeDrives(drives);
-  const newlyUnlockedLevel = levels.find(
-    level =>
-      level.definition.level > 1 &&
-      level.isUnlocked &&
-      level.completionCount === 0,
+  const [isChoosingStart, setIsChoosingStart] = useState(false);
+  const shownLevel =
+    levels.find(({ definition }) => definition.level === params?.level) ??
+    currentLevel;
+  const { level, name } = shownLevel.definition;
+  const nextLevel = levels.find(
+    ({ definition }) => definition.level === level + 1,
   );
+  const mileCount = formatMileCount(distanceM);
+  const minuteCount = Math.round(durationS / 60);
 
   return (
     <Screen
@@ -44,11 +53,11 @@ export function ExposureProgressScreen({
       footer={
         <Button
           label={t(
-            completionCount > 0
+            shownLevel.completionCount > 0
               ? 'exposure.progress.nextDrive'
               : 'exposure.progress.firstDrive',
           )}
-          onPress={() => navigation.popTo('Exposure')}
+          onPress={() => setIsChoosingStart(true)}
         />
       }
     >
@@ -58,26 +67,33 @@ export function ExposureProgressScreen({
           <LevelStepper levels={levels} />
           <View>
             <AppText variant="label" color="textSecondary">
-              {t('exposure.level', { level: currentLevel.definition.level })}
+              {t('exposure.level', { level })}
             </AppText>
             <AppText role="heading" variant="title">
-              {currentLevel.definition.name}
+              {name}
             </AppText>
             {completionCount === 0 && (
               <AppText variant="caption" color="textSecondary">
                 {t('exposure.cardEmpty')}
               </AppText>
             )}
-            {newlyUnlockedLevel && (
-              <AppText variant="caption" color="success">
-                {t('exposure.progress.levelUnlocked', {
-                  level: newlyUnlockedLevel.definition.level,
-                })}
-              </AppText>
-            )}
           </View>
-          <LevelProgressBar progress={currentLevel} />
+          <LevelProgressBar progress={shownLevel} />
         </Card>
+        {nextLevel?.isUnlocked && (
+          <Card hasPadding={false}>
+            <ListRow
+              icon="lock-open-variant-outline"
+              tone="success"
+              title={t('exposure.progress.levelUnlocked', { level: level + 1 })}
+              subtitle={t('exposure.progress.levelUnlockedHint', {
+                name: nextLevel.definition.name,
+              })}
+              trailing={<Icon name="chevron-right" color="textSecondary" />}
+              onPress={() => navigation.popTo('Exposure')}
+            />
+          </Card>
+        )}
         <Card>
           <StatRow
             isLarge
@@ -87,18 +103,26 @@ export function ExposureProgressScreen({
                 label: t('exposure.progress.loops', { count: completionCount }),
               },
               {
-                value: formatMileCount(distanceM),
-                label: t('exposure.progress.miles'),
+                value: mileCount,
+                label: t('exposure.progress.miles', {
+                  count: Number(mileCount),
+                }),
               },
               {
-                value: String(Math.round(durationS / 60)),
-                label: t('exposure.progress.minutes'),
+                value: String(minuteCount),
+                label: t('exposure.progress.minutes', { count: minuteCount }),
               },
             ]}
           />
         </Card>
         <CalmRatingCard ratings={selectCalmRatings(drives)} />
       </LevelProgressGate>
+      {isChoosingStart && (
+        <StartPointDialog
+          level={level}
+          onClose={() => setIsChoosingStart(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { OfflineBanner } from '../../../shared/components/OfflineBanner';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { ScreenIntro } from '../../../shared/components/ScreenIntro';
-import type { NamedPoint, ScreenProps } from '../../../shared/types/navigation';
+import type { ScreenProps } from '../../../shared/types/navigation';
 import { GpxImportCard } from '../components/GpxImportCard';
 import { LevelCard } from '../components/LevelCard';
 import { LevelProgressGate } from '../components/LevelProgressGate';
@@ -23,23 +23,6 @@ export function ExposureScreen({ navigation }: ScreenProps<'Exposure'>) {
     levels.find(
       level => level.definition.level === selectedLevel && !level.needsPremium,
     ) ?? currentLevel;
-
-  function openRoutePreview(origin: NamedPoint) {
-    setIsChoosingStart(false);
-    navigation.navigate('RoutePreview', {
-      kind: 'practice',
-      level: expandedLevel.definition.level,
-      origin,
-    });
-  }
-
-  function searchForStart() {
-    setIsChoosingStart(false);
-    navigation.navigate('Search', {
-      purpose: 'practice_origin',
-      level: expandedLevel.definition.level,
-    });
-  }
 
   return (
     <Screen
@@ -86,9 +69,8 @@ export function ExposureScreen({ navigation }: ScreenProps<'Exposure'>) {
       </LevelProgressGate>
       {isChoosingStart && (
         <StartPointDialog
-          onSelect={openRoutePreview}
-          onSearch={searchForStart}
-          onCancel={() => setIsChoosingStart(false)}
+          level={expandedLevel.definition.level}
+          onClose={() => setIsChoosingStart(false)}
         />
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { Dialog } from '../../../shared/components/Dialog';
@@ -14,8 +14,6 @@ type Props = {
   onClose: () => void;
 };
 
-type PreviewProps = ScreenProps<'RoutePreview'>;
-
 /** The roads to a distant start are not in the preview, so this offers a route that has them. */
 export function DistantStartDialog({
   plan,
@@ -24,15 +22,16 @@ export function DistantStartDialog({
   onClose,
 }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation<PreviewProps['navigation']>();
-  const { params } = useRoute<PreviewProps['route']>();
+  const navigation = useNavigation<ScreenProps<'RoutePreview'>['navigation']>();
+  const isTrip = plan.source.kind === 'trip';
 
-  function previewRouteFromDriver() {
+  function planFromDriver() {
     onClose();
-    if (params.kind === 'trip') {
-      navigation.setParams({ origin: undefined });
-      return;
-    }
+    navigation.setParams({ origin: undefined });
+  }
+
+  function planTripToStart() {
+    onClose();
     const point = getRouteStart(plan.route);
     navigation.push('RoutePreview', {
       kind: 'trip',
@@ -54,16 +53,20 @@ export function DistantStartDialog({
       title={t('routePreview.distantStart.title', {
         distance: preventLineBreaks(formatMiles(distanceM)),
       })}
-      message={t('routePreview.distantStart.message')}
+      message={t(
+        isTrip
+          ? 'routePreview.distantStart.tripMessage'
+          : 'routePreview.distantStart.fixedRouteMessage',
+      )}
       onDismiss={onClose}
     >
       <Button
         label={t(
-          params.kind === 'trip'
+          isTrip
             ? 'routePreview.distantStart.planFromHere'
             : 'routePreview.distantStart.planToStart',
         )}
-        onPress={previewRouteFromDriver}
+        onPress={isTrip ? planFromDriver : planTripToStart}
       />
       <Button
         variant="secondary"

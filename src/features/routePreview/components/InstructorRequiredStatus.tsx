@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InstructorDialog } from './InstructorDialog';
@@ -8,6 +9,7 @@ type Props = { onConfirm: () => void };
 /** Asks at once, and leaves a way to ask again. */
 export function InstructorRequiredStatus({ onConfirm }: Props) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const [isDialogVisible, setIsDialogVisible] = useState(true);
   return (
     <>
@@ -20,7 +22,7 @@ export function InstructorRequiredStatus({ onConfirm }: Props) {
         }}
       />
       <InstructorDialog
-        isVisible={isDialogVisible}
+        isVisible={isDialogVisible && isFocused}
         onConfirm={onConfirm}
         onCancel={() => setIsDialogVisible(false)}
       />

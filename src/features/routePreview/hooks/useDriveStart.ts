@@ -1,4 +1,8 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  type NavigationState,
+} from '@react-navigation/native';
 import { useState } from 'react';
 import { useLocationPermission } from '../../../shared/hooks/useLocationPermission';
 import { getDistanceM } from '../../../shared/utils/geo';
@@ -10,6 +14,21 @@ import { getRouteStart } from '../getRouteStart';
 
 /** More than a route planned from the driver's position can be snapped from it. */
 const MAX_START_DISTANCE_M = METRES_PER_MILE / 2;
+
+/**
+ * Removes the current preview, so that its instructor confirmation cannot be used twice.
+ * A preview under it holds the route whose start this trip leads to, and stays for the arrival.
+ */
+function resetStackToDrive(state: NavigationState) {
+  const keptRoutes = state.routes
+    .slice(0, -1)
+    .filter(({ name }) => name === 'Home' || name === 'RoutePreview');
+  return CommonActions.reset({
+    ...state,
+    index: keptRoutes.length,
+    routes: [...keptRoutes, { name: 'Drive' }],
+  });
+}
 
 export function useDriveStart(plan: DrivePlan | undefined) {
   const navigation = useNavigation();
@@ -25,14 +44,7 @@ export function useDriveStart(plan: DrivePlan | undefined) {
       return;
     }
     controller.startDrive(plan);
-    // Only Home stays under Drive, so an instructor confirmation cannot be used twice.
-    navigation.dispatch(state =>
-      CommonActions.reset({
-        ...state,
-        index: 1,
-        routes: [...state.routes.slice(0, 1), { name: 'Drive' }],
-      }),
-    );
+    navigation.dispatch(resetStackToDrive);
   }
 
   /** Starts the drive, unless location is off or the route starts far from the driver. */
