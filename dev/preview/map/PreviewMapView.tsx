@@ -79,7 +79,8 @@ export function PreviewMapView({
       // A screen lower in the stack has no size, so a fit made there is wrong.
       map?.on('resize', () => resetCamera()),
     ];
-    return () => subscriptions.forEach(each => each?.unsubscribe());
+    return () =>
+      subscriptions.forEach(subscription => subscription?.unsubscribe());
   }, [map]);
 
   return (

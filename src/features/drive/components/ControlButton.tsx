@@ -48,7 +48,6 @@ const styles = StyleSheet.create({
   button: {
     width: touchTargets.large,
     height: touchTargets.large,
-
     backgroundColor: colors.surfaceRaised,
   },
   highlighted: { backgroundColor: colors.accent },

@@ -1,19 +1,20 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar } from 'react-native';
 import type { MapCamera, MapPadding } from '../../../platform/map/MapView';
 import { usePlatform } from '../../../platform/PlatformContext';
-import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
+import { BackgroundMap } from '../../../shared/components/BackgroundMap';
 import { createRouteMarkers } from '../../../shared/utils/createRouteMarkers';
 import { useDriveStore } from '../hooks/useDriveStore';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { getFollowZoom, getMapTheme } from './mapAppearance';
 
 type Props = { padding: MapPadding };
 
 export function DriveMap({ padding }: Props) {
   const { t } = useTranslation();
-  const { MapView, clock } = usePlatform();
-  const isCompact = useIsCompactHeight();
+  const { clock } = usePlatform();
+  const isCompact = useIsShortWindow();
   const routeLine = useDriveStore(view => view.routeLine);
   const stressEvents = useDriveStore(view => view.stressEvents);
   const vehicle = useDriveStore(view => view.vehicle);
@@ -44,11 +45,11 @@ export function DriveMap({ padding }: Props) {
     : 'night';
 
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <>
       <StatusBar
         barStyle={theme === 'day' ? 'dark-content' : 'light-content'}
       />
-      <MapView
+      <BackgroundMap
         isInteractive={false}
         theme={theme}
         accessibilityLabel={t('drive.map')}
@@ -58,6 +59,6 @@ export function DriveMap({ padding }: Props) {
         markers={markers}
         vehicle={vehicle ?? undefined}
       />
-    </View>
+    </>
   );
 }

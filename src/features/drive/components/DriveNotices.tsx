@@ -2,10 +2,11 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { i18n } from '../../../i18n';
 import { spacing } from '../../../shared/constants/theme';
-import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
+import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import type { AheadChip, GuidanceStatus } from '../controller/DriveView';
 import { useDriveStore } from '../hooks/useDriveStore';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { DrivePill } from './DrivePill';
 import { STRESS_EVENT_ICONS } from './stressEventIcons';
 
@@ -65,17 +66,18 @@ function describeStatus(
 
 /** The state of guidance first, then what lies ahead. */
 export function DriveNotices() {
-  const isCompact = useIsCompactHeight();
+  const isCompact = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const status = useDriveStore(view => view.guidanceStatus);
   const hasNextStep = useDriveStore(view => view.nextStep !== null);
   const aheadChips = useDriveStore(view => view.aheadChips);
-
   const hasExtraRow = useDriveStore(
     view => view.thenStep !== null || view.lanes.length > 0,
   );
   // On a short screen, a taller manoeuvre panel and a chip together would hide the road ahead.
-  const visibleChips = isCompact && hasExtraRow ? [] : aheadChips;
+  const visibleChips =
+    isCompact && (hasExtraRow || isLargeText) ? [] : aheadChips;
 
   const offlineNotice: Notice = {
     icon: 'cloud-off-outline',

@@ -25,7 +25,7 @@ export function LandscapePanels() {
         <ManeuverPanel />
         <View style={styles.fill}>
           <DriveNotices />
-          {/* Over the map column, it would hide the junction that it announces. */}
+          {/* Over the map, it would hide the junction that it announces. */}
           <View style={styles.caption}>
             <PromptCaption />
           </View>
@@ -34,11 +34,11 @@ export function LandscapePanels() {
           <DriveControls />
         </View>
       </View>
-      <View style={styles.mapColumn}>
+      <View style={styles.gaugeColumn}>
         <View style={styles.fill}>
           <RouteTimeline />
         </View>
-        <SpeedGauges />
+        <SpeedGauges isVertical />
       </View>
     </View>
   );
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   sideColumn: { gap: spacing.sm },
   controls: { padding: spacing.sm, borderRadius: radii.xl },
   caption: { position: 'absolute', right: 0, bottom: 0, left: 0 },
-  mapColumn: { flex: 1, alignItems: 'flex-end', gap: spacing.sm },
+  gaugeColumn: { marginLeft: 'auto', alignItems: 'center', gap: spacing.sm },
 });

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { radii, spacing } from '../../../shared/constants/theme';
-import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import { useDriveStore } from '../hooks/useDriveStore';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { formatInstruction } from '../text/instructionText';
 import { DriveText } from './DriveText';
 import { LaneGuidance } from './LaneGuidance';
@@ -22,7 +22,7 @@ const OFF_ROUTE_ICONS = {
 
 function OffRouteMessage() {
   const { t } = useTranslation();
-  const isCompact = useIsCompactHeight();
+  const isCompact = useIsShortWindow();
   const status = useDriveStore(({ guidanceStatus }) =>
     guidanceStatus === 'rerouting' || guidanceStatus === 'reroute_failed'
       ? guidanceStatus
@@ -47,7 +47,7 @@ function OffRouteMessage() {
 }
 
 export function ManeuverPanel() {
-  const isCompact = useIsCompactHeight();
+  const isCompact = useIsShortWindow();
   const step = useDriveStore(view => view.nextStep);
   const thenStep = useDriveStore(view => view.thenStep);
   const lanes = useDriveStore(view => view.lanes);
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   compactRow: {
     gap: 12,
     paddingHorizontal: 12,
-    paddingTop: spacing.xs,
+    paddingTop: 6,
     paddingBottom: spacing.sm,
   },
   offRoute: { paddingTop: spacing.lg, paddingBottom: spacing.lg },

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
-import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { DriveControls } from './DriveControls';
 import { getCaptionHeight, MAP_LOGO_HEIGHT, PANEL_MARGIN } from './driveLayout';
 import { DriveNotices } from './DriveNotices';
@@ -14,7 +14,7 @@ type Props = { onSheetLayout: ViewProps['onLayout'] };
 
 export function PortraitPanels({ onSheetLayout }: Props) {
   const insets = useSafeAreaInsets();
-  const isCompact = useIsCompactHeight();
+  const isCompact = useIsShortWindow();
   return (
     <>
       <View style={[styles.overlay, { paddingTop: insets.top + spacing.xs }]}>

@@ -1,27 +1,28 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
-import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import { useDriveStore } from '../hooks/useDriveStore';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { DriveText } from './DriveText';
 
-/** Below this window width, the icon or larger text would add a line that covers the vehicle. */
-const MIN_REGULAR_WIDTH = 360;
+// Past either limit, a long prompt would gain a line that covers the vehicle.
+const MIN_WIDTH_FOR_ICON = 360;
+const MAX_FONT_SIZE_MULTIPLIER = 1.125;
 
 export function PromptCaption() {
-  const isCompact = useIsCompactHeight();
+  const isCompact = useIsShortWindow();
   const { width, height } = useWindowDimensions();
-  const isNarrow = Math.min(width, height) < MIN_REGULAR_WIDTH;
+  const hasRoomForIcon = Math.min(width, height) >= MIN_WIDTH_FOR_ICON;
   const caption = useDriveStore(view => view.promptCaption);
   if (caption === null) {
     return null;
   }
   return (
     <View style={[styles.caption, isCompact && styles.compact]}>
-      {!isNarrow && <Icon name="waveform" color="success" />}
+      {hasRoomForIcon && <Icon name="waveform" color="success" />}
       <DriveText
         variant={isCompact ? 'caption' : 'body'}
-        allowFontScaling={!isNarrow}
+        maxFontSizeMultiplier={isCompact ? 1 : MAX_FONT_SIZE_MULTIPLIER}
         style={styles.text}
       >
         {caption}
@@ -36,7 +37,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: spacing.md,
-    paddingVertical: 12,
+    paddingVertical: 11,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.lg,

@@ -1,20 +1,29 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../shared/constants/theme';
-import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { SpeedDial } from './SpeedDial';
 import { SpeedLimitSign } from './SpeedLimitSign';
 
-export function SpeedGauges() {
-  const isCompact = useIsCompactHeight();
+type Props = { isVertical?: boolean };
+
+export function SpeedGauges({ isVertical = false }: Props) {
+  const isCompact = useIsShortWindow();
   return (
-    <View style={[styles.row, isCompact && styles.compactRow]}>
-      <SpeedDial size={isCompact ? 58 : 68} />
-      <SpeedLimitSign size={isCompact ? 52 : 56} />
+    <View
+      style={[
+        styles.gauges,
+        isCompact && styles.compact,
+        isVertical && styles.vertical,
+      ]}
+    >
+      <SpeedDial size={isCompact ? 54 : 68} />
+      <SpeedLimitSign size={isCompact ? 48 : 56} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  compactRow: { gap: spacing.xs },
+  gauges: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  compact: { gap: spacing.xs },
+  vertical: { flexDirection: 'column-reverse' },
 });

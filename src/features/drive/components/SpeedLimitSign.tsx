@@ -7,6 +7,8 @@ import { panelStyles } from './panelStyles';
 
 type Props = { size: number };
 
+const RING_FRACTION = 0.1;
+
 /** Its figures do not scale with the system text size, because its circle cannot. */
 export function SpeedLimitSign({ size }: Props) {
   const { t } = useTranslation();
@@ -19,7 +21,11 @@ export function SpeedLimitSign({ size }: Props) {
       accessible
       role="img"
       aria-label={t('drive.speedLimit', { limitMph })}
-      style={[panelStyles.circle, styles.sign, { width: size, height: size }]}
+      style={[
+        panelStyles.circle,
+        styles.sign,
+        { width: size, height: size, borderWidth: size * RING_FRACTION },
+      ]}
     >
       <AppText variant="title" color="signText" maxFontSizeMultiplier={1}>
         {limitMph}
@@ -30,7 +36,6 @@ export function SpeedLimitSign({ size }: Props) {
 
 const styles = StyleSheet.create({
   sign: {
-    borderWidth: 6,
     borderColor: colors.signLimit,
     backgroundColor: colors.text,
   },

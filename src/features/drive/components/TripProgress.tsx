@@ -2,17 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { colors } from '../../../shared/constants/theme';
-import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import {
   convertToMinutes,
   formatMileCount,
   formatTime,
 } from '../../../shared/utils/format';
 import { useDriveStore } from '../hooks/useDriveStore';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 
 export function TripProgress() {
   const { t } = useTranslation();
-  const isCompact = useIsCompactHeight();
+  const isCompact = useIsShortWindow();
   const etaMs = useDriveStore(view => view.etaMs);
   const minutes = useDriveStore(view =>
     convertToMinutes(view.remainingDurationS),

@@ -11,9 +11,9 @@ const LANDSCAPE_VEHICLE_OFFSET = 100;
 const MIN_SIDE_COLUMN_WIDTH = 316;
 const MAX_SIDE_COLUMN_WIDTH = 360;
 
-/** Room for a caption of typical length. */
+/** Room for the longest prompt: two small lines, or three of body text. */
 export function getCaptionHeight(isCompact: boolean): number {
-  return isCompact ? 56 : 70;
+  return isCompact ? 56 : 90;
 }
 
 export function getSideColumnWidth(windowWidth: number): number {

@@ -2,7 +2,6 @@ import { useEffect, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../../shared/constants/theme';
-import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import { useLayoutHeight } from '../../../shared/hooks/useLayoutHeight';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { hideToast } from '../../../store/toastStore';
@@ -14,6 +13,7 @@ import { DriveMap } from '../components/DriveMap';
 import { LandscapePanels } from '../components/LandscapePanels';
 import { PortraitPanels } from '../components/PortraitPanels';
 import { useDriveExit } from '../hooks/useDriveExit';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 
 /** Each panel selects its own values from the drive store, so a fix never renders this. */
 export function DriveScreen({ navigation }: ScreenProps<'Drive'>) {
@@ -22,7 +22,7 @@ export function DriveScreen({ navigation }: ScreenProps<'Drive'>) {
   useEffect(() => hideToast(), []);
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isCompact = useIsCompactHeight();
+  const isCompact = useIsShortWindow();
   const [sheetHeight, handleSheetLayout] = useLayoutHeight();
   const isLandscape = window.width > window.height;
 

@@ -6,20 +6,23 @@ import type {
   MapMarker,
   MapPadding,
 } from '../../../platform/map/MapView';
-import { usePlatform } from '../../../platform/PlatformContext';
+import { BackgroundMap } from '../../../shared/components/BackgroundMap';
 import { IconButton } from '../../../shared/components/IconButton';
 import { spacing } from '../../../shared/constants/theme';
-import { DEFAULT_CAMERA } from '../../location/defaultCamera';
 import { useCurrentPosition } from '../../location/hooks/useCurrentPosition';
 
 type Props = { padding: MapPadding };
 
 const STREET_ZOOM = 15.5;
 const TOWN_ZOOM = 13;
+const GREAT_BRITAIN_CAMERA: MapCamera = {
+  mode: 'center',
+  center: { lat: 54, lng: -2.5 },
+  zoom: 5,
+};
 
 export function HomeMap({ padding }: Props) {
   const { t } = useTranslation();
-  const { MapView } = usePlatform();
   const { position } = useCurrentPosition();
   // After a pan the camera keeps its identity, so the map stays where it was put.
   const [frozenCamera, setFrozenCamera] = useState<MapCamera | null>(null);
@@ -29,7 +32,7 @@ export function HomeMap({ padding }: Props) {
       return frozenCamera;
     }
     if (!position) {
-      return DEFAULT_CAMERA;
+      return GREAT_BRITAIN_CAMERA;
     }
     const zoom = position.source === 'coverage' ? TOWN_ZOOM : STREET_ZOOM;
     return { mode: 'center', center: position.point, zoom };
@@ -43,16 +46,15 @@ export function HomeMap({ padding }: Props) {
   );
 
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <MapView
-        isInteractive
-        theme="night"
-        accessibilityLabel={t('home.map')}
-        camera={camera}
-        padding={padding}
-        markers={markers}
-        onUserPan={() => setFrozenCamera(camera)}
-      />
+    <BackgroundMap
+      isInteractive
+      theme="night"
+      accessibilityLabel={t('home.map')}
+      camera={camera}
+      padding={padding}
+      markers={markers}
+      onUserPan={() => setFrozenCamera(camera)}
+    >
       {position?.source === 'live' && (
         <View
           style={[
@@ -72,7 +74,7 @@ export function HomeMap({ padding }: Props) {
           />
         </View>
       )}
-    </View>
+    </BackgroundMap>
   );
 }
 

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapCamera } from '../../../platform/map/MapView';
-import { usePlatform } from '../../../platform/PlatformContext';
 import type { Point, Route } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
+import { BackgroundMap } from '../../../shared/components/BackgroundMap';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
 import { createRouteMarkers } from '../../../shared/utils/createRouteMarkers';
 import { decodePolyline } from '../../../shared/utils/geo';
@@ -30,7 +30,6 @@ export function RouteMap({
   sheetHeight,
 }: Props) {
   const { t } = useTranslation();
-  const { MapView } = usePlatform();
   const insets = useSafeAreaInsets();
   const routeLine = useMemo(
     () => route && decodePolyline(route.polyline),
@@ -80,17 +79,16 @@ export function RouteMap({
   );
 
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <MapView
-        isInteractive
-        theme="night"
-        accessibilityLabel={t('routePreview.map')}
-        camera={camera}
-        padding={padding}
-        routeLine={routeLine}
-        alternativeLine={alternativeLine}
-        markers={markers}
-      />
+    <BackgroundMap
+      isInteractive
+      theme="night"
+      accessibilityLabel={t('routePreview.map')}
+      camera={camera}
+      padding={padding}
+      routeLine={routeLine}
+      alternativeLine={alternativeLine}
+      markers={markers}
+    >
       <AppText
         variant="label"
         color="textSecondary"
@@ -103,7 +101,7 @@ export function RouteMap({
       >
         {t('routePreview.attribution')}
       </AppText>
-    </View>
+    </BackgroundMap>
   );
 }
 
