@@ -95,13 +95,14 @@ def fetch_models[Model: BaseModel](
 
 async def get_session(request: Request) -> AsyncIterator[Session]:
     """Yield a session that is rolled back unless the endpoint commits it."""
-    async with request.app.state.session_semaphore:
-        session = open_session(request.app.state.services.engine)
-        try:
-            yield session
-        finally:
-            if session.in_transaction():
-                await run_in_threadpool(session.close)
+    session = open_session(request.app.state.services.engine)
+    try:
+        yield session
+    finally:
+        if session.in_transaction():
+            await run_in_threadpool(session.close)
 
 
-SessionDep = Annotated[Session, Depends(get_session, scope="function")]
+SessionDep = Annotated[
+    Session, Depends(get_session, scope="function", max_concurrency=MAX_REQUEST_SESSIONS)
+]

@@ -1,6 +1,5 @@
 """The API application. Serve it with `uvicorn --factory app.main:create_production_app`."""
 
-import asyncio
 import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -12,7 +11,6 @@ from app.account.router import router as account_router
 from app.auth.router import router as auth_router
 from app.billing.router import router as billing_router
 from app.config import Settings
-from app.database import MAX_REQUEST_SESSIONS
 from app.drives.router import router as drives_router
 from app.error_handlers import register_error_handlers
 from app.errors import ErrorResponse
@@ -75,7 +73,6 @@ def create_app(settings: Settings, integrations: Integrations | None = None) -> 
     app.state.settings = settings
     app.state.road_data_store = RoadDataStore(settings.road_data_directory)
     app.state.services = create_services(settings, integrations)
-    app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSIONS)
     app.state.live_update_hub = LiveUpdateHub(settings.redis_url, settings.redis_key_prefix)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(ConcurrencyLimitMiddleware, max_requests=settings.max_concurrent_requests)

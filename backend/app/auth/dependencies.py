@@ -7,8 +7,8 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from app.auth.errors import UnauthorizedError
-from app.auth.sessions import Principal, authenticate_token
-from app.profiles.models import Profile
+from app.auth.principal import Principal
+from app.auth.sessions import authenticate_token
 from app.services import Services, ServicesDep
 
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
@@ -20,7 +20,7 @@ def admit_token(services: Services, token: str) -> Principal:
     """Authenticate `token` and count the request against its account's rate limit."""
     principal = authenticate_token(services.lookup_engine, services.settings, token)
     services.rate_limiter.consume(
-        services.settings.account_rate_limit, f"account:{principal.profile.id}"
+        services.settings.account_rate_limit, f"account:{principal.user_id}"
     )
     return principal
 
@@ -32,14 +32,6 @@ def get_principal(credentials: BearerDep, request: Request) -> Principal:
 
 
 PrincipalDep = Annotated[Principal, Depends(get_principal)]
-
-
-async def get_current_profile(principal: PrincipalDep) -> Profile:
-    """Return a read-only snapshot. To change the profile, use `AccountWriteDep`."""
-    return principal.profile
-
-
-CurrentProfileDep = Annotated[Profile, Depends(get_current_profile)]
 
 
 def get_client_key(host: str) -> str:
@@ -60,6 +52,8 @@ def limit_sign_in_requests(request: Request, services: ServicesDep) -> None:
     services.rate_limiter.consume(services.settings.sign_in_rate_limit, f"sign-in:{client_key}")
 
 
-def limit_practice_requests(profile: CurrentProfileDep, services: ServicesDep) -> None:
+def limit_practice_requests(principal: PrincipalDep, services: ServicesDep) -> None:
     """Apply the lower limit of the endpoints that search for or match a whole route."""
-    services.rate_limiter.consume(services.settings.practice_rate_limit, f"practice:{profile.id}")
+    services.rate_limiter.consume(
+        services.settings.practice_rate_limit, f"practice:{principal.user_id}"
+    )

@@ -66,4 +66,4 @@ def sign_out(principal: PrincipalDep, session: SessionDep, services: ServicesDep
     """Revoke this token. The account's other devices stay signed in."""
     sessions.revoke_session(session, principal.session_id)
     session.commit()
-    services.live_updates.publish_revocation(principal.profile.id, principal.session_id)
+    services.live_updates.publish_revocation(principal.user_id, principal.session_id)

@@ -1,31 +1,36 @@
-"""Session tokens: JWTs that are valid only while their `AuthSession` row exists."""
+"""Session tokens. A token is a JWT that names an `AuthSession` row, which holds its expiry."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from functools import lru_cache
 from uuid import UUID
 
 import jwt
-from sqlalchemy import Engine, bindparam
+from sqlalchemy import Connection, Engine, bindparam
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, col, delete, select, update
 
 from app.auth.errors import AccountDeletedError, UnauthorizedError
 from app.auth.keys import derive_key
 from app.auth.models import AuthSession
+from app.auth.principal import Principal
 from app.auth.schemas import SessionToken
 from app.clock import get_current_time
 from app.config import Settings
 from app.profiles.models import Profile
 
-SESSION_LIFETIME = timedelta(days=365)
+SESSION_IDLE_TIMEOUT = timedelta(days=365)
+# Renewing on every request would turn each read into a write.
+SESSION_RENEWAL_INTERVAL = timedelta(days=7)
 TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "steadyway-api"
 MAX_CACHED_TOKEN_COUNT = 4096
 
 # Built once, because it runs on every request.
-PROFILE_BY_SESSION_ID = (
-    select(Profile).join(AuthSession).where(col(AuthSession.id) == bindparam("session_id"))
+FIND_SESSION = (
+    select(AuthSession.expires_at, Profile.licence_type, Profile.is_premium)
+    .join(Profile)
+    .where(col(AuthSession.id) == bindparam("session_id"))
 )
 
 
@@ -33,13 +38,6 @@ PROFILE_BY_SESSION_ID = (
 class TokenClaims:
     session_id: UUID
     user_id: UUID
-    expires_at: datetime
-
-
-@dataclass(frozen=True)
-class Principal:
-    session_id: UUID
-    profile: Profile
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -59,47 +57,55 @@ def get_or_create_profile(
 
 
 def create_session_token(session: Session, settings: Settings, user_id: UUID) -> SessionToken:
-    auth_session = AuthSession(user_id=user_id, expires_at=get_current_time() + SESSION_LIFETIME)
+    expires_at = get_current_time() + SESSION_IDLE_TIMEOUT
+    auth_session = AuthSession(user_id=user_id, expires_at=expires_at)
     session.add(auth_session)
-    claims = {
-        "sub": str(user_id),
-        "jti": str(auth_session.id),
-        "aud": TOKEN_AUDIENCE,
-        "exp": auth_session.expires_at,
-    }
+    claims = {"sub": str(user_id), "jti": str(auth_session.id), "aud": TOKEN_AUDIENCE}
     token = jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
     return SessionToken(token=token, account_id=user_id)
 
 
 @lru_cache(maxsize=MAX_CACHED_TOKEN_COUNT)
 def decode_token(token: str, secret: bytes) -> TokenClaims:
-    """Verify `token`. A cached result may have expired since."""
     try:
         claims = jwt.decode(
             token,
             jwt.Key.from_secret(secret, TOKEN_ALGORITHM),
             algorithms=[TOKEN_ALGORITHM],
             audience=TOKEN_AUDIENCE,
-            options={"require": ["exp", "jti", "sub"]},
+            options={"require": ["jti", "sub"]},
         )
     except jwt.InvalidTokenError as error:
-        raise UnauthorizedError("The session token is invalid or has expired.") from error
-    expires_at = datetime.fromtimestamp(claims["exp"], UTC)
-    return TokenClaims(UUID(claims["jti"]), UUID(claims["sub"]), expires_at)
+        raise UnauthorizedError("The session token is invalid.") from error
+    return TokenClaims(UUID(claims["jti"]), UUID(claims["sub"]))
 
 
-def authenticate_token(engine: Engine, settings: Settings, token: str) -> Principal:
+def authenticate_token(lookup_engine: Engine, settings: Settings, token: str) -> Principal:
+    """Return the caller that `token` identifies, and renew its session when that is due."""
     claims = decode_token(token, derive_key(settings, "session_token"))
-    if claims.expires_at <= get_current_time():
-        raise UnauthorizedError("The session token has expired.")
+    now = get_current_time()
     # A connection of its own, so that none is held while a route is computed.
-    with engine.connect() as connection:
-        parameters = {"session_id": claims.session_id}
-        if row := connection.execute(PROFILE_BY_SESSION_ID, parameters).mappings().first():
-            return Principal(claims.session_id, Profile(**row))
-        if connection.scalar(select(Profile.id).where(Profile.id == claims.user_id)) is None:
+    with lookup_engine.connect() as connection:
+        row = connection.execute(FIND_SESSION, {"session_id": claims.session_id}).first()
+        if row is None and not has_profile(connection, claims.user_id):
             raise AccountDeletedError("The account has been deleted.")
-    raise UnauthorizedError("The session has been revoked.")
+        if row is None or row.expires_at <= now:
+            raise UnauthorizedError("The session has expired or has been revoked.")
+        if row.expires_at - now < SESSION_IDLE_TIMEOUT - SESSION_RENEWAL_INTERVAL:
+            renew_session(connection, claims.session_id)
+    return Principal(claims.session_id, claims.user_id, row.licence_type, row.is_premium)
+
+
+def has_profile(connection: Connection, user_id: UUID) -> bool:
+    return connection.scalar(select(Profile.id).where(Profile.id == user_id)) is not None
+
+
+def renew_session(connection: Connection, session_id: UUID) -> None:
+    connection.execute(
+        update(AuthSession)
+        .where(col(AuthSession.id) == session_id)
+        .values(expires_at=get_current_time() + SESSION_IDLE_TIMEOUT)
+    )
 
 
 def revoke_session(session: Session, session_id: UUID) -> None:

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Query
 
-from app.auth.dependencies import CurrentProfileDep
+from app.auth.dependencies import PrincipalDep
 from app.database import SessionDep
 from app.drives import service
 from app.drives.models import Drive
@@ -25,11 +25,11 @@ DriveId = Annotated[UUID, Path(alias="id")]
 @router.get("/drives")
 def list_drives(
     parameters: Annotated[DriveListParameters, Query()],
-    profile: CurrentProfileDep,
+    principal: PrincipalDep,
     session: SessionDep,
 ) -> DrivePage:
     """List drives, newest first."""
-    return service.get_drive_page(session, profile.id, parameters.limit, parameters.cursor)
+    return service.get_drive_page(session, principal.user_id, parameters.limit, parameters.cursor)
 
 
 @router.post("/drives")
@@ -50,8 +50,8 @@ def upsert_drive(fields: DriveUpsert, write: AccountWriteDep) -> DrivePublic:
 
 
 @router.get("/drives/{id:uuid}")
-def get_drive(drive_id: DriveId, profile: CurrentProfileDep, session: SessionDep) -> DrivePublic:
-    return DrivePublic.model_validate(service.get_drive(session, profile.id, drive_id))
+def get_drive(drive_id: DriveId, principal: PrincipalDep, session: SessionDep) -> DrivePublic:
+    return DrivePublic.model_validate(service.get_drive(session, principal.user_id, drive_id))
 
 
 @router.delete("/drives/{id:uuid}", status_code=204)
@@ -63,6 +63,6 @@ def delete_drive(drive_id: DriveId, write: AccountWriteDep) -> None:
 
 @router.get("/exposure/completions")
 def list_exposure_completions(
-    profile: CurrentProfileDep, session: SessionDep
+    principal: PrincipalDep, session: SessionDep
 ) -> list[ExposureCompletionPublic]:
-    return service.list_completions(session, profile.id)
+    return service.list_completions(session, principal.user_id)

@@ -54,7 +54,7 @@ async def serve_connection(websocket: WebSocket, services: Services) -> CloseCod
     token = AuthenticationMessage.model_validate_json(text).token
     principal = await run_in_threadpool(admit_token, services, token)
     hub: LiveUpdateHub = websocket.app.state.live_update_hub
-    async with hub.subscribe(principal.profile.id, principal.session_id) as subscriber:
+    async with hub.subscribe(principal.user_id, principal.session_id) as subscriber:
         tasks = [
             asyncio.create_task(forward_changes(websocket, subscriber)),
             asyncio.create_task(reject_further_messages(websocket)),

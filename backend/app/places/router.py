@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from app.auth.dependencies import CurrentProfileDep
+from app.auth.dependencies import PrincipalDep
 from app.database import SessionDep
 from app.live_updates.schemas import Resource
 from app.places import service
@@ -17,9 +17,9 @@ SavedPlaceId = Annotated[UUID, Path(alias="id")]
 
 
 @router.get("")
-def list_places(profile: CurrentProfileDep, session: SessionDep) -> list[SavedPlacePublic]:
+def list_places(principal: PrincipalDep, session: SessionDep) -> list[SavedPlacePublic]:
     """List the saved places, oldest first."""
-    return service.list_places(session, profile.id)
+    return service.list_places(session, principal.user_id)
 
 
 @router.post("")

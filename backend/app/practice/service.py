@@ -2,6 +2,7 @@
 
 import secrets
 
+from app.auth.principal import Principal
 from app.billing.errors import PremiumRequiredError
 from app.clock import get_current_time
 from app.map_matching.errors import LineOffRoadError, LineTooLongError
@@ -27,7 +28,6 @@ from app.practice.schemas import (
     RepeatRouteRequest,
 )
 from app.practice.validation import list_violations
-from app.profiles.models import Profile
 from app.road_data.geometry import FloatArray
 from app.road_data.graph import RoadGraph
 from app.routing.errors import NoRouteError
@@ -42,8 +42,10 @@ from app.routing.snapping import snap_point
 MIN_IMPORTED_LENGTH_M = 50
 
 
-def plan_practice_route(graph: RoadGraph, request: PracticeRouteRequest, profile: Profile) -> Route:
-    level = _authorize_level(request, profile)
+def plan_practice_route(
+    graph: RoadGraph, request: PracticeRouteRequest, principal: Principal
+) -> Route:
+    level = _authorize_level(request, principal)
     # Raises OutsideCoverageError, which another start point nearby would not fix.
     snap_point(graph, request.origin)
     seed = secrets.randbits(31) if request.seed is None else request.seed
@@ -60,9 +62,11 @@ def plan_practice_route(graph: RoadGraph, request: PracticeRouteRequest, profile
     return build_route(path, get_current_time())
 
 
-def repeat_practice_route(graph: RoadGraph, request: RepeatRouteRequest, profile: Profile) -> Route:
+def repeat_practice_route(
+    graph: RoadGraph, request: RepeatRouteRequest, principal: Principal
+) -> Route:
     """The roads may have changed since the loop was built, so it is validated again."""
-    level = _authorize_level(request, profile)
+    level = _authorize_level(request, principal)
     path = _match_polyline(graph, request.polyline)
     if path is None:
         raise PracticeRouteNotFoundError("polyline does not follow the current roads.")
@@ -73,14 +77,14 @@ def repeat_practice_route(graph: RoadGraph, request: RepeatRouteRequest, profile
     return build_route(path, get_current_time())
 
 
-def rejoin_route(graph: RoadGraph, request: RejoinRouteRequest, profile: Profile) -> Route:
+def rejoin_route(graph: RoadGraph, request: RejoinRouteRequest, principal: Principal) -> Route:
     """Premium is not checked: a subscription that lapses must not interrupt a drive."""
     line = _match_polyline(graph, request.remaining_polyline)
     if line is None:
         raise NoRouteError("remaining_polyline does not follow the current roads.")
     has_motorway = bool(line.is_motorway.any())
     if has_motorway:
-        _authorize_motorway(profile, request.has_approved_instructor)
+        _authorize_motorway(principal, request.has_approved_instructor)
     origin = snap_point(graph, request.origin, request.heading_deg, allows_motorway=has_motorway)
     speed_mps = DEFAULT_SPEED_MPS if request.speed_mps is None else request.speed_mps
     path = find_rejoin_path(
@@ -95,7 +99,7 @@ def rejoin_route(graph: RoadGraph, request: RejoinRouteRequest, profile: Profile
 
 
 def import_gpx_route(
-    graph: RoadGraph, content: bytes, profile: Profile, has_approved_instructor: bool
+    graph: RoadGraph, content: bytes, principal: Principal, has_approved_instructor: bool
 ) -> ImportedRoute:
     line = read_gpx(content)
     try:
@@ -107,23 +111,23 @@ def import_gpx_route(
     if path.distances_m[-1] < MIN_IMPORTED_LENGTH_M:
         raise GpxEmptyError(f"The line covers less than {MIN_IMPORTED_LENGTH_M} m of road.")
     if path.is_motorway.any():
-        _authorize_motorway(profile, has_approved_instructor)
+        _authorize_motorway(principal, has_approved_instructor)
     return ImportedRoute(name=line.name, route=build_route(path, get_current_time()))
 
 
 def _authorize_level(
-    request: PracticeRouteRequest | RepeatRouteRequest, profile: Profile
+    request: PracticeRouteRequest | RepeatRouteRequest, principal: Principal
 ) -> ExposureLevel:
     level = LEVELS[request.level]
-    if level.premium and not profile.is_premium:
+    if level.premium and not principal.is_premium:
         raise PremiumRequiredError(f"level {level.level} needs a premium subscription.")
     if level.allow_motorway:
-        _authorize_motorway(profile, request.has_approved_instructor)
+        _authorize_motorway(principal, request.has_approved_instructor)
     return level
 
 
-def _authorize_motorway(profile: Profile, has_approved_instructor: bool) -> None:
-    if not may_use_motorways(profile.licence_type, has_approved_instructor):
+def _authorize_motorway(principal: Principal, has_approved_instructor: bool) -> None:
+    if not may_use_motorways(principal.licence_type, has_approved_instructor):
         raise InstructorRequiredError(
             "A provisional licence needs has_approved_instructor for a route with a motorway."
         )

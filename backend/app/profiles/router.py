@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
-from app.auth.dependencies import CurrentProfileDep
+from app.auth.dependencies import PrincipalDep
+from app.database import SessionDep
 from app.live_updates.schemas import Resource
 from app.profiles import service
 from app.profiles.schemas import ProfilePublic, ProfileUpdate
@@ -10,8 +11,8 @@ router = APIRouter(prefix="/profile", tags=["profile"])
 
 
 @router.get("")
-async def get_profile(profile: CurrentProfileDep) -> ProfilePublic:
-    return ProfilePublic.model_validate(profile)
+def get_profile(principal: PrincipalDep, session: SessionDep) -> ProfilePublic:
+    return ProfilePublic.model_validate(service.get_profile(session, principal.user_id))
 
 
 @router.patch("")

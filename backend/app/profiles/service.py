@@ -1,6 +1,18 @@
+from uuid import UUID
+
+from sqlmodel import Session
+
+from app.auth.errors import AccountDeletedError
 from app.billing.errors import PremiumRequiredError
 from app.profiles.models import Profile
 from app.profiles.schemas import FREE_VOICE_ID, ProfileUpdate
+
+
+def get_profile(session: Session, user_id: UUID) -> Profile:
+    profile = session.get(Profile, user_id)
+    if profile is None:
+        raise AccountDeletedError("The account has been deleted.")
+    return profile
 
 
 def apply_profile_update(profile: Profile, update: ProfileUpdate) -> None:

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 from fastapi.concurrency import run_in_threadpool
 
-from app.auth.dependencies import CurrentProfileDep
+from app.auth.dependencies import PrincipalDep
 from app.road_data.dependencies import RoadDataDep
 from app.routing.schemas import Coverage, Route, RouteRequest
 from app.routing.service import plan_route
@@ -11,13 +11,13 @@ router = APIRouter(tags=["routing"])
 
 @router.post("/route")
 async def create_route(
-    request: RouteRequest, profile: CurrentProfileDep, road_data: RoadDataDep
+    request: RouteRequest, principal: PrincipalDep, road_data: RoadDataDep
 ) -> Route:
     """Plan a drive. Errors: `outside_coverage`, `no_route`, `no_route_without_motorways`."""
     # A sync endpoint would take a second trip to the thread pool, to validate its response.
-    return await run_in_threadpool(plan_route, road_data, request, profile.licence_type)
+    return await run_in_threadpool(plan_route, road_data, request, principal.licence_type)
 
 
 @router.get("/route/coverage")
-def get_coverage(_profile: CurrentProfileDep, road_data: RoadDataDep) -> Coverage:
+def get_coverage(_principal: PrincipalDep, road_data: RoadDataDep) -> Coverage:
     return road_data.manifest.coverage

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import Depends, Header
 
-from app.auth.dependencies import CurrentProfileDep
+from app.auth.dependencies import PrincipalDep
 from app.database import SessionDep
 from app.services import ServicesDep
 from app.writes.service import AccountWrite
@@ -18,12 +18,12 @@ IdempotencyKey = Annotated[
 
 
 async def get_account_write(
-    profile: CurrentProfileDep,
+    principal: PrincipalDep,
     session: SessionDep,
     services: ServicesDep,
     idempotency_key: IdempotencyKey = None,
 ) -> AccountWrite:
-    return AccountWrite(session, profile.id, idempotency_key, services.live_updates)
+    return AccountWrite(session, principal.user_id, idempotency_key, services.live_updates)
 
 
 AccountWriteDep = Annotated[AccountWrite, Depends(get_account_write)]

@@ -1,10 +1,12 @@
+from uuid import uuid4
+
 import pytest
 
+from app.auth.principal import Principal
 from app.practice.levels import LEVELS
 from app.practice.rejoin import find_rejoin_path
 from app.practice.schemas import RejoinRouteRequest
 from app.practice.service import rejoin_route
-from app.profiles.models import Profile
 from app.profiles.schemas import LicenceType
 from app.routing.polyline import encode_polyline
 from app.routing.snapping import snap_point
@@ -140,7 +142,7 @@ def test_driver_on_a_motorway_that_the_line_lacks_takes_the_first_exit(motorway_
 def test_learner_parked_beside_a_motorway_does_not_start_on_it(motorway_beside_lane):
     polyline = encode_polyline(get_coordinates(*HOME_LINE))
     request = RejoinRouteRequest(origin=get_point((2500, 60)), remaining_polyline=polyline, level=1)
-    learner = Profile(licence_type=LicenceType.PROVISIONAL)
+    learner = Principal(uuid4(), uuid4(), LicenceType.PROVISIONAL, is_premium=False)
 
     assert rejoin_route(motorway_beside_lane.graph, request, learner).motorway_m == 0
 
