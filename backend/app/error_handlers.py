@@ -52,6 +52,9 @@ def list_documented_methods(request: Request) -> list[str]:
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        if error.status_code >= 500:
+            # Such a message describes a dependency, never the request.
+            logger.warning("%s: %s", error.code, error.message)
         return render_api_error(error)
 
     @app.exception_handler(RequestValidationError)

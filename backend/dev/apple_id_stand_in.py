@@ -34,6 +34,7 @@ class AppleIdStandIn:
     def __init__(self, bundle_id: str) -> None:
         self.bundle_id = bundle_id
         self.is_available = True
+        self.forced_error_code: str | None = None
         self.live_refresh_tokens: set[str] = set()
         self._subjects_by_authorization_code: dict[str, str] = {}
         self._client_key = ec.generate_private_key(ec.SECP256R1())
@@ -74,6 +75,8 @@ class AppleIdStandIn:
     def _handle_request(self, request: httpx.Request) -> httpx.Response:
         if not self.is_available:
             return httpx.Response(503)
+        if self.forced_error_code:
+            return httpx.Response(400, json={"error": self.forced_error_code})
         form = dict(parse_qsl(request.content.decode()))
         jwt.decode(
             form["client_secret"],

@@ -24,6 +24,22 @@ class AppleGrant:
     refresh_token: str
 
 
+def get_error_code(response: httpx.Response) -> str | None:
+    """Return the `error` of Apple's `ErrorResponse`, if the body is one."""
+    try:
+        error_code: str | None = response.json().get("error")
+    except ValueError:
+        return None
+    return error_code
+
+
+def require_success(response: httpx.Response) -> None:
+    if not response.is_success:
+        # A wrong key, team or bundle id shows only in this code, as `invalid_client`.
+        reason = get_error_code(response) or response.status_code
+        raise AppleUnavailableError(f"Apple's {response.url.path} returned {reason}.")
+
+
 @dataclass(frozen=True, repr=False)
 class AppleIdClient:
     bundle_id: str
@@ -41,16 +57,19 @@ class AppleIdClient:
         response = self._post_form(
             "/auth/token", code=credential.authorization_code, grant_type="authorization_code"
         )
-        if response is None:
+        if get_error_code(response) == "invalid_grant":
             raise InvalidAppleCredentialError("authorization_code has expired or has been used.")
+        require_success(response)
         tokens = response.json()
         if self._decode_identity_token(tokens["id_token"])["sub"] != claims["sub"]:
             raise InvalidAppleCredentialError("authorization_code belongs to another user.")
         return AppleGrant(subject=str(claims["sub"]), refresh_token=tokens["refresh_token"])
 
     def revoke_refresh_token(self, refresh_token: str) -> None:
-        """Revoke the token. One that is already invalid counts as revoked."""
-        self._post_form("/auth/revoke", token=refresh_token, token_type_hint="refresh_token")
+        """Apple answers 200 for a token that was already invalid, so any error is a failure."""
+        require_success(
+            self._post_form("/auth/revoke", token=refresh_token, token_type_hint="refresh_token")
+        )
 
     def _decode_identity_token(self, identity_token: str) -> dict[str, object]:
         try:
@@ -68,16 +87,12 @@ class AppleIdClient:
         except jwt.PyJWTError as error:
             raise InvalidAppleCredentialError("identity_token failed verification.") from error
 
-    def _post_form(self, path: str, **fields: str) -> httpx.Response | None:
-        """Return None when Apple answers `invalid_grant`."""
+    def _post_form(self, path: str, **fields: str) -> httpx.Response:
         form = {"client_id": self.bundle_id, "client_secret": self._sign_client_secret(), **fields}
         try:
-            response = self.http_client.post(APPLE_ID_URL + path, data=form)
-            if response.status_code == 400 and response.json().get("error") == "invalid_grant":
-                return None
-            return response.raise_for_status()
-        except (httpx.HTTPError, ValueError) as error:
-            raise AppleUnavailableError(f"The request to Apple's {path} failed.") from error
+            return self.http_client.post(APPLE_ID_URL + path, data=form)
+        except httpx.HTTPError as error:
+            raise AppleUnavailableError(f"Apple's {path} is unreachable.") from error
 
     def _sign_client_secret(self) -> str:
         now = get_current_time()

@@ -5,7 +5,7 @@ from base64 import urlsafe_b64encode
 from uuid import UUID
 
 from cryptography.fernet import Fernet, InvalidToken
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, func, select
 
 from app.auth.apple_id import AppleIdClient
 from app.auth.errors import AppleUnavailableError
@@ -32,6 +32,8 @@ def revoke_orphaned_tokens(session: Session, settings: Settings, apple_id: Apple
     statement = (
         select(AppleRefreshToken)
         .where(col(AppleRefreshToken.user_id).is_(None))
+        # Tokens that keep failing must not fill every batch.
+        .order_by(func.random())
         .limit(REVOCATION_BATCH_SIZE)
         .with_for_update(skip_locked=True)
     )
@@ -39,8 +41,8 @@ def revoke_orphaned_tokens(session: Session, settings: Settings, apple_id: Apple
     for row in session.exec(statement).all():
         try:
             apple_id.revoke_refresh_token(cipher.decrypt(row.encrypted_token).decode())
-        except AppleUnavailableError:
-            logger.exception("Revocation of Apple token %s failed and will be retried", row.id)
+        except AppleUnavailableError as error:
+            logger.warning("Revocation of token %s will be retried: %s", row.id, error.message)
             continue
         except InvalidToken:
             logger.error("Apple token %s was encrypted under another TOKEN_SECRET", row.id)

@@ -60,7 +60,8 @@ async def serve_connection(websocket: WebSocket, services: Services) -> CloseCod
             asyncio.create_task(reject_further_messages(websocket)),
         ]
         try:
-            return await next(asyncio.as_completed(tasks))
+            done_tasks, _ = await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
+            return done_tasks.pop().result()
         finally:
             for task in tasks:
                 task.cancel()

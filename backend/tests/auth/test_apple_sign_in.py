@@ -88,6 +88,14 @@ def test_apple_outage_is_reported(sign_in, apple_id, credential):
     assert get_error(sign_in(credential)) == (503, "apple_sign_in_unavailable")
 
 
+def test_refused_client_secret_is_logged(sign_in, apple_id, credential, caplog):
+    apple_id.forced_error_code = "invalid_client"
+
+    sign_in(credential)
+
+    assert "/auth/token returned invalid_client" in caplog.text
+
+
 @pytest.mark.usefixtures("apple_account_headers")
 def test_refresh_token_is_stored_encrypted(session, apple_id):
     (refresh_token,) = apple_id.live_refresh_tokens
@@ -126,3 +134,14 @@ def test_revocation_is_retried_after_apple_outage(
     run_task(TaskName.REVOKE_APPLE_TOKENS)
 
     assert apple_id.live_refresh_tokens == set()
+
+
+def test_token_is_kept_when_apple_refuses_revocation(
+    client, session, apple_id, apple_account_headers, run_task
+):
+    client.delete("/account", headers=apple_account_headers)
+    apple_id.forced_error_code = "invalid_grant"
+
+    run_task(TaskName.REVOKE_APPLE_TOKENS)
+
+    assert len(session.exec(select(AppleRefreshToken)).all()) == 1

@@ -17,6 +17,7 @@ from tests.api_helpers import get_error
 
 PURCHASE_TOKEN = "abc.AO-J1Oy_123"
 PURCHASES_PATH = "/applications/uk.steadyway.app/purchases"
+ACKNOWLEDGEMENT_PATH = f"/subscriptions/{ProductId.ANNUAL}/tokens/{PURCHASE_TOKEN}:acknowledge"
 FUTURE_TIME = "2100-01-01T00:00:00.123456789Z"
 PAST_TIME = "2020-01-01T00:00:00Z"
 
@@ -41,10 +42,7 @@ class GooglePlayStandIn:
         operation = f"{request.method} {request.path.removeprefix(PURCHASES_PATH)}"
         if operation == f"GET /subscriptionsv2/tokens/{PURCHASE_TOKEN}":
             return self.purchase, 200
-        if (
-            operation
-            == f"POST /subscriptions/{ProductId.ANNUAL}/tokens/{PURCHASE_TOKEN}:acknowledge"
-        ):
+        if operation == f"POST {ACKNOWLEDGEMENT_PATH}":
             self.purchase["acknowledgementState"] = "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
             return {}, 200
         return {}, 400
@@ -100,6 +98,7 @@ def verify_proof(client, account):
         ("ON_HOLD", PAST_TIME, False),
         ("PAUSED", FUTURE_TIME, False),
         ("PENDING", None, False),
+        ("PENDING_PURCHASE_CANCELED", None, False),
     ],
 )
 def test_state_decides_premium(verify_proof, google_play, state, expiry_time, expected_is_premium):
