@@ -3,13 +3,12 @@
 import select
 import time
 from collections.abc import AsyncIterator
-from typing import Annotated
+from typing import Annotated, Any
 
 import psycopg
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
-from pydantic import BaseModel
-from sqlalchemy import Engine, Executable, event, make_url
+from sqlalchemy import Engine, Result, event, make_url
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.pool import ConnectionPoolEntry
@@ -84,13 +83,10 @@ def open_session(engine: Engine) -> Session:
     return Session(engine, expire_on_commit=False)
 
 
-def fetch_models[Model: BaseModel](
-    session: Session, statement: Executable, model: type[Model]
-) -> list[Model]:
-    """Read rows straight into a response model, which for long lists is quicker than the ORM."""
-    result = session.connection().execute(statement)
+def fetch_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    """Read a long list of rows, in less time than the ORM or `Result.mappings` takes."""
     names = list(result.keys())
-    return [model.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
 
 
 async def get_session(request: Request) -> AsyncIterator[Session]:

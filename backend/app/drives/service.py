@@ -1,16 +1,28 @@
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Connection, bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select, tuple_
 
-from app.database import fetch_models
-from app.drives.cursor import decode_cursor, encode_cursor
+from app.database import fetch_dicts
+from app.drives.cursor import MAX_SORT_KEY, SortKey, decode_cursor, encode_cursor
 from app.drives.models import Drive, ExposureCompletion
 from app.drives.schemas import DrivePage, DrivePublic, DriveUpsert, ExposureCompletionPublic
 from app.errors import NotFoundError
 
 MIN_COMPLETION_PERCENT = 80
 
+LIST_HISTORY = (
+    select(*(getattr(Drive, name) for name in DrivePublic.model_fields))
+    .where(Drive.user_id == bindparam("user_id"))
+    .where(
+        tuple_(col(Drive.started_at), col(Drive.id))
+        < tuple_(bindparam("started_at"), bindparam("id"))
+    )
+    .order_by(col(Drive.started_at).desc(), col(Drive.id).desc())
+    .limit(bindparam("limit"))
+)
 INSERT_DRIVE = insert(Drive)
 UPSERT_DRIVE = INSERT_DRIVE.on_conflict_do_update(
     index_elements=["user_id", "id"],
@@ -21,19 +33,21 @@ INSERT_COMPLETION = (
 )
 
 
+def fetch_history_rows(
+    connection: Connection, user_id: UUID, limit: int, before: SortKey
+) -> list[dict[str, Any]]:
+    """Return the fields of `DrivePublic` for the `limit` newest drives that sort below `before`."""
+    parameters = {"user_id": user_id, "limit": limit, **before._asdict()}
+    return fetch_dicts(connection.execute(LIST_HISTORY, parameters))
+
+
 def get_drive_page(session: Session, user_id: UUID, limit: int, cursor: str | None) -> DrivePage:
-    statement = (
-        select(Drive)
-        .where(Drive.user_id == user_id)
-        .order_by(col(Drive.started_at).desc(), col(Drive.id).desc())
-        .limit(limit + 1)
+    before = MAX_SORT_KEY if cursor is None else decode_cursor(cursor)
+    rows = fetch_history_rows(session.connection(), user_id, limit + 1, before)
+    drives = [DrivePublic.model_validate(row) for row in rows[:limit]]
+    return DrivePage(
+        items=drives, next_cursor=encode_cursor(drives[-1]) if len(rows) > limit else None
     )
-    if cursor is not None:
-        sort_key = tuple_(col(Drive.started_at), col(Drive.id))
-        statement = statement.where(sort_key < decode_cursor(cursor))
-    drives = fetch_models(session, statement, DrivePublic)
-    next_cursor = encode_cursor(drives[limit - 1]) if len(drives) > limit else None
-    return DrivePage(items=drives[:limit], next_cursor=next_cursor)
 
 
 def get_drive(session: Session, user_id: UUID, drive_id: UUID) -> Drive:
@@ -65,4 +79,5 @@ def list_completions(session: Session, user_id: UUID) -> list[ExposureCompletion
         .where(ExposureCompletion.user_id == user_id)
         .order_by(col(ExposureCompletion.level), col(ExposureCompletion.drive_id))
     )
-    return fetch_models(session, statement, ExposureCompletionPublic)
+    rows = fetch_dicts(session.connection().execute(statement))
+    return [ExposureCompletionPublic.model_validate(row) for row in rows]

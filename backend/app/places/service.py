@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, func, select
 
-from app.database import fetch_models
+from app.database import fetch_dicts
 from app.errors import ApiError, NotFoundError
 from app.places.models import SavedPlace
 from app.places.schemas import SavedPlaceCreate, SavedPlacePublic
@@ -21,7 +21,8 @@ def list_places(session: Session, user_id: UUID) -> list[SavedPlacePublic]:
         .where(SavedPlace.user_id == user_id)
         .order_by(col(SavedPlace.created_at), col(SavedPlace.id))
     )
-    return fetch_models(session, statement, SavedPlacePublic)
+    rows = fetch_dicts(session.connection().execute(statement))
+    return [SavedPlacePublic.model_validate(row) for row in rows]
 
 
 def get_place(session: Session, user_id: UUID, saved_place_id: UUID) -> SavedPlace:
