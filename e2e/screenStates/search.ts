@@ -1,4 +1,5 @@
 import { expect } from '../support/fixtures';
+import { openExposure } from '../support/practice';
 import type { ScreenState } from '../support/screenStates';
 import {
   getButton,
@@ -15,6 +16,7 @@ function createQueryState(
 ): ScreenState {
   return {
     name,
+    hasKeyboard: true,
     async arrange({ account, app, page }) {
       await account.addPlace({ label: 'Work' });
       await app.open({ account });
@@ -38,6 +40,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'empty',
+    hasKeyboard: true,
     async arrange({ account, app, page }) {
       await app.open({ account });
       await searchFromHome(page, '');
@@ -45,7 +48,20 @@ export const states: ScreenState[] = [
     },
   },
   createQueryState('predictions', 'park', /^Places$/),
+  createQueryState('long-names', 'church of england', /^Places$/),
   createQueryState('no-match', 'qqqqzzzz', 'Nothing found'),
+  {
+    name: 'start-point',
+    hasKeyboard: true,
+    async arrange({ account, app, page }) {
+      await app.open({ account });
+      await openExposure(page);
+      await getButton(page, 'Build route').click();
+      await getButton(page, 'Somewhere else').click();
+      await page.getByRole('searchbox').focus();
+      await expect(getButton(page, 'Current location')).toBeVisible();
+    },
+  },
   {
     name: 'loading',
     async arrange({ account, app, page }) {
@@ -57,6 +73,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'error',
+    hasKeyboard: true,
     async arrange({ account, app, page }) {
       await app.failRequests('/places/search');
       await app.open({ account });
@@ -77,12 +94,14 @@ export const states: ScreenState[] = [
   },
   {
     name: 'save-place',
+    hasKeyboard: true,
     async arrange({ account, app, page }) {
       await app.open({ account });
       await getButton(page, /^No saved places yet/).click();
       await page.getByRole('searchbox').fill(ISLAND_HOSPITAL);
       await selectPrediction(page, ISLAND_HOSPITAL);
       await expect(getVisibleText(page, 'Name this place')).toBeVisible();
+      await page.getByRole('textbox', { name: 'Name' }).focus();
     },
   },
 ];

@@ -1,15 +1,11 @@
 import { filterSavedPlaces } from '../../../src/features/search/filterSavedPlaces';
+import { buildPlace } from '../../support/accountFixtures';
 
-const createPlace = (label: string, address: string) => ({
-  id: label,
-  place_id: label,
-  label,
-  address,
-  lat: 50.7,
-  lng: -1.3,
+const HOSPITAL = buildPlace({
+  label: 'St Mary’s',
+  address: 'Parkhurst Road, Newport, PO30 5TG',
 });
-const HOSPITAL = createPlace('St Mary’s', 'Parkhurst Road, Newport, PO30 5TG');
-const CAFE = createPlace('Café', 'Union Street, Ryde');
+const CAFE = buildPlace({ label: 'Café', address: 'Union Street, Ryde' });
 
 test.each(["st mary's", ' ST.  MARYS ', 'po305tg', 'newport mary'])(
   'matches %p against the label and the address',

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../shared/components/IconButton';
 import type { Destination } from '../../../shared/types/navigation';
 import { showToast } from '../../../store/toastStore';
+import { SavePlaceDialog } from '../../places/components/SavePlaceDialog';
 import { useSavedPlaces } from '../../places/hooks/useSavedPlaces';
-import { SavePlaceDialog } from '../../search/components/SavePlaceDialog';
 
 type Props = { destination: Destination };
 

@@ -9,7 +9,6 @@ import { Card } from '../../../shared/components/Card';
 import type { IconName } from '../../../shared/components/Icon';
 import { ListRow } from '../../../shared/components/ListRow';
 import { colors, spacing } from '../../../shared/constants/theme';
-import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import type { Destination } from '../../../shared/types/navigation';
 import { formatMiles } from '../../../shared/utils/format';
 import { getDistanceM } from '../../../shared/utils/geo';
@@ -41,7 +40,6 @@ const KIND_ICONS: Record<PlacePrediction['kind'], IconName> = {
 };
 
 export function PlaceList({ title, places, driverPoint, onSelect }: Props) {
-  const isLargeText = useIsLargeText();
   return (
     <View style={styles.section}>
       <AppText role="heading" variant="captionStrong" color="textSecondary">
@@ -56,32 +54,18 @@ export function PlaceList({ title, places, driverPoint, onSelect }: Props) {
           const icon = isSaved
             ? getPlaceIcon(place.label)
             : KIND_ICONS[place.kind];
-          // Large text needs the whole width of the row.
-          const layout = isLargeText
-            ? {
-                subtitle: [distance, destination.address]
-                  .filter(Boolean)
-                  .join(' · '),
-              }
-            : {
-                icon,
-                subtitle: destination.address,
-                trailingLabel: distance,
-                trailing: (
-                  <AppText variant="caption" color="textSecondary">
-                    {distance}
-                  </AppText>
-                ),
-              };
           return (
             <View
               key={isSaved ? place.id : place.place_id}
               style={index > 0 && styles.divided}
             >
               <ListRow
-                {...layout}
+                icon={icon}
                 tone={isSaved ? 'accent' : 'textSecondary'}
                 title={destination.label}
+                subtitle={[distance, destination.address]
+                  .filter(Boolean)
+                  .join(' · ')}
                 onPress={() => onSelect(destination)}
               />
             </View>

@@ -1,3 +1,4 @@
+import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
@@ -8,6 +9,7 @@ import {
   spacing,
   typography,
 } from '../../../shared/constants/theme';
+import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 
 type Props = {
   label: string;
@@ -20,6 +22,14 @@ const MAX_QUERY_LENGTH = 100;
 
 export function SearchField({ label, value, onChangeText, onBack }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+
+  function clearText() {
+    onChangeText('');
+    inputRef.current?.focus();
+  }
+
   return (
     <View style={styles.row}>
       <IconButton
@@ -28,8 +38,9 @@ export function SearchField({ label, value, onChangeText, onBack }: Props) {
         onPress={onBack}
       />
       <View style={styles.pill}>
-        <Icon name="magnify" color="accent" />
+        {!isLargeText && <Icon name="magnify" color="accent" />}
         <TextInput
+          ref={inputRef}
           autoFocus
           role="searchbox"
           aria-label={label}
@@ -40,7 +51,7 @@ export function SearchField({ label, value, onChangeText, onBack }: Props) {
           enterKeyHint="search"
           keyboardAppearance="dark"
           maxLength={MAX_QUERY_LENGTH}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={1.5}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           style={styles.input}
@@ -51,7 +62,7 @@ export function SearchField({ label, value, onChangeText, onBack }: Props) {
             variant="plain"
             color="textSecondary"
             label={t('search.clear')}
-            onPress={() => onChangeText('')}
+            onPress={clearText}
           />
         )}
       </View>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../../shared/api/getErrorMessage';
 import type { Point } from '../../../shared/api/types';
 import { Banner } from '../../../shared/components/Banner';
-import { LoadErrorMessage } from '../../../shared/components/LoadErrorMessage';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { StatusMessage } from '../../../shared/components/StatusMessage';
 import type { Destination } from '../../../shared/types/navigation';
@@ -10,24 +10,25 @@ import { PlaceList } from './PlaceList';
 
 type Props = {
   search: PlaceSearch;
-  /** Saved places listed above stand in for an empty state. */
-  hasSavedPlaces: boolean;
+  /** Rows above the results replace the empty state. */
+  hasRowsAbove: boolean;
   driverPoint: Point | undefined;
   onSelect: (destination: Destination) => void;
 };
 
-export function SearchResults({ search, hasSavedPlaces, ...listProps }: Props) {
+export function SearchResults({ search, hasRowsAbove, ...listProps }: Props) {
   const { t } = useTranslation();
 
   if (search.status === 'loading') {
     return <Skeleton rowCount={4} />;
   }
   if (search.status === 'error') {
+    // A banner, because the keyboard would cover a full-screen message's button.
     return (
-      <LoadErrorMessage
-        title={t('search.error')}
-        error={search.error}
-        onRetry={() => search.refetch()}
+      <Banner
+        icon="cloud-alert-outline"
+        message={getErrorMessage(search.error)}
+        action={{ label: t('common.retry'), onPress: () => search.refetch() }}
       />
     );
   }
@@ -40,7 +41,7 @@ export function SearchResults({ search, hasSavedPlaces, ...listProps }: Props) {
       />
     );
   }
-  if (hasSavedPlaces) {
+  if (hasRowsAbove) {
     return search.status === 'offline' ? (
       <Banner icon="cloud-off-outline" message={t('search.savedPlacesOnly')} />
     ) : null;

@@ -1,24 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import type { Point } from '../../../shared/api/types';
 import { Card } from '../../../shared/components/Card';
 import { IconNote } from '../../../shared/components/IconNote';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
-import type {
-  Destination,
-  NamedPoint,
-  ScreenProps,
-} from '../../../shared/types/navigation';
+import type { ScreenProps } from '../../../shared/types/navigation';
 import { useCurrentPosition } from '../../location/hooks/useCurrentPosition';
+import { SavePlaceDialog } from '../../places/components/SavePlaceDialog';
 import { useSavedPlaces } from '../../places/hooks/useSavedPlaces';
 import { PlaceList } from '../components/PlaceList';
-import { SavePlaceDialog } from '../components/SavePlaceDialog';
 import { SearchField } from '../components/SearchField';
 import { SearchResults } from '../components/SearchResults';
 import { filterSavedPlaces } from '../filterSavedPlaces';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
+import { useSearchSelection } from '../hooks/useSearchSelection';
 
 /** The list is not virtualised, and typing finds the rest. */
 const MAX_SAVED_PLACE_COUNT = 12;
@@ -31,7 +26,8 @@ export function SearchScreen({
 }: ScreenProps<'Search'>) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const [placeToSave, setPlaceToSave] = useState<Destination | null>(null);
+  const { selectPlace, selectDriverPosition, placeToSave, cancelSave } =
+    useSearchSelection(params);
   const { position } = useCurrentPosition();
   const { places } = useSavedPlaces();
   const search = usePlaceSearch(text, position?.point);
@@ -49,49 +45,8 @@ export function SearchScreen({
   const isChoosingOrigin =
     params.purpose === 'origin' || params.purpose === 'practice_origin';
   const driverPoint = position?.source === 'live' ? position.point : undefined;
-
-  // Replaces this screen when no preview is under it.
-  function openPracticePreview(level: number, origin: NamedPoint) {
-    navigation.popTo('RoutePreview', { kind: 'practice', level, origin });
-  }
-
-  function selectDriverPoint(point: Point) {
-    if (params.purpose === 'practice_origin') {
-      openPracticePreview(params.level, {
-        label: t('search.currentLocation'),
-        point,
-      });
-    } else if (params.purpose === 'origin') {
-      navigation.popTo('RoutePreview', {
-        kind: 'trip',
-        destination: params.destination,
-      });
-    }
-  }
-
-  function selectPlace(place: Destination) {
-    Keyboard.dismiss();
-    switch (params.purpose) {
-      case 'destination':
-        navigation.navigate('RoutePreview', {
-          kind: 'trip',
-          destination: place,
-        });
-        break;
-      case 'origin':
-        navigation.popTo('RoutePreview', {
-          kind: 'trip',
-          destination: params.destination,
-          origin: place,
-        });
-        break;
-      case 'practice_origin':
-        openPracticePreview(params.level, place);
-        break;
-      case 'saved_place':
-        setPlaceToSave(place);
-    }
-  }
+  const isDriverPositionListed =
+    isChoosingOrigin && driverPoint !== undefined && text === '';
 
   return (
     <Screen
@@ -104,12 +59,12 @@ export function SearchScreen({
         />
       }
     >
-      {isChoosingOrigin && driverPoint && text === '' && (
+      {isDriverPositionListed && (
         <Card hasPadding={false}>
           <ListRow
             icon="crosshairs-gps"
             title={t('search.currentLocation')}
-            onPress={() => selectDriverPoint(driverPoint)}
+            onPress={() => selectDriverPosition(driverPoint)}
           />
         </Card>
       )}
@@ -126,7 +81,7 @@ export function SearchScreen({
       )}
       <SearchResults
         search={search}
-        hasSavedPlaces={savedPlaces.length > 0}
+        hasRowsAbove={isDriverPositionListed || savedPlaces.length > 0}
         driverPoint={driverPoint}
         onSelect={selectPlace}
       />
@@ -134,7 +89,7 @@ export function SearchScreen({
         <SavePlaceDialog
           destination={placeToSave}
           onSaved={navigation.goBack}
-          onCancel={() => setPlaceToSave(null)}
+          onCancel={cancelSave}
         />
       )}
     </Screen>

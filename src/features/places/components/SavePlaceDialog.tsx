@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import {
-  MAX_LABEL_LENGTH,
-  truncateText,
-} from '../../../shared/api/textSchemas';
 import type { Destination } from '../../../shared/types/navigation';
-import { PlaceLabelDialog } from '../../places/components/PlaceLabelDialog';
-import { useSavePlace } from '../../places/hooks/useSavePlace';
+import { useSavePlace } from '../hooks/useSavePlace';
+import { PlaceLabelDialog } from './PlaceLabelDialog';
 
 type Props = {
   destination: Destination;
@@ -26,8 +22,8 @@ export function SavePlaceDialog({ destination, onSaved, onCancel }: Props) {
 
   return (
     <PlaceLabelDialog
-      title={t('search.namePlace')}
-      initialLabel={truncateText(destination.label, MAX_LABEL_LENGTH)}
+      title={t('places.nameTitle')}
+      initialLabel={destination.label}
       onSubmit={submitLabel}
       onCancel={onCancel}
     />
