@@ -136,6 +136,14 @@ test('does not round a short motorway stretch down to zero', async () => {
   expect(await screen.findByText('0.1 mi')).toBeOnTheScreen();
 });
 
+test('offers no drive to where the driver already is', async () => {
+  await renderTripPreview({ respond: () => buildRoute({ distance_m: 2 }) });
+
+  await screen.findByText('You’re already here.');
+
+  expect(screen.getByLabelText('Start')).toBeDisabled();
+});
+
 test('says when the time includes typical peak traffic', async () => {
   await renderTripPreview({
     respond: () => buildRoute({ is_peak_period: true }),

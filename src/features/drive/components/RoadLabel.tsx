@@ -5,10 +5,14 @@ import { formatRoadLabel } from '../text/instructionText';
 import { DriveText } from './DriveText';
 import { RoadBadge } from './RoadBadge';
 
-type Props = { step: Step };
+type Props = {
+  step: Step;
+  /** For a list that scrolls, where a long name can take several lines. */
+  canWrap?: boolean;
+};
 
 /** The number and name of the road that a step leads onto. */
-export function RoadLabel({ step }: Props) {
+export function RoadLabel({ step, canWrap = false }: Props) {
   const label = formatRoadLabel(step);
   if (!step.road_ref && !label) {
     return null;
@@ -18,7 +22,11 @@ export function RoadLabel({ step }: Props) {
       {!!step.road_ref && (
         <RoadBadge roadRef={step.road_ref} roadClass={step.road_class} />
       )}
-      <DriveText color="textSecondary" numberOfLines={1} style={styles.label}>
+      <DriveText
+        color="textSecondary"
+        numberOfLines={canWrap ? undefined : 1}
+        style={styles.label}
+      >
         {label}
       </DriveText>
     </View>

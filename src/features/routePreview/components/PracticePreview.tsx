@@ -8,8 +8,7 @@ import { getErrorMessage } from '../../../shared/api/getErrorMessage';
 import { Chip } from '../../../shared/components/Chip';
 import type { NamedPoint } from '../../../shared/types/navigation';
 import { useIsPremium } from '../../billing/hooks/useIsPremium';
-import { fetchPracticeRoute } from '../api/routeRequests';
-import { useRouteQuery } from '../hooks/useRouteQuery';
+import { usePracticeRoute } from '../hooks/usePracticeRoute';
 import { InstructorRequiredStatus } from './InstructorRequiredStatus';
 import { RouteCard } from './RouteCard';
 import { RoutePreviewLayout } from './RoutePreviewLayout';
@@ -17,20 +16,6 @@ import { RouteStats } from './RouteStats';
 import { RouteStatus } from './RouteStatus';
 
 type Props = { level: number; origin: NamedPoint; polyline?: string };
-
-const SEED_LIMIT = 2 ** 31;
-const MAX_PREVIOUS_LOOP_COUNT = 4;
-
-function createLoopRequest(
-  polyline?: string,
-  previousPolylines: string[] = [],
-) {
-  return {
-    polyline,
-    previousPolylines: previousPolylines.slice(-MAX_PREVIOUS_LOOP_COUNT),
-    seed: Math.floor(Math.random() * SEED_LIMIT),
-  };
-}
 
 function getLevelDefinition(level: number) {
   const definition = exposureLevels.find(entry => entry.level === level);
@@ -45,7 +30,6 @@ export function PracticePreview({ level, origin, polyline }: Props) {
   const navigation = useNavigation();
   const isLearner = useProfile().licence_type === 'provisional';
   const isPremium = useIsPremium();
-  const [loop, setLoop] = useState(() => createLoopRequest(polyline));
   const [hasApprovedInstructor, setHasApprovedInstructor] = useState(false);
 
   const definition = getLevelDefinition(level);
@@ -53,22 +37,18 @@ export function PracticePreview({ level, origin, polyline }: Props) {
   const needsInstructor =
     definition.allow_motorway && isLearner && !hasApprovedInstructor;
   const {
-    data: route,
+    route,
     error,
     refetch,
-  } = useRouteQuery(
-    fetchPracticeRoute,
+    isRepeat,
+    buildDifferentLoop,
+    restorePreviousLoop,
+  } = usePracticeRoute(
     needsPremium || needsInstructor
       ? null
-      : { ...loop, level, origin: origin.point, hasApprovedInstructor },
+      : { level, origin: origin.point, hasApprovedInstructor },
+    polyline,
   );
-
-  function buildDifferentLoop() {
-    const shownPolylines = route
-      ? [...loop.previousPolylines, route.polyline]
-      : [];
-    setLoop(createLoopRequest(undefined, shownPolylines));
-  }
 
   function getErrorAction(routeError: Error) {
     if (isTransientError(routeError)) {
@@ -77,12 +57,11 @@ export function PracticePreview({ level, origin, polyline }: Props) {
     if (hasErrorCode(routeError, 'no_different_practice_route')) {
       return {
         label: t('routePreview.practice.keepPrevious'),
-        onPress: () =>
-          setLoop(createLoopRequest(loop.previousPolylines.at(-1))),
+        onPress: restorePreviousLoop,
       };
     }
     // The roads may have changed since a repeated loop was first driven.
-    return loop.polyline
+    return isRepeat
       ? {
           label: t('routePreview.practice.buildDifferent'),
           onPress: buildDifferentLoop,

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Route } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
@@ -24,7 +24,9 @@ const MIN_REGULAR_WIDTH = 375;
 export function RouteCard({ label, route, selection }: Props) {
   const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const isNarrow = selection && !isLargeText && width < MIN_REGULAR_WIDTH;
+  const isWide = !selection && !isLargeText;
+  const hasInlineDetails =
+    !!selection && !isLargeText && width >= MIN_REGULAR_WIDTH;
   const isSelected = selection?.isSelected ?? true;
   const duration = formatDuration(route.duration_s);
   const details = [
@@ -33,13 +35,27 @@ export function RouteCard({ label, route, selection }: Props) {
   ];
 
   const card = (
-    <Card isSelected={isSelected} hasPadding={false} style={styles.card}>
-      <AppText variant="label" color={isSelected ? 'accent' : 'textSecondary'}>
-        {label}
-      </AppText>
-      <AppText variant="title">{duration}</AppText>
-      <AppText variant="caption" color="textSecondary">
-        {details.map(preventLineBreaks).join(isNarrow ? '\n' : ' · ')}
+    <Card
+      isSelected={isSelected}
+      hasPadding={false}
+      style={[styles.card, isWide && styles.wide]}
+    >
+      <View>
+        {' '}
+        <AppText
+          variant="label"
+          color={isSelected ? 'accent' : 'textSecondary'}
+        >
+          {label}
+        </AppText>
+        <AppText variant="title">{duration}</AppText>
+      </View>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        align={isWide ? 'right' : 'left'}
+      >
+        {details.map(preventLineBreaks).join(hasInlineDetails ? ' · ' : '\n')}
       </AppText>
     </Card>
   );
@@ -62,4 +78,10 @@ export function RouteCard({ label, route, selection }: Props) {
 const styles = StyleSheet.create({
   option: { flexGrow: 1, flexShrink: 1, width: '100%' },
   card: { flexGrow: 1, paddingLeft: 14, paddingRight: 6, paddingVertical: 10 },
+  wide: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingRight: 14,
+  },
 });

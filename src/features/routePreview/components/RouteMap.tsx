@@ -6,7 +6,12 @@ import type { MapCamera } from '../../../platform/map/MapView';
 import type { Point, Route } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
 import { BackgroundMap } from '../../../shared/components/BackgroundMap';
-import { colors, radii, spacing } from '../../../shared/constants/theme';
+import {
+  colors,
+  radii,
+  spacing,
+  touchTargets,
+} from '../../../shared/constants/theme';
 import { createRouteMarkers } from '../../../shared/utils/createRouteMarkers';
 import { decodePolyline } from '../../../shared/utils/geo';
 
@@ -43,7 +48,7 @@ export function RouteMap({
   const padding = useMemo(
     () => ({
       ...insets,
-      top: insets.top + spacing.lg,
+      top: insets.top + touchTargets.minimum,
       bottom: sheetHeight + spacing.sm,
     }),
     [insets, sheetHeight],

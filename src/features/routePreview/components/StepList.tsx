@@ -7,9 +7,9 @@ import type {
   StressEvent,
 } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
-import { Icon } from '../../../shared/components/Icon';
+import { IconBadge } from '../../../shared/components/IconBadge';
 import { Touchable } from '../../../shared/components/Touchable';
-import { colors, radii, spacing, tints } from '../../../shared/constants/theme';
+import { colors, spacing } from '../../../shared/constants/theme';
 import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { ManeuverIcon } from '../../drive/components/ManeuverIcon';
 import { RoadLabel } from '../../drive/components/RoadLabel';
@@ -22,13 +22,21 @@ import {
 
 type Props = { route: Route; onSelect: (point: Point) => void };
 
+const ICON_SIZE = 34;
+/** Keeps the distance no larger than the road name above it. */
+const MAX_DETAIL_SCALE = 1.4;
+
 function StepRow({ step, onPress }: { step: Step; onPress: () => void }) {
   const isLargeText = useIsLargeText();
   const instruction = formatInstruction(step);
   const distance =
     step.maneuver === 'arrive' ? null : formatStepDistance(step.distance_m);
   const distanceText = (
-    <AppText variant="caption" color="textSecondary">
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      maxFontSizeMultiplier={MAX_DETAIL_SCALE}
+    >
       {distance}
     </AppText>
   );
@@ -40,10 +48,10 @@ function StepRow({ step, onPress }: { step: Step; onPress: () => void }) {
       onPress={onPress}
       style={[styles.row, styles.step]}
     >
-      <ManeuverIcon step={step} size={34} />
+      <ManeuverIcon step={step} size={ICON_SIZE} />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{instruction}</AppText>
-        <RoadLabel step={step} />
+        <RoadLabel canWrap step={step} />
         {isLargeText && distanceText}
       </View>
       {!isLargeText && distanceText}
@@ -68,7 +76,11 @@ function StressEventRow({
       onPress={onPress}
       style={[styles.row, styles.stressEvent]}
     >
-      <Icon name={STRESS_EVENT_ICONS[event.type]} size={20} color="caution" />
+      <IconBadge
+        icon={STRESS_EVENT_ICONS[event.type]}
+        tone="caution"
+        size={ICON_SIZE}
+      />
       <AppText variant="captionStrong" color="caution" style={styles.text}>
         {label}
       </AppText>
@@ -103,12 +115,6 @@ const styles = StyleSheet.create({
   divided: { borderTopWidth: 1, borderTopColor: colors.borderSubtle },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   step: { paddingVertical: 12 },
-  stressEvent: {
-    marginBottom: 12,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.md,
-    backgroundColor: tints.caution,
-  },
+  stressEvent: { marginBottom: spacing.sm },
   text: { flex: 1 },
 });

@@ -22,6 +22,9 @@ import { TripRouteOptions } from './TripRouteOptions';
 
 type Props = { destination: Destination; origin?: NamedPoint };
 
+/** A shorter trip would arrive as soon as it started. */
+const MIN_TRIP_DISTANCE_M = 30;
+
 export function TripPreview({ destination, origin: selectedOrigin }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,7 +33,7 @@ export function TripPreview({ destination, origin: selectedOrigin }: Props) {
   const { options, isLearner, setAvoidMotorways, setAvoidTraffic } =
     useTripOptions();
   const { origin, ...originQuery } = useTripOrigin(selectedOrigin);
-  const { data: routes, ...routeQuery } = useRouteQuery(
+  const { data, ...routeQuery } = useRouteQuery(
     fetchTripRoutes,
     origin && {
       ...options,
@@ -38,6 +41,9 @@ export function TripPreview({ destination, origin: selectedOrigin }: Props) {
       destination: destination.point,
     },
   );
+  const isAtDestination =
+    !!data && data.fastest.distance_m < MIN_TRIP_DISTANCE_M;
+  const routes = isAtDestination ? undefined : data;
   const { error, refetch } = origin ? routeQuery : originQuery;
   const otherPreference = preference === 'fastest' ? 'low_stress' : 'fastest';
   const { hasApprovedInstructor, ...avoidOptions } = options;
@@ -61,6 +67,22 @@ export function TripPreview({ destination, origin: selectedOrigin }: Props) {
           routes={routes}
           selected={preference}
           onSelect={setPreference}
+        />
+      );
+    }
+    if (isAtDestination) {
+      return (
+        <RouteStatus
+          icon="map-marker-check-outline"
+          message={t(
+            origin?.source === 'live'
+              ? 'routePreview.atDestination.live'
+              : 'routePreview.atDestination.other',
+          )}
+          action={{
+            label: t('routePreview.origin.choose'),
+            onPress: chooseOrigin,
+          }}
         />
       );
     }
