@@ -23,7 +23,7 @@ export function CalmRatingCard({ ratings }: Props) {
   const { t } = useTranslation();
   if (ratings.length === 0) {
     return (
-      <Card hasPadding={false} style={styles.empty}>
+      <Card style={styles.card}>
         <StatusMessage
           icon="chart-timeline-variant"
           tone="success"
@@ -69,8 +69,7 @@ export function CalmRatingCard({ ratings }: Props) {
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1 },
-  card: { gap: 12 },
+  card: { flexGrow: 1, gap: 12 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   item: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

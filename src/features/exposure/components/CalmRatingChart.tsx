@@ -9,8 +9,7 @@ import type { CalmRatingPair } from '../driveStatistics';
 
 type Props = { ratings: readonly CalmRatingPair[] };
 
-const ROW_HEIGHT = 30;
-const CHART_HEIGHT = ROW_HEIGHT * CALM_RATINGS.length;
+const MIN_ROW_HEIGHT = 30;
 
 // The series differ in shape as well as colour, and stay visible when they coincide.
 const SERIES = [
@@ -30,14 +29,12 @@ const SERIES = [
   },
 ] as const;
 
-function getY(rating: number): number {
-  return CHART_HEIGHT - (rating - 0.5) * ROW_HEIGHT;
-}
-
 export function CalmRatingChart({ ratings }: Props) {
   const { t } = useTranslation();
-  const [width, setWidth] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
 
+  const getY = (rating: number) =>
+    height * (1 - (rating - 0.5) / CALM_RATINGS.length);
   const formatRating = (rating: number | null) =>
     rating ?? t('exposure.progress.notRated');
   const description = ratings
@@ -58,9 +55,9 @@ export function CalmRatingChart({ ratings }: Props) {
       </View>
       <View
         style={styles.plot}
-        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        onLayout={event => setSize(event.nativeEvent.layout)}
       >
-        <Svg width="100%" height={CHART_HEIGHT}>
+        <Svg width={width} height={height} style={styles.svg}>
           {CALM_RATINGS.map(({ rating }) => (
             <Line
               key={rating}
@@ -98,7 +95,14 @@ export function CalmRatingChart({ ratings }: Props) {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', gap: spacing.sm },
+  chart: {
+    flexGrow: 1,
+    minHeight: MIN_ROW_HEIGHT * CALM_RATINGS.length,
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
   axis: { flexDirection: 'column-reverse', justifyContent: 'space-around' },
   plot: { flex: 1 },
+  // Out of the flow, so that its measured size cannot feed back into the layout.
+  svg: { position: 'absolute' },
 });

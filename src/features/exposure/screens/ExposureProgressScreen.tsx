@@ -86,9 +86,14 @@ export function ExposureProgressScreen({
               icon="lock-open-variant-outline"
               tone="success"
               title={t('exposure.progress.levelUnlocked', { level: level + 1 })}
-              subtitle={t('exposure.progress.levelUnlockedHint', {
-                name: nextLevel.definition.name,
-              })}
+              subtitle={t(
+                nextLevel.needsPremium
+                  ? 'exposure.progress.levelNeedsPremium'
+                  : 'exposure.progress.levelReady',
+                {
+                  name: nextLevel.definition.name,
+                },
+              )}
               trailing={<Icon name="chevron-right" color="textSecondary" />}
               onPress={() => navigation.popTo('Exposure')}
             />
