@@ -1,6 +1,5 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Drive } from '../../../shared/api/types';
 import { Button } from '../../../shared/components/Button';
@@ -10,7 +9,6 @@ import { IconNote } from '../../../shared/components/IconNote';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { StatusMessage } from '../../../shared/components/StatusMessage';
-import { TextField } from '../../../shared/components/TextField';
 import type {
   RoutePreviewParams,
   ScreenProps,
@@ -18,7 +16,7 @@ import type {
 import { DeleteDriveDialog } from '../../history/components/DeleteDriveDialog';
 import { useDrive } from '../../history/hooks/useDrive';
 import { DiscardDialog } from '../components/summary/DiscardDialog';
-import { RatingCard } from '../components/summary/RatingCard';
+import { ReviewFields } from '../components/summary/ReviewFields';
 import { SummaryHeading } from '../components/summary/SummaryHeading';
 import { SummaryStats } from '../components/summary/SummaryStats';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
@@ -116,6 +114,10 @@ export function DriveSummaryScreen({
               text={t('summary.practiceNotCounted')}
             />
           )}
+          <ReviewFields
+            control={control}
+            expectedRating={drive.calm_rating_before}
+          />
           {repeatParams && (
             <Chip
               icon="repeat"
@@ -123,31 +125,6 @@ export function DriveSummaryScreen({
               onPress={() => saveReview(() => openRoutePreview(repeatParams))}
             />
           )}
-          <Controller
-            control={control}
-            name="calmRating"
-            render={({ field }) => (
-              <RatingCard
-                value={field.value}
-                expectedRating={drive.calm_rating_before}
-                onChange={field.onChange}
-              />
-            )}
-          />
-          <Controller
-            control={control}
-            name="note"
-            render={({ field, fieldState }) => (
-              <TextField
-                multiline
-                label={t('summary.note.label')}
-                placeholder={t('summary.note.placeholder')}
-                value={field.value}
-                onChangeText={field.onChange}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
         </>
       )}
       {!drive && (

@@ -1,5 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
+import { Dialog } from '../../../shared/components/Dialog';
+import { ListRow } from '../../../shared/components/ListRow';
+import { spacing } from '../../../shared/constants/theme';
 import { useLocationPermission } from '../../../shared/hooks/useLocationPermission';
 import { showToast } from '../../../store/toastStore';
 import { useDriveController } from '../../drive/hooks/useDriveController';
@@ -23,17 +28,27 @@ export function ResumeDriveDialog() {
   }
 
   return (
-    <ConfirmDialog
+    <Dialog
       isVisible
-      icon="navigation-outline"
       title={t('home.resume.title')}
-      message={t('home.resume.message', {
-        destination: resumableDrive.destinationLabel,
-      })}
-      confirmLabel={t('home.resume.confirm')}
-      cancelLabel={t('home.resume.discard')}
-      onConfirm={confirmResume}
-      onCancel={dismissResumableDrive}
-    />
+      message={t('home.resume.message')}
+      onDismiss={dismissResumableDrive}
+    >
+      <Card hasPadding={false} style={styles.destination}>
+        <ListRow
+          icon="flag-variant"
+          tone="success"
+          title={resumableDrive.destinationLabel}
+        />
+      </Card>
+      <Button label={t('home.resume.confirm')} onPress={confirmResume} />
+      <Button
+        variant="secondary"
+        label={t('home.resume.discard')}
+        onPress={dismissResumableDrive}
+      />
+    </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ destination: { marginBottom: spacing.sm } });

@@ -6,9 +6,16 @@ import { AppText } from '../../../../shared/components/AppText';
 import { IconBadge } from '../../../../shared/components/IconBadge';
 import { spacing } from '../../../../shared/constants/theme';
 import { useIsCompactHeight } from '../../../../shared/hooks/useIsCompactHeight';
-import { formatDay, formatTime } from '../../../../shared/utils/format';
+import {
+  formatDay,
+  formatTime,
+  preventLineBreaks,
+} from '../../../../shared/utils/format';
 
 type Props = { drive: Drive; isFromHistory: boolean };
+
+/** Any larger, and a long name would fill a small screen. */
+const MAX_FONT_SIZE_MULTIPLIER = 1.4;
 
 function getTitleKey({ completed, exposure_level }: Drive) {
   if (!completed) {
@@ -26,11 +33,15 @@ export function SummaryHeading({ drive, isFromHistory }: Props) {
   const endTimeMs = Date.parse(drive.ended_at);
   const subtitleParts = [
     !isFromHistory && drive.dest_label,
-    t('summary.when', {
-      day: formatDay(endTimeMs, clock.getTimeMs()),
-      time: formatTime(endTimeMs),
-    }),
-    isFromHistory && !drive.completed && t('summary.endedEarly'),
+    preventLineBreaks(
+      t('summary.when', {
+        day: formatDay(endTimeMs, clock.getTimeMs()),
+        time: formatTime(endTimeMs),
+      }),
+    ),
+    isFromHistory &&
+      !drive.completed &&
+      preventLineBreaks(t('summary.endedEarly')),
   ];
   return (
     <View style={[styles.heading, !isFromHistory && styles.withoutHeader]}>
@@ -45,12 +56,16 @@ export function SummaryHeading({ drive, isFromHistory }: Props) {
         role="heading"
         variant={isFromHistory ? 'title' : 'largeTitle'}
         align="center"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
         style={!isFromHistory && styles.title}
       >
         {isFromHistory ? drive.dest_label : t(getTitleKey(drive))}
       </AppText>
-      <AppText color="textSecondary" align="center">
+      <AppText
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+      >
         {subtitleParts.filter(Boolean).join(' · ')}
       </AppText>
     </View>
