@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
-import { unwrapResponse } from '../src/shared/api/unwrapResponse';
-import { decodePolyline } from '../src/shared/utils/geo';
-import { devServer } from './support/account';
 import { expect, test } from './support/fixtures';
 import {
-  createGpxTrack,
+  createIslandGpxTrack,
   getLevelButton,
   importGpxFile,
   openExposure,
@@ -16,6 +13,9 @@ import {
   openPracticePreview,
   startDrive,
 } from './support/trips';
+
+/** A mile from the island's start point. */
+const GUNVILLE = { lat: 50.7003, lng: -1.3215 };
 
 async function buildRouteFromHere(page: Page) {
   await getButton(page, 'Build route').click();
@@ -98,22 +98,11 @@ test('drives an imported GPX track to its end', async ({
   page,
   simulator,
 }) => {
-  const [origin] = await devServer.getStartPoints();
-  const route = await unwrapResponse(
-    account.api.POST('/route', {
-      body: {
-        origin: { lat: origin!.lat, lng: origin!.lng },
-        destination: { lat: 50.7109, lng: -1.3013 },
-        avoid_motorways: false,
-        avoid_traffic: false,
-      },
-    }),
-  );
   await app.open({ account });
   await openExposure(page);
   await importGpxFile(
     page,
-    createGpxTrack('Lesson route', decodePolyline(route.polyline)),
+    await createIslandGpxTrack(account, 'Lesson route'),
   );
   await startDrive(page);
 
@@ -122,6 +111,60 @@ test('drives an imported GPX track to its end', async ({
   await expect
     .poll(account.listDrives)
     .toMatchObject([{ dest_label: 'Lesson route', completed: true }]);
+});
+
+test('drives an imported track after the trip to its distant start', async ({
+  account,
+  app,
+  page,
+  simulator,
+}) => {
+  await app.open({ account, point: GUNVILLE });
+  await openExposure(page);
+  await importGpxFile(
+    page,
+    await createIslandGpxTrack(account, 'Lesson route'),
+  );
+  await getButton(page, 'Start').click();
+  await getButton(page, 'Take me to the start').click();
+  await startDrive(page);
+  await simulator.driveToDestination();
+
+  await getButton(page, 'Save and open your route').click();
+  await startDrive(page);
+  await simulator.driveToDestination();
+
+  await expect.poll(account.listDrives).toMatchObject([
+    { dest_label: 'Lesson route', completed: true },
+    { dest_label: 'Start of Lesson route', completed: true },
+  ]);
+});
+
+test('unlocks level 2 after three loops driven back to back', async ({
+  account,
+  app,
+  page,
+  simulator,
+}) => {
+  async function completeLoop() {
+    await startDrive(page);
+    await simulator.driveToDestination();
+    await getButton(page, 'Save drive').click();
+  }
+  async function previewNextLoop() {
+    await getButton(page, 'Practise again').click();
+    await getButton(page, 'Current location').click();
+  }
+  await app.open({ account });
+  await openPracticePreview(page);
+
+  await completeLoop();
+  await previewNextLoop();
+  await completeLoop();
+  await previewNextLoop();
+  await completeLoop();
+
+  await expect(getButton(page, /^Level 2 is unlocked/)).toBeVisible();
 });
 
 test('names the cause when a file is not GPX', async ({

@@ -1,4 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route as InterceptedRequest } from '@playwright/test';
+import type { Route } from '../../src/shared/api/types';
+import { translatePoint } from '../../src/shared/utils/geo';
 import { expect, type Fixtures } from '../support/fixtures';
 import { findManeuver, startDriveAndGetRoute } from '../support/plannedRoute';
 import type { ScreenState } from '../support/screenStates';
@@ -11,6 +13,7 @@ import {
   ISLAND_HOSPITAL,
   openRoutePreview,
   selectFastestRoute,
+  startFastestDrive,
 } from '../support/trips';
 
 type Context = Fixtures & { page: Page };
@@ -44,6 +47,17 @@ async function startMotorwayNetworkDrive(
   return startDriveAndGetRoute(page, placeName);
 }
 
+async function replaceRoadNames(request: InterceptedRequest) {
+  const response = await request.fetch();
+  const route: Route = await response.json();
+  const steps = route.steps.map(step => ({
+    ...step,
+    road_ref: 'A6182',
+    road_name: 'Whitwell and Niton Undercliff Northern Relief Road',
+  }));
+  await request.fulfill({ response, json: { ...route, steps } });
+}
+
 /** Jumps most of the way, then drives the rest so that the engine accepts the new position. */
 async function skipTo({ simulator }: Context, routeDistanceM: number) {
   await simulator.driveFor(2000);
@@ -67,6 +81,14 @@ const driveStates: ScreenState[] = [
       const { startOffsetM } = findManeuver(route, 'roundabout');
       await context.simulator.updateSettings({ speedMph: 28 });
       await skipTo(context, startOffsetM - 180);
+    },
+  },
+  {
+    name: 'long-names',
+    async arrange(context) {
+      await context.page.route('**/route', replaceRoadNames);
+      await startMotorwayNetworkDrive(context, BEYOND_MOTORWAY);
+      await context.simulator.driveUntil({ routeDistanceM: 100 });
     },
   },
   {
@@ -94,6 +116,17 @@ const driveStates: ScreenState[] = [
       await skipTo(context, startOffsetM - 600);
       await expect(
         context.page.getByRole('img', { name: /^Use lane/ }),
+      ).toBeVisible();
+    },
+  },
+  {
+    name: 'joining-route',
+    async arrange({ account, app, page }) {
+      const point = translatePoint(await getMotorwayNetworkStart(), 225, 120);
+      await app.open({ account, point, timeMs: getTimeMsAtHour(NOON_HOUR) });
+      await startFastestDrive(page, BEYOND_BYPASS);
+      await expect(
+        getVisibleText(page, 'Head for the blue line'),
       ).toBeVisible();
     },
   },

@@ -118,6 +118,17 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'progress-unlocked',
+    async arrange({ account, app, page }) {
+      await addCompletions(account, 1, 2);
+      await account.addDrive({ exposure_level: 1, calm_rating: 4 });
+      await app.open({ account });
+      await openExposure(page);
+      await getButton(page, 'Your progress').click();
+      await expect(getButton(page, /^Level 2 is unlocked/)).toBeVisible();
+    },
+  },
+  {
     name: 'progress',
     async arrange({ account, app, page }) {
       await account.grantPremium();

@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
-import { unwrapResponse } from '../../src/shared/api/unwrapResponse';
-import { decodePolyline } from '../../src/shared/utils/geo';
 import { expect, type Fixtures } from '../support/fixtures';
 import {
-  createGpxTrack,
+  createIslandGpxTrack,
   getLevelButton,
   importGpxFile,
+  openDistantPracticePreview,
   openExposure,
 } from '../support/practice';
 import type { ScreenState } from '../support/screenStates';
@@ -19,7 +18,6 @@ import {
   openPracticePreview,
   openRoutePreview,
   selectFastestRoute,
-  selectPrediction,
   waitForRoute,
 } from '../support/trips';
 
@@ -54,6 +52,16 @@ export const states: ScreenState[] = [
       await app.open({ account });
       await getButton(page, label).click();
       await waitForRoute(page);
+    },
+  },
+  {
+    name: 'at-destination',
+    async arrange({ account, app, page }) {
+      const point = await getMotorwayNetworkStart();
+      await account.addPlace({ label: 'Home', ...point });
+      await app.open({ account, point });
+      await getButton(page, 'Home').click();
+      await expect(getVisibleText(page, 'already here')).toBeVisible();
     },
   },
   {
@@ -154,21 +162,11 @@ export const states: ScreenState[] = [
   {
     name: 'imported',
     async arrange({ account, app, page }) {
-      const { polyline } = await unwrapResponse(
-        account.api.POST('/route', {
-          body: {
-            origin: { lat: 50.6917, lng: -1.3138 },
-            destination: { lat: 50.7109, lng: -1.3013 },
-            avoid_motorways: false,
-            avoid_traffic: false,
-          },
-        }),
-      );
       await app.open({ account });
       await openExposure(page);
       await importGpxFile(
         page,
-        createGpxTrack('Newport test route 3', decodePolyline(polyline)),
+        await createIslandGpxTrack(account, 'Newport test route 3'),
       );
       await waitForRoute(page);
     },
@@ -177,11 +175,7 @@ export const states: ScreenState[] = [
     name: 'distant-start',
     async arrange({ account, app, page }) {
       await app.open({ account });
-      await openExposure(page);
-      await getButton(page, 'Build route').click();
-      await getButton(page, 'Somewhere else').click();
-      await page.getByRole('searchbox').fill('Ryde');
-      await selectPrediction(page, 'Ryde,');
+      await openDistantPracticePreview(page);
       await getButton(page, 'Start').click();
       await expect(getButton(page, 'Take me to the start')).toBeVisible();
     },

@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 import type { Drive } from '../../src/shared/api/types';
 import { expect, type Fixtures } from '../support/fixtures';
+import { openDistantPracticePreview } from '../support/practice';
 import type { ScreenState } from '../support/screenStates';
 import {
   getButton,
   getVisibleText,
   ISLAND_HOSPITAL,
+  openPracticePreview,
   openRoutePreview,
   startDrive,
 } from '../support/trips';
@@ -32,6 +34,40 @@ export const states: ScreenState[] = [
       await simulator.driveToDestination();
       await page.getByRole('radio', { name: 'Calm', exact: true }).click();
       await expect(getVisibleText(page, 'Calmer than you')).toBeVisible();
+    },
+  },
+  {
+    name: 'practice-complete',
+    async arrange({ account, app, page, simulator }) {
+      await app.open({ account });
+      await openPracticePreview(page);
+      await startDrive(page);
+      await simulator.driveToDestination();
+      await expect(getVisibleText(page, 'Practice complete')).toBeVisible();
+    },
+  },
+  {
+    name: 'ended-before-loop-start',
+    async arrange({ account, app, page }) {
+      await app.open({ account });
+      await openDistantPracticePreview(page);
+      await getButton(page, 'Start').click();
+      await getButton(page, 'Take me to the start').click();
+      await startDrive(page);
+      await getButton(page, 'End drive').click();
+      await expect(getButton(page, 'Save and open your route')).toBeVisible();
+    },
+  },
+  {
+    name: 'note',
+    hasKeyboard: true,
+    async arrange(context) {
+      await openRecentDrive(context, {});
+      await context.page
+        .getByRole('textbox')
+        .fill(
+          'The second roundabout was busy. Stay in the left lane next time.',
+        );
     },
   },
   {
