@@ -61,10 +61,6 @@ async function main(): Promise<void> {
     const mipmapDirectory = `${ANDROID_RESOURCES}/mipmap-${density}`;
     const drawableDirectory = `${ANDROID_RESOURCES}/drawable-${density}`;
     await writePng(
-      `${mipmapDirectory}/ic_launcher.png`,
-      renderSvg(iconSvg, 48 * scale),
-    );
-    await writePng(
       `${mipmapDirectory}/ic_launcher_foreground.png`,
       renderSvg(markSvg, 108 * scale, ADAPTIVE_VIEW_BOX),
     );

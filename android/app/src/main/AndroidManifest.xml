@@ -29,12 +29,14 @@
       <meta-data
         android:name="com.google.android.geo.API_KEY"
         android:value="${googleMapsApiKey}" />
+      <!-- configChanges: recreating the activity unmounts the app, which ends guidance.
+           launchMode: with singleTask, returning from a banking app cancels a Play purchase. -->
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
         android:theme="@style/LaunchTheme"
-        android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
-        android:launchMode="singleTask"
+        android:configChanges="colorMode|keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|touchscreen|uiMode"
+        android:launchMode="singleTop"
         android:windowSoftInputMode="adjustResize"
         android:exported="true">
         <intent-filter>
