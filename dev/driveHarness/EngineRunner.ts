@@ -5,8 +5,7 @@ import {
 } from '../../src/features/drive/engine/createDriveState';
 import { indexRoute } from '../../src/features/drive/engine/indexedRoute';
 import { reduceDriveState } from '../../src/features/drive/engine/reduceDriveState';
-import { getItem } from '../../src/features/drive/engine/routeLine';
-import { getManeuverDistanceM } from '../../src/features/drive/engine/timing';
+import { getManeuverDistanceM } from '../../src/features/drive/engine/selectors';
 import type {
   AudioItem,
   Direction,
@@ -19,6 +18,7 @@ import type {
 import { formatSpokenDirection } from '../../src/features/drive/text/spokenDirection';
 import type { LocationFix } from '../../src/platform/location/LocationProvider';
 import type { Route } from '../../src/shared/api/types';
+import { getItem } from '../../src/shared/utils/getItem';
 import { FREE_VOICE_ID, getPromptClips } from '../../src/shared/voices';
 
 /** 150 words a minute. */

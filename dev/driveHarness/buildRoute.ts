@@ -1,4 +1,3 @@
-import { getItem } from '../../src/features/drive/engine/routeLine';
 import type {
   Point,
   Route,
@@ -6,6 +5,7 @@ import type {
   StressEvent,
 } from '../../src/shared/api/types';
 import { encodePolyline, translatePoint } from '../../src/shared/utils/geo';
+import { getItem } from '../../src/shared/utils/getItem';
 import { MPS_PER_MPH } from '../../src/shared/utils/units';
 
 export const ROUTE_ORIGIN: Point = { lat: 52, lng: -1 };

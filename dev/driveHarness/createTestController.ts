@@ -1,11 +1,11 @@
 import { createDriveController } from '../../src/features/drive/controller/createDriveController';
 import type { DriveAccount } from '../../src/features/drive/controller/Run';
-import { getItem } from '../../src/features/drive/engine/routeLine';
 import type { DrivePlan } from '../../src/features/drive/types';
 import type { PlatformServices } from '../../src/platform/PlatformServices';
 import { createApiClient } from '../../src/shared/api/createApiClient';
 import type { Drive, Profile, Route } from '../../src/shared/api/types';
 import { createInterruptionGate } from '../../src/shared/account/createInterruptionGate';
+import { getItem } from '../../src/shared/utils/getItem';
 import { FREE_VOICE_ID } from '../../src/shared/voices';
 import { createFakeAudio, createFakeAudioFocus } from '../fakes/fakeAudio';
 import { createFakeClock } from '../fakes/fakeClock';

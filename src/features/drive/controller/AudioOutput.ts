@@ -1,10 +1,10 @@
 import type { PlatformServices } from '../../../platform/PlatformServices';
+import { getItem } from '../../../shared/utils/getItem';
 import {
   getPromptClips,
   type PromptClip,
   type VoiceId,
 } from '../../../shared/voices';
-import { getItem } from '../engine/routeLine';
 import type { AudioItem, AudioResult, Prompt } from '../engine/types';
 import { formatSpokenDirection } from '../text/spokenDirection';
 

@@ -18,7 +18,7 @@ import type { AudioOutput, AudioPlatform } from './AudioOutput';
 /** A trigger fires at most this late. */
 export const TICK_INTERVAL_MS = 500;
 
-export interface SessionConfig {
+interface SessionConfig {
   platform: AudioPlatform;
   audioOutput: AudioOutput;
   locationProvider: LocationProvider;

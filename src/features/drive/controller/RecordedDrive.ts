@@ -71,7 +71,7 @@ export class RecordedDrive implements Run {
       .start(i18n.t('directions.notification', { returnObjects: true }))
       .catch(error => platform.crashReporter.captureError(error));
     this.session.start();
-    context.present(this.session.state);
+    context.presentState(this.session.state);
   }
 
   setMuted(isMuted: boolean): void {
@@ -113,7 +113,7 @@ export class RecordedDrive implements Run {
   }
 
   private handleChange(state: DriveState): void {
-    this.context.present(state);
+    this.context.presentState(state);
     const isWriteDue =
       state.timeMs - this.lastWriteAtMs >= CHECKPOINT_INTERVAL_MS ||
       state.totals.rerouteCount !== this.checkpoint.route.rerouteCount;

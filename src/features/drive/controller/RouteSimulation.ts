@@ -59,7 +59,7 @@ export class RouteSimulation implements Run {
 
   setPaused(isPaused: boolean): void {
     this.vehicle.isPaused = isPaused;
-    this.present(this.session.state);
+    this.presentState(this.session.state);
   }
 
   setMuted(isMuted: boolean): void {
@@ -91,15 +91,15 @@ export class RouteSimulation implements Run {
             ? undefined
             : { progressM, totals: EMPTY_TOTALS },
       },
-      onChange: state => this.present(state),
+      onChange: state => this.presentState(state),
       onArrival: onEnded,
     });
     session.start();
-    this.present(session.state);
+    this.presentState(session.state);
     return session;
   }
 
-  private present(state: DriveState): void {
+  private presentState(state: DriveState): void {
     const { progressM } = state.tracking;
     const { stressEvents } = this.route;
     const index = findIndexAtOffset(stressEvents, progressM) + 1;
@@ -112,7 +112,7 @@ export class RouteSimulation implements Run {
       canSkipToNext: canSkipTo('next'),
       isPaused: this.vehicle.isPaused,
     });
-    this.context.present(state, {
+    this.context.presentState(state, {
       simulation: this.view,
       isTouchLocked: false,
     });

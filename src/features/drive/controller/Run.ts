@@ -23,7 +23,7 @@ export interface RunContext {
   account: DriveAccount;
   audioOutput: AudioOutput;
   /** `overrides` replace the fields that follow from `state`. */
-  present(state: DriveState, overrides?: Partial<DriveView>): void;
+  presentState(state: DriveState, overrides?: Partial<DriveView>): void;
   /** Called once, when the Drive screen should close. */
   onEnded(): void;
 }

@@ -19,7 +19,7 @@ interface ResumeOffer {
   allowInterruptions: () => void;
 }
 
-export interface ManagedDriveController extends DriveController {
+interface ManagedDriveController extends DriveController {
   /** Looks for a drive that was cut short. The returned function stops all activity. */
   open(): () => void;
 }
@@ -66,7 +66,7 @@ export function createDriveController(
       platform,
       account,
       audioOutput,
-      present(state, overrides) {
+      presentState(state, overrides) {
         updateView({
           ...presentDriveState(state, store.getState(), clock.getTimeMs()),
           ...overrides,

@@ -1,12 +1,9 @@
 import type { Drive, Point } from '../../../shared/api/types';
 import { decodePolyline } from '../../../shared/utils/geo';
 import { generateUuid } from '../../../shared/utils/generateUuid';
-import { getRemainingDistanceM } from '../engine/arrival';
-import {
-  createRouteLine,
-  getItem,
-  getPointsAfterOffset,
-} from '../engine/routeLine';
+import { getItem } from '../../../shared/utils/getItem';
+import { createRouteLine, getPointsAfterOffset } from '../engine/routeLine';
+import { getRemainingDistanceM } from '../engine/selectors';
 import { EMPTY_TOTALS } from '../engine/totals';
 import type { DriveState } from '../engine/types';
 import type { DrivePlan } from '../types';

@@ -1,18 +1,18 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import { clamp } from '../../../shared/utils/clamp';
 import { METRES_PER_MILE, MPS_PER_MPH } from '../../../shared/utils/units';
-import { getRemainingDistanceM } from '../engine/arrival';
 import {
   getRemainingDurationS,
   getSpeedLimitMph,
   type IndexedRoute,
 } from '../engine/indexedRoute';
 import { isMoving } from '../engine/motion';
+import { getHeadingAtOffset, getPointAtOffset } from '../engine/routeLine';
 import {
-  clamp,
-  getHeadingAtOffset,
-  getPointAtOffset,
-} from '../engine/routeLine';
-import { getNextManeuver, getPreviousManeuver } from '../engine/timing';
+  getNextManeuver,
+  getPreviousManeuver,
+  getRemainingDistanceM,
+} from '../engine/selectors';
 import type { DriveState } from '../engine/types';
 import { getDisplayDistance } from '../text/distanceText';
 import {

@@ -4,7 +4,7 @@ import {
   type IndexedRoute,
   type Maneuver,
 } from '../engine/indexedRoute';
-import { getNextManeuver } from '../engine/timing';
+import { getNextManeuver } from '../engine/selectors';
 import type { DriveState } from '../engine/types';
 import type { AheadChip, TimelineItem } from './DriveView';
 

@@ -1,9 +1,10 @@
+import { getItem } from '../../../shared/utils/getItem';
 import type { PromptVariant } from '../../../shared/voices';
 import type { IndexedRoute, Maneuver } from './indexedRoute';
 import { isMoving } from './motion';
 import { dequeuePrompts, queuePrompt } from './promptQueue';
-import { findIndexAtOffset, getItem } from './routeLine';
-import { getLookaheadSpeedMps } from './timing';
+import { findIndexAtOffset } from './routeLine';
+import { getLookaheadSpeedMps } from './selectors';
 import type { Approach, DriveState } from './types';
 
 /** A vehicle waiting at a give-way line can be matched slightly beyond the junction. */

@@ -1,7 +1,8 @@
 import { getDistanceM } from '../../../shared/utils/geo';
+import { getItem } from '../../../shared/utils/getItem';
 import { PASSED_MARGIN_M } from './approach';
 import { queuePrompt } from './promptQueue';
-import { getItem } from './routeLine';
+import { getRemainingDistanceM } from './selectors';
 import type { DriveState } from './types';
 
 const ARRIVAL_DISTANCE_M = 20;
@@ -12,10 +13,6 @@ const PARKED_RADIUS_M = 35;
 const PARKED_DURATION_MS = 15_000;
 /** Before the last step, a short stop is more likely to be a wait at the last junction. */
 const EARLY_PARKED_DURATION_MS = 60_000;
-
-export function getRemainingDistanceM({ route, tracking }: DriveState): number {
-  return route.line.lengthM - tracking.progressM;
-}
 
 function isNearDestination(state: DriveState, radiusM: number): boolean {
   return (

@@ -14,7 +14,7 @@ const DEPARTURE_ZONE_M = 50;
 /** The server snaps a start to a road this far away at most. */
 const MAX_DEPARTURE_GAP_M = 500;
 
-export type Deviation =
+type Deviation =
   | 'on_route'
   /** Within range of the line, but heading away from it. */
   | 'diverging'

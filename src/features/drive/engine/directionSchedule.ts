@@ -1,14 +1,16 @@
 import { PASSED_MARGIN_M } from './approach';
 import { isMoving } from './motion';
 import {
-  ADVANCE_LEAD_S,
   estimateOffsetM,
-  getAdvanceDistancesM,
   getLookaheadSpeedMps,
   getManeuverDistanceM,
   getNextManeuver,
   getPlanningSpeedMps,
   getPreviousManeuver,
+} from './selectors';
+import {
+  ADVANCE_LEAD_S,
+  getAdvanceDistancesM,
   getTimeToFinalS,
   isFinalDueByAcceleration,
   isJunction,

@@ -2,7 +2,7 @@ import { getPlayingPrompt } from './audioQueue';
 import { listScheduledDirections } from './directionSchedule';
 import { isMoving } from './motion';
 import { findQueuedPrompt } from './promptQueue';
-import { getManeuverDistanceM } from './timing';
+import { getManeuverDistanceM } from './selectors';
 import type { Approach, Direction, DriveState } from './types';
 
 /** A manoeuvre this close to the start is announced before anything else. */

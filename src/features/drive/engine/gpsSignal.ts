@@ -1,8 +1,8 @@
 import { MAX_COUNTED_ACCURACY_M } from './classifyDeviation';
 import { isMoving } from './motion';
-import { GPS_TIMEOUT_MS } from './timing';
 import type { DriveState, Motion } from './types';
 
+export const GPS_TIMEOUT_MS = 10_000;
 /** A signal that comes and goes shows the banner each time, but is not announced each time. */
 const NOTICE_INTERVAL_MS = 120_000;
 

@@ -1,10 +1,10 @@
 import type { Route, Step, StressEvent } from '../../../shared/api/types';
+import { clamp } from '../../../shared/utils/clamp';
 import { decodePolyline } from '../../../shared/utils/geo';
+import { getItem } from '../../../shared/utils/getItem';
 import {
-  clamp,
   createRouteLine,
   findIndexAtOffset,
-  getItem,
   getVertexOffsetM,
   type RouteLine,
 } from './routeLine';

@@ -1,6 +1,6 @@
 import type { Step } from '../../../shared/api/types';
 
-export type Side = 'left' | 'right';
+type Side = 'left' | 'right';
 
 const SIDES: Record<Step['direction'], Side | null> = {
   straight: null,

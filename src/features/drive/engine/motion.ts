@@ -1,9 +1,11 @@
 import type { LocationFix } from '../../../platform/location/LocationProvider';
+import { clamp } from '../../../shared/utils/clamp';
 import { getBearingDeg, getDistanceM } from '../../../shared/utils/geo';
-import { clamp } from './routeLine';
 import type { DriveState, Motion } from './types';
 
 const MIN_MOVING_SPEED_MPS = 1;
+/** Below this, a phone's reported heading is unreliable. */
+const MIN_HEADING_SPEED_MPS = 2;
 const MAX_PLAUSIBLE_SPEED_MPS = 90;
 const JUMP_TOLERANCE_M = 100;
 /** A less accurate fix comes from a mast or Wi-Fi, and counts as no signal. */
@@ -20,8 +22,26 @@ export function isMoving(motion: Motion | null): boolean {
   return motion !== null && motion.stationarySinceMs === null;
 }
 
+export function getReliableHeadingDeg({
+  fix,
+  speedMps,
+}: Motion): number | null {
+  return speedMps >= MIN_HEADING_SPEED_MPS ? fix.headingDeg : null;
+}
+
 export function getElapsedS(from: LocationFix, to: LocationFix): number {
   return (to.timestampMs - from.timestampMs) / 1000;
+}
+
+/** The distance since `previous`, by the speeds at both ends. */
+export function estimateTravelM(
+  previous: Motion | null,
+  motion: Motion,
+): number {
+  return previous
+    ? ((previous.speedMps + motion.speedMps) / 2) *
+        getElapsedS(previous.fix, motion.fix)
+    : 0;
 }
 
 function isReachable(from: LocationFix, to: LocationFix): boolean {
@@ -126,7 +146,7 @@ function createMotion(
   };
 }
 
-export type FixVerdict =
+type FixVerdict =
   | { isAccepted: false; outliers: DriveState['outliers'] }
   /** `previous` is null when the fix does not continue from an earlier one. */
   | { isAccepted: true; motion: Motion; previous: Motion | null };
@@ -134,7 +154,7 @@ export type FixVerdict =
 /** Rejects repeated, inaccurate and impossible fixes. A run of outliers that agree replaces the track. */
 export function filterFix(state: DriveState, fix: LocationFix): FixVerdict {
   const { motion, outliers, timeMs } = state;
-  const accept = (previous: Motion | null): FixVerdict => ({
+  const acceptFix = (previous: Motion | null): FixVerdict => ({
     isAccepted: true,
     motion: createMotion(previous, fix, timeMs),
     previous,
@@ -143,17 +163,17 @@ export function filterFix(state: DriveState, fix: LocationFix): FixVerdict {
     return { isAccepted: false, outliers };
   }
   if (!motion || getElapsedS(motion.fix, fix) < -MAX_REORDERING_S) {
-    return accept(null);
+    return acceptFix(null);
   }
   if (isRepeatedOrOlder(motion.fix, fix)) {
     return { isAccepted: false, outliers };
   }
   if (isReachable(motion.fix, fix)) {
-    return accept(motion);
+    return acceptFix(motion);
   }
   const count =
     outliers && isReachable(outliers.fix, fix) ? outliers.count + 1 : 1;
   return count >= OUTLIER_CONFIRMATION_COUNT
-    ? accept(null)
+    ? acceptFix(null)
     : { isAccepted: false, outliers: { fix, count } };
 }

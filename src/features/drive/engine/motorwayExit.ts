@@ -5,7 +5,7 @@ import {
   RADIANS_PER_DEGREE,
 } from '../../../shared/utils/geo';
 import { getPointAtOffset } from './routeLine';
-import { getPreviousManeuver } from './timing';
+import { getPreviousManeuver } from './selectors';
 import type { DriveState } from './types';
 
 const MAIN_LINE_CHORD_M = 100;

@@ -1,11 +1,13 @@
 import type { Point } from '../../../shared/api/types';
+import { clamp } from '../../../shared/utils/clamp';
 import {
   getBearingDifferenceDeg,
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '../../../shared/utils/geo';
+import { getItem } from '../../../shared/utils/getItem';
 import type { OffsetRange } from './indexedRoute';
-import { clamp, findSegmentIndex, getItem, type RouteLine } from './routeLine';
+import { findSegmentIndex, type RouteLine } from './routeLine';
 
 export const OFF_ROUTE_DISTANCE_M = 40;
 
@@ -13,7 +15,7 @@ export const OFF_ROUTE_DISTANCE_M = 40;
 const COST_M_PER_HEADING_DEG = 0.2;
 const COST_M_PER_UNEXPECTED_M = 0.15;
 
-export interface ProjectionQuery {
+interface ProjectionQuery {
   point: Point;
   headingDeg: number | null;
   window: OffsetRange;

@@ -8,11 +8,13 @@ import { hasLeftMainLine } from './motorwayExit';
 import { dequeuePrompts, findQueuedPrompt } from './promptQueue';
 import {
   estimateOffsetM,
-  EXIT_PROMPT_DISTANCE_M,
-  EXIT_PROMPT_EXPIRY_M,
   getManeuverDistanceM,
   getNextManeuver,
   getPreviousManeuver,
+} from './selectors';
+import {
+  EXIT_PROMPT_DISTANCE_M,
+  EXIT_PROMPT_EXPIRY_M,
   isJunctionPromptTriggered,
   JOIN_PROMPT_DISTANCE_M,
   PROMPT_CLEARANCE_S,

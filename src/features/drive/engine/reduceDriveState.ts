@@ -22,7 +22,7 @@ import { reduceTouchLock } from './touchLock';
 import { createTracking, isFirstFixContradicted, trackFix } from './tracking';
 import type { DriveEffect, DriveEvent, DriveState, Motion } from './types';
 
-export interface DriveTransition {
+interface DriveTransition {
   state: DriveState;
   effects: DriveEffect[];
 }

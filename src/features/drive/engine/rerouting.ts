@@ -1,5 +1,6 @@
 import type { Route } from '../../../shared/api/types';
 import { getDistanceM } from '../../../shared/utils/geo';
+import { getItem } from '../../../shared/utils/getItem';
 import { PASSED_MARGIN_M, restartApproach } from './approach';
 import { isInParkingArea } from './arrival';
 import { reduceAudioQueue } from './audioQueue';
@@ -7,7 +8,6 @@ import { isAligned } from './classifyDeviation';
 import { indexRoute, type IndexedRoute } from './indexedRoute';
 import { OFF_ROUTE_DISTANCE_M } from './projectOntoRoute';
 import { dequeuePrompts, queuePrompt } from './promptQueue';
-import { getItem } from './routeLine';
 import { createTracking, matchFix, trackFix } from './tracking';
 import type { DriveState, Motion, RerouteRequest } from './types';
 

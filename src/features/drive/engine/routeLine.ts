@@ -1,9 +1,11 @@
 import type { Point } from '../../../shared/api/types';
+import { clamp } from '../../../shared/utils/clamp';
 import {
   getBearingDeg,
   getDistanceM,
   interpolatePoint,
 } from '../../../shared/utils/geo';
+import { getItem } from '../../../shared/utils/getItem';
 
 /** An offset is a distance along the line from its first point. */
 export interface LineSegment {
@@ -22,18 +24,6 @@ export interface RouteLine {
 }
 
 const HEADING_CHORD_M = 8;
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
-export function getItem<Item>(items: readonly Item[], index: number): Item {
-  const item = items[index];
-  if (item === undefined) {
-    throw new RangeError(`Index ${index} is outside 0..${items.length - 1}.`);
-  }
-  return item;
-}
 
 /** Binary search of `items`, which are sorted by `startOffsetM`. Returns -1 if all start later. */
 export function findIndexAtOffset(

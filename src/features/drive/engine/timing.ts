@@ -4,12 +4,15 @@ import {
   METRES_PER_YARD,
   MPS_PER_MPH,
 } from '../../../shared/utils/units';
-import { getSpeedLimitMph, type Maneuver } from './indexedRoute';
+import { getSpeedLimitMph } from './indexedRoute';
 import { isMoving } from './motion';
-import { getItem } from './routeLine';
+import {
+  getLookaheadSpeedMps,
+  getManeuverDistanceM,
+  getNextManeuver,
+} from './selectors';
 import type { DriveState } from './types';
 
-export const GPS_TIMEOUT_MS = 10_000;
 /** No prompt starts when a direction is due sooner than this. */
 export const PROMPT_CLEARANCE_S = 12;
 /** The time allowed for an advance direction before the prompt that follows it. */
@@ -18,8 +21,6 @@ export const JOIN_PROMPT_DISTANCE_M = 800;
 export const EXIT_PROMPT_DISTANCE_M = 1.5 * METRES_PER_MILE;
 export const EXIT_PROMPT_EXPIRY_M = 0.5 * METRES_PER_MILE;
 
-const MIN_LOOKAHEAD_SPEED_MPS = 5;
-const TOWN_SPEED_MPH = 30;
 const FINAL_LEAD_S = 6;
 /** A lead of 5 s, and one tick. */
 const MIN_FINAL_LEAD_S = 5.5;
@@ -31,50 +32,6 @@ const SLOW_ROAD_PROMPT_DISTANCE_M = 300;
 const FAST_ROAD_PROMPT_DISTANCE_M = 500;
 /** One second before the clearance ahead of the final direction would block the prompt. */
 const JUNCTION_PROMPT_LEAD_S = FINAL_LEAD_S + PROMPT_CLEARANCE_S + 1;
-
-export function getLookaheadSpeedMps({ motion }: DriveState): number {
-  return Math.max(motion?.speedMps ?? 0, MIN_LOOKAHEAD_SPEED_MPS);
-}
-
-/** The speed that a driver who has just turned or set off is about to reach. */
-export function getPlanningSpeedMps(state: DriveState): number {
-  const limitMph =
-    getSpeedLimitMph(state.route, state.tracking.progressM) ?? TOWN_SPEED_MPH;
-  return Math.max(
-    getLookaheadSpeedMps(state),
-    Math.min(limitMph, TOWN_SPEED_MPH) * MPS_PER_MPH,
-  );
-}
-
-export function getNextManeuver({ route, approach }: DriveState): Maneuver {
-  return getItem(route.maneuvers, approach.maneuverIndex);
-}
-
-export function getPreviousManeuver({ route, approach }: DriveState): Maneuver {
-  return getItem(route.maneuvers, approach.maneuverIndex - 1);
-}
-
-/**
- * The offset now, extrapolated from the last fix so that timing is finer than the fix interval.
- * It stops at the next manoeuvre: only a fix can show that the driver has made it.
- */
-export function estimateOffsetM(state: DriveState): number {
-  const { motion, tracking, timeMs } = state;
-  if (!motion || !isMoving(motion) || tracking.isDiverging) {
-    return tracking.progressM;
-  }
-  const elapsedMs = Math.min(timeMs - motion.receivedAtMs, GPS_TIMEOUT_MS);
-  const { startOffsetM, endOffsetM } = getNextManeuver(state);
-  const limitM = tracking.progressM < startOffsetM ? startOffsetM : endOffsetM;
-  return Math.min(
-    tracking.progressM + (motion.speedMps * elapsedMs) / 1000,
-    Math.max(tracking.progressM, limitM),
-  );
-}
-
-export function getManeuverDistanceM(state: DriveState): number {
-  return getNextManeuver(state).startOffsetM - estimateOffsetM(state);
-}
 
 function getFinalDistanceM(step: Step, speedMps: number): number {
   return Math.max(

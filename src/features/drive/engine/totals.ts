@@ -1,7 +1,6 @@
 import { getDistanceM } from '../../../shared/utils/geo';
 import { findRangeAtOffset } from './indexedRoute';
-import { isMoving } from './motion';
-import { estimateTravelM } from './tracking';
+import { estimateTravelM, isMoving } from './motion';
 import type { DriveState, DriveTotals, Motion, Tracking } from './types';
 
 /** Driving past the mouth of a slip road does not count as a stretch of motorway. */

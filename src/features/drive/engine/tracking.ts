@@ -1,7 +1,8 @@
 import type { VehiclePose } from '../../../platform/map/MapView';
 import { getDistanceM } from '../../../shared/utils/geo';
 import { classifyDeviation, isAligned } from './classifyDeviation';
-import { getElapsedS, isMoving } from './motion';
+import { estimateTravelM, getReliableHeadingDeg, isMoving } from './motion';
+import { filterProgress, MAX_STATIONARY_DRIFT_M } from './progress';
 import { projectOntoRoute, type Projection } from './projectOntoRoute';
 import {
   getHeadingAtOffset,
@@ -16,17 +17,6 @@ const REJOIN_WINDOW_BEHIND_M = 1000;
 const MIN_WINDOW_AHEAD_M = 60;
 /** How much longer than a straight line the road between two fixes may be. */
 const MAX_DETOUR_RATIO = 2;
-/** The weight of a matched position against the one predicted from speed, per second. */
-const MATCH_GAIN_PER_S = 0.35;
-/** A larger disagreement with the prediction is a jump, which is not smoothed. */
-const MAX_SMOOTHED_ERROR_M = 30;
-/** Keeps a missed turn from counting as passed. */
-const MAX_LEAD_OVER_MATCH_M = 8;
-const MAX_STATIONARY_DRIFT_M = 50;
-/** Over a longer interval the prediction is too rough to doubt a match. */
-const MAX_PREDICTION_INTERVAL_S = 2.5;
-/** Below this, a phone's reported heading is unreliable. */
-const MIN_HEADING_SPEED_MPS = 2;
 
 export function createTracking(progressM: number): Tracking {
   return {
@@ -38,17 +28,6 @@ export function createTracking(progressM: number): Tracking {
     offRouteFixCount: 0,
     pose: null,
   };
-}
-
-/** The distance since `previous`, by the speeds at both ends. */
-export function estimateTravelM(
-  previous: Motion | null,
-  motion: Motion,
-): number {
-  return previous
-    ? ((previous.speedMps + motion.speedMps) / 2) *
-        getElapsedS(previous.fix, motion.fix)
-    : 0;
 }
 
 /** A phone's first fix can be a cached one from elsewhere on the route, which the second reveals. */
@@ -72,14 +51,14 @@ export function matchFix(
   motion: Motion,
   search: { progressM: number; travelM: number; isRejoining: boolean },
 ): Projection {
-  const { point, headingDeg } = motion.fix;
+  const { point } = motion.fix;
   const { progressM, travelM, isRejoining } = search;
   const straightLineM = getDistanceM(getPointAtOffset(line, progressM), point);
   const aheadM =
     MIN_WINDOW_AHEAD_M + MAX_DETOUR_RATIO * Math.max(travelM, straightLineM);
   return projectOntoRoute(line, {
     point,
-    headingDeg: motion.speedMps >= MIN_HEADING_SPEED_MPS ? headingDeg : null,
+    headingDeg: getReliableHeadingDeg(motion),
     window: isRejoining
       ? {
           startOffsetM: progressM - REJOIN_WINDOW_BEHIND_M,
@@ -91,49 +70,6 @@ export function matchFix(
         },
     expectedOffsetM: progressM + travelM,
   });
-}
-
-function smoothProgressM(
-  progressM: number,
-  matchedM: number,
-  previous: Motion | null,
-  motion: Motion,
-): number {
-  if (!isMoving(motion) && !isMoving(previous)) {
-    return matchedM - progressM > MAX_STATIONARY_DRIFT_M ? matchedM : progressM;
-  }
-  if (!previous) {
-    return matchedM;
-  }
-  const predictedM = progressM + estimateTravelM(previous, motion);
-  const errorM = matchedM - predictedM;
-  const gain =
-    Math.abs(errorM) > MAX_SMOOTHED_ERROR_M
-      ? 1
-      : Math.min(1, MATCH_GAIN_PER_S * getElapsedS(previous.fix, motion.fix));
-  return Math.min(predictedM + gain * errorM, matchedM + MAX_LEAD_OVER_MATCH_M);
-}
-
-/** Progress never decreases, so one stray fix far ahead would skip a manoeuvre for good. */
-function advanceProgress(
-  line: RouteLine,
-  tracking: Tracking,
-  matchedM: number,
-  previous: Motion | null,
-  motion: Motion,
-): Tracking {
-  const { progressM, isDiverging, isJumpPending } = tracking;
-  const offsetM = smoothProgressM(progressM, matchedM, previous, motion);
-  const predictedM = progressM + estimateTravelM(previous, motion);
-  const isUnconfirmedJump =
-    previous !== null &&
-    getElapsedS(previous.fix, motion.fix) <= MAX_PREDICTION_INTERVAL_S &&
-    !isDiverging &&
-    !isJumpPending &&
-    offsetM - predictedM > MAX_SMOOTHED_ERROR_M;
-  return isUnconfirmedJump
-    ? { ...moveToOffset(line, tracking, predictedM), isJumpPending: true }
-    : moveToOffset(line, tracking, Math.max(progressM, offsetM));
 }
 
 function moveToOffset(
@@ -204,14 +140,18 @@ export function trackFix(
   }
 
   switch (classifyDeviation(tracking, motion, projection)) {
-    case 'on_route':
-      return advanceProgress(
-        line,
+    case 'on_route': {
+      const filtered = filterProgress(
         tracking,
         projection.offsetM,
         hasJoined ? previous : null,
         motion,
       );
+      return {
+        ...moveToOffset(line, tracking, filtered.progressM),
+        isJumpPending: filtered.isJumpPending,
+      };
+    }
     case 'diverging':
       return { ...tracking, isDiverging: true, offRouteFixCount: 0 };
     case 'off_route':

@@ -1,7 +1,8 @@
+import { getItem } from '../../../shared/utils/getItem';
 import { MPS_PER_MPH } from '../../../shared/utils/units';
 import type { Step } from '../../../shared/api/types';
 import { getSpeedLimitMph, type IndexedRoute } from '../engine/indexedRoute';
-import { findIndexAtOffset, getItem } from '../engine/routeLine';
+import { findIndexAtOffset } from '../engine/routeLine';
 
 const BRAKING_MPS2 = 1.2;
 const JUNCTION_SPEED_MPS = 5;

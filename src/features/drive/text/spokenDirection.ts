@@ -165,13 +165,13 @@ function prependDistance(instruction: string, distanceM: number): string {
 function formatAdvance({ step, previousStep, distanceM }: Advance): string {
   // A lane hint is never dropped: it is worth more than the prompt that it may delay.
   const laneHint = formatLaneHint(step);
-  const complete = (instruction: string) => {
+  const completeSentence = (instruction: string) => {
     const sentence = formatSentence(prependDistance(instruction, distanceM));
     return laneHint ? `${sentence} ${laneHint}` : sentence;
   };
   return chooseWording(
-    complete(formatManeuverWithRoad(step, previousStep)),
-    complete(formatManeuver(step)),
+    completeSentence(formatManeuverWithRoad(step, previousStep)),
+    completeSentence(formatManeuver(step)),
     MAX_ADVANCE_WORD_COUNT,
   );
 }
@@ -201,7 +201,7 @@ function formatFinal({
         : i18n.t('directions.spoken.arriveAhead'),
     );
   }
-  const complete = (instruction: string) => {
+  const completeSentence = (instruction: string) => {
     const first =
       step.maneuver === 'motorway_exit' && distanceM > MAX_UNSTATED_DISTANCE_M
         ? prependDistance(instruction, distanceM)
@@ -212,8 +212,8 @@ function formatFinal({
     );
   };
   return chooseWording(
-    complete(formatManeuverWithRoad(step, previousStep)),
-    complete(formatManeuver(step)),
+    completeSentence(formatManeuverWithRoad(step, previousStep)),
+    completeSentence(formatManeuver(step)),
     MAX_FINAL_WORD_COUNT,
   );
 }
