@@ -90,12 +90,8 @@ def _prune_states(reached: list[State], skipped: list[State]) -> list[State]:
 
 def _build_path(graph: RoadGraph, state: State) -> RoadPath:
     segments = list(state.trail.iterate_segments())[::-1]
-    lengths_m = graph.segments.length_m
     start_m, end_m = state.start_offset_m, state.offset_m
-    if len(segments) > 1 and lengths_m.item(segments[0]) - start_m < MIN_END_LENGTH_M:
-        segments, start_m = segments[1:], 0.0
-    if len(segments) > 1 and end_m < MIN_END_LENGTH_M:
-        segments, end_m = segments[:-1], lengths_m.item(segments[-2])
     if len(segments) == 1:
         start_m = min(start_m, end_m)
-    return RoadPath(graph, np.array(segments), start_m, end_m)
+    path = RoadPath(graph, np.array(segments), start_m, end_m)
+    return path.trim_start(MIN_END_LENGTH_M).trim_end(MIN_END_LENGTH_M)

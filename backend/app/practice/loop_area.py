@@ -15,10 +15,15 @@ from app.practice.road_rules import (
     find_required_segments,
 )
 from app.practice.search_graph import SearchGraph, build_search_graph
-from app.road_data.codes import NO_SEGMENT, NodeFlag, RoadRank, SegmentFlag
+from app.road_data.codes import NodeFlag, RoadRank, SegmentFlag
 from app.road_data.geometry import IndexArray
 from app.road_data.graph import RoadGraph
-from app.road_data.spatial_index import RoadPosition, find_nearby_segments, find_road_positions
+from app.road_data.spatial_index import (
+    RoadPosition,
+    find_nearby_segments,
+    find_road_positions,
+    get_offsets_m,
+)
 
 # Further out, a loop keeps to through roads, which also bounds the search in a large city.
 RESIDENTIAL_RADIUS_M = 4_000
@@ -46,7 +51,7 @@ def find_loop_area(
     start = _find_start(search_graph, level, origin, max_start_distance_m)
     if start is None:
         return None
-    start_offset_m_by_segment = list_offsets_both_ways_m(graph, start)
+    start_offset_m_by_segment = get_offsets_m(graph, start)
     segments = _list_round_trip_segments(search_graph, level, list(start_offset_m_by_segment))
     if not _has_required_roads(graph, level, segments):
         return None
@@ -125,14 +130,3 @@ def _move_from_junctions(graph: RoadGraph, position: RoadPosition) -> RoadPositi
     margin_m = min(START_MARGIN_M, length_m / 2)
     offset_m = min(max(position.offset_m, margin_m), length_m - margin_m)
     return position._replace(offset_m=offset_m)
-
-
-def list_offsets_both_ways_m(graph: RoadGraph, position: RoadPosition) -> dict[int, float]:
-    """Return the position's offset along each segment of its edge."""
-    segments = (position.segment, graph.get_reverse_segment(position.segment))
-    offsets_m = (position.offset_m, graph.segments.length_m.item(segments[0]) - position.offset_m)
-    return {
-        segment: offset_m
-        for segment, offset_m in zip(segments, offsets_m, strict=True)
-        if segment != NO_SEGMENT
-    }

@@ -11,7 +11,7 @@ from app.practice.validation import list_violations
 from app.road_data.geometry import FloatArray, compute_distances_m
 from app.routing.line import trace_line
 from app.routing.path import RoadPath
-from app.routing.polyline import SCALE
+from app.routing.polyline import PRECISION
 
 # Two consecutive points of a line, in driving order and in the polyline's integer units.
 type Piece = tuple[tuple[int, int], tuple[int, int]]
@@ -45,7 +45,7 @@ def _differs_from_all(path: RoadPath, others: list[PieceLengths]) -> bool:
 
 
 def _measure_pieces_m(coordinates: FloatArray) -> PieceLengths:
-    points = map(tuple, np.rint(coordinates * SCALE).astype(np.int64).tolist())
+    points = map(tuple, np.rint(coordinates * 10**PRECISION).astype(np.int64).tolist())
     lengths_m = compute_distances_m(coordinates[:-1], coordinates[1:]).tolist()
     return dict(zip(pairwise(points), lengths_m, strict=True))
 

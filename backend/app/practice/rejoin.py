@@ -3,13 +3,12 @@
 import numpy as np
 
 from app.practice.levels import ExposureLevel
-from app.practice.loop_area import list_offsets_both_ways_m
 from app.practice.preferences import compute_arc_weights_s
 from app.practice.road_rules import find_permitted_segments, find_permitted_turns
 from app.practice.search_graph import SearchGraph, Tree, build_search_graph
 from app.road_data.codes import RoadRank, StressFlag
 from app.road_data.geometry import BoolArray, FloatArray, IndexArray, compute_distances_m
-from app.road_data.spatial_index import RoadPosition, find_nearby_segments
+from app.road_data.spatial_index import RoadPosition, find_nearby_segments, get_offsets_m
 from app.road_data.weights import Dataset, compute_segment_weights_s, compute_turn_weights_s
 from app.routing.path import RoadPath
 from app.routing.reroute import list_committed_segments
@@ -37,7 +36,7 @@ def find_rejoin_path(
     graph = line.graph
     offset_m_by_segment = {origin.segment: origin.offset_m}
     if speed_mps is None:
-        offset_m_by_segment, lead = list_offsets_both_ways_m(graph, origin), []
+        offset_m_by_segment, lead = get_offsets_m(graph, origin), []
     else:
         lead = list_committed_segments(graph, origin, speed_mps)
     start_offset_m = offset_m_by_segment.get(line.segments.item(0), np.inf)

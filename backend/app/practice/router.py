@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Form, UploadFile
 
-from app.auth.dependencies import PrincipalDep, limit_practice_requests
+from app.auth.dependencies import PrincipalDep
 from app.geo import Latitude, Longitude, Point
 from app.practice import service
 from app.practice.availability import list_availability
@@ -15,8 +15,17 @@ from app.practice.schemas import (
 )
 from app.road_data.dependencies import RoadDataDep
 from app.routing.schemas import Route
+from app.services import ServicesDep
 
 router = APIRouter(prefix="/route", tags=["practice"])
+
+
+def limit_practice_requests(principal: PrincipalDep, services: ServicesDep) -> None:
+    """Apply the lower limit of the endpoints that search for or match a whole route."""
+    services.rate_limiter.consume(
+        services.settings.practice_rate_limit, f"practice:{principal.user_id}"
+    )
+
 
 RATE_LIMITED = [Depends(limit_practice_requests)]
 

@@ -1,6 +1,7 @@
 """Spherical geometry over short distances. A coordinate array has `(lat, lng)` rows in degrees."""
 
 import math
+from bisect import bisect_left
 
 import numpy as np
 from numpy.typing import NDArray
@@ -30,8 +31,14 @@ def compute_bearings_deg(starts: FloatArray, ends: FloatArray) -> FloatArray:
     return np.degrees(np.arctan2(east_m, north_m)) % 360
 
 
+def compute_distance_m(start: Coordinate, end: Coordinate) -> float:
+    """Measure one pair, where NumPy's overhead would be most of the cost."""
+    east_deg = (end[1] - start[1]) * math.cos(math.radians((start[0] + end[0]) / 2))
+    return math.hypot(east_deg, end[0] - start[0]) * METERS_PER_DEGREE
+
+
 def compute_bearing_deg(start: Coordinate, end: Coordinate) -> float:
-    """`compute_bearings_deg` for one pair, where NumPy's overhead would be most of the cost."""
+    """`compute_bearings_deg` for one pair."""
     east_deg = (end[1] - start[1]) * math.cos(math.radians(start[0]))
     return math.degrees(math.atan2(east_deg, end[0] - start[0])) % 360
 
@@ -62,7 +69,7 @@ def interpolate_coordinate(
     coordinates: FloatArray, distances_m: FloatArray, target_m: float
 ) -> Coordinate:
     """`interpolate_coordinates` for one target."""
-    index = min(max(int(distances_m.searchsorted(target_m)), 1), len(distances_m) - 1)
+    index = bisect_left(distances_m.data, target_m, lo=1, hi=len(distances_m) - 1)
     start_m, end_m = distances_m.item(index - 1), distances_m.item(index)
     fraction = min(max((target_m - start_m) / (end_m - start_m), 0), 1) if end_m > start_m else 0
     (lat, lng), (end_lat, end_lng) = coordinates[index - 1 : index + 1].tolist()

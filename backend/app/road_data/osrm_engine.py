@@ -47,6 +47,7 @@ class OsrmEngine:
             overview="false",
             generate_hints=False,
         )
+        parameters.skip_waypoints = True
         node_ids = self._executors[excludes_motorways].submit(self._route, parameters).result()
         return None if node_ids is None else convert_to_segments(self._graph, node_ids)
 

@@ -39,21 +39,22 @@ def compute_osrm_node_ids(graph: RoadGraph) -> IndexArray:
 def convert_to_segments(graph: RoadGraph, osrm_node_ids: IndexArray) -> IndexArray:
     """Return the segments that a route through `osrm_node_ids` drives."""
     edges, first_inner_id = graph.edges, len(graph.nodes.flags) + 1
-    is_move = osrm_node_ids[:-1] != osrm_node_ids[1:]
-    starts, ends = osrm_node_ids[:-1][is_move], osrm_node_ids[1:][is_move]
-    # Only the first piece and those that leave a node begin a segment.
+    starts, ends = osrm_node_ids[:-1], osrm_node_ids[1:]
+    # Only the first piece and those that leave a node begin a segment. OSRM may repeat a point.
+    is_move = starts != ends
     is_first = starts < first_inner_id
-    is_first[:1] = True
-    starts, ends = starts[is_first], ends[is_first]
+    is_first[is_move.argmax()] = True
+    pieces = (is_first & is_move).nonzero()[0]
+    starts, ends = starts[pieces], ends[pieces]
     # Every piece has an inner point, which has the larger id and identifies the edge.
     inner_points = np.maximum(starts, ends) - first_inner_id
-    edge_indexes = edges.point_offsets.searchsorted(inner_points, side="right") - 1
-    first_node_ids = edges.nodes[edge_indexes, 0] + 1
+    edge_indexes = edges.point_offsets.searchsorted(inner_points) - 1
+    first_node_ids = edges.nodes[:, 0][edge_indexes] + 1
     is_backward = starts != first_node_ids
     if len(starts) and (start := starts.item(0)) >= first_inner_id:
         end = ends.item(0)  # The route starts inside an edge.
         is_backward[0] = end == first_node_ids.item(0) or first_inner_id <= end < start
-    segments: IndexArray = edges.segments[edge_indexes, is_backward.astype(np.intp)]
+    segments: IndexArray = edges.segments.take(2 * edge_indexes + is_backward)
     return segments.astype(np.intp)  # NumPy converts a narrower index array at every use.
 
 

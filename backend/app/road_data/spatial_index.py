@@ -1,6 +1,8 @@
 """Finds the roads near a point. A lookup reads only the grid cells around it."""
 
 import math
+from bisect import bisect_right
+from itertools import batched
 from typing import NamedTuple
 
 import numpy as np
@@ -8,12 +10,14 @@ import numpy as np
 from app.road_data.codes import NO_SEGMENT
 from app.road_data.geometry import (
     METERS_PER_DEGREE,
-    FloatArray,
     IndexArray,
     compute_distances_m,
     expand_counts,
 )
 from app.road_data.graph import Edges, Grid, RoadGraph
+
+# The distance in metres, the piece's first point, the fraction along it, and its bearing.
+type Projection = tuple[float, int, float, float]
 
 CELL_SIZE_DEG = 0.001
 CELLS_PER_ROW = 1 << 20
@@ -45,7 +49,7 @@ def build_grid(edges: Edges) -> Grid:
 
 def find_nearby_segments(graph: RoadGraph, lat: float, lng: float, radius_m: float) -> IndexArray:
     """Return, sorted, the segments that enter the square of half-width `radius_m` or pass near."""
-    points = _find_nearby_pieces(graph.grid, lat, lng, radius_m)
+    points = np.concatenate(_list_nearby_pieces(graph.grid, lat, lng, radius_m))
     edges = np.unique(graph.edges.point_offsets.searchsorted(points, side="right") - 1)
     segments = graph.edges.segments[edges].ravel()
     return np.sort(segments[segments != NO_SEGMENT])
@@ -56,58 +60,67 @@ def find_road_positions(
 ) -> list[RoadPosition]:
     """Return one position for each segment within `radius_m`, nearest first."""
     edges = graph.edges
-    points = _find_nearby_pieces(graph.grid, lat, lng, radius_m)
-    scale = np.array([METERS_PER_DEGREE, METERS_PER_DEGREE * math.cos(math.radians(lat))])
-    starts = edges.coordinates.take(points, axis=0)
-    starts_m = (starts - (lat, lng)) * scale
-    vectors_m = (edges.coordinates.take(points + 1, axis=0) - starts) * scale
-    fractions, distances_m = project_origin(starts_m, vectors_m)
-    order = distances_m.argsort(kind="stable")[: np.count_nonzero(distances_m <= radius_m)]
-    points = points[order]
-    pieces = zip(
-        (edges.point_offsets.searchsorted(points, side="right") - 1).tolist(),
-        points.tolist(),
-        order.tolist(),
-        strict=True,
-    )
     positions: list[RoadPosition] = []
     seen_edges: set[int] = set()
-    for edge, point, index in pieces:
+    for distance_m, point, fraction, bearing_deg in _project_point(graph, lat, lng, radius_m):
+        edge = bisect_right(edges.point_offsets.data, point) - 1
         if edge in seen_edges:
             continue
         seen_edges.add(edge)
         start_m, end_m = edges.point_distances_m[point : point + 2].tolist()
-        along_m = start_m + (end_m - start_m) * fractions.item(index)
-        bearing_deg = math.degrees(math.atan2(vectors_m.item(index, 1), vectors_m.item(index, 0)))
+        along_m = start_m + (end_m - start_m) * fraction
         end_points = (edges.point_offsets.item(edge), edges.point_offsets.item(edge + 1) - 1)
         for side, segment in enumerate(edges.segments[edge].tolist()):
             if segment != NO_SEGMENT:
                 offset_m = abs(along_m - edges.point_distances_m.item(end_points[side]))
                 travel_bearing_deg = (bearing_deg + 180 * side) % 360
-                positions.append(
-                    RoadPosition(segment, offset_m, distances_m.item(index), travel_bearing_deg)
-                )
+                positions.append(RoadPosition(segment, offset_m, distance_m, travel_bearing_deg))
     return positions
 
 
-def project_origin(starts_m: FloatArray, vectors_m: FloatArray) -> tuple[FloatArray, FloatArray]:
-    """Return how far along each planar piece its nearest point to (0, 0) is, and the distance."""
-    squared_lengths = np.maximum(np.vecdot(vectors_m, vectors_m), 1e-12)
-    fractions = np.minimum(np.maximum(-np.vecdot(starts_m, vectors_m) / squared_lengths, 0), 1)
-    nearest_m = starts_m + vectors_m * fractions[:, None]
-    return fractions, np.hypot(nearest_m[:, 0], nearest_m[:, 1])
+def get_offsets_m(graph: RoadGraph, position: RoadPosition) -> dict[int, float]:
+    """Return the position's offset along each segment of its edge, its own segment first."""
+    offsets_m = {position.segment: position.offset_m}
+    reverse_segment = graph.get_reverse_segment(position.segment)
+    if reverse_segment != NO_SEGMENT:
+        length_m = graph.segments.length_m.item(reverse_segment)
+        offsets_m[reverse_segment] = max(length_m - position.offset_m, 0.0)
+    return offsets_m
 
 
-def _find_nearby_pieces(grid: Grid, lat: float, lng: float, radius_m: float) -> IndexArray:
+def _project_point(graph: RoadGraph, lat: float, lng: float, radius_m: float) -> list[Projection]:
+    """Project onto each piece within `radius_m`, nearest first.
+
+    A typical lookup has about 15 pieces, for which a loop is quicker than NumPy.
+    """
+    coordinates, lng_scale = graph.edges.coordinates, math.cos(math.radians(lat))
+    projections: list[Projection] = []
+    for row_points in _list_nearby_pieces(graph.grid, lat, lng, radius_m):
+        for point in row_points.tolist():
+            start, end = coordinates[point : point + 2].tolist()
+            north, east = lat - start[0], (lng - start[1]) * lng_scale
+            piece_north, piece_east = end[0] - start[0], (end[1] - start[1]) * lng_scale
+            dot = north * piece_north + east * piece_east
+            fraction = min(dot / (piece_north**2 + piece_east**2), 1) if dot > 0 else 0
+            distance_deg = math.hypot(north - piece_north * fraction, east - piece_east * fraction)
+            if (distance_m := distance_deg * METERS_PER_DEGREE) <= radius_m:
+                bearing_deg = math.degrees(math.atan2(piece_east, piece_north))
+                projections.append((distance_m, point, fraction, bearing_deg))
+    return sorted(projections)
+
+
+def _list_nearby_pieces(grid: Grid, lat: float, lng: float, radius_m: float) -> list[IndexArray]:
+    """Return the first points of the pieces in each row of cells around the point."""
     lat_reach = (radius_m + SAMPLE_SPACING_M / 2) / METERS_PER_DEGREE
     lng_reach = min(lat_reach / max(math.cos(math.radians(lat)), 1e-6), 180)
     first_row, last_row, first_column, last_column = (
         math.floor(degrees / CELL_SIZE_DEG)
         for degrees in (lat - lat_reach, lat + lat_reach, lng - lng_reach, lng + lng_reach)
     )
-    key_ranges = [
-        (row * CELLS_PER_ROW + first_column, row * CELLS_PER_ROW + last_column + 1)
+    bound_keys = [
+        row * CELLS_PER_ROW + column
         for row in range(first_row, last_row + 1)
+        for column in (first_column, last_column + 1)
     ]
-    bounds = grid.cell_keys.searchsorted(key_ranges).tolist()
-    return np.concatenate([grid.points[start:end] for start, end in bounds], dtype=np.intp)
+    bounds = grid.cell_keys.searchsorted(bound_keys).tolist()
+    return [grid.points[start:end] for start, end in batched(bounds, 2)]

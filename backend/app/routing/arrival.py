@@ -1,9 +1,8 @@
 """Keeps the end of a trip off roundabouts, where a driver cannot stop or be left unguided."""
 
-from app.road_data.codes import NO_SEGMENT, RoadRank, SegmentFlag
+from app.road_data.codes import RoadRank, SegmentFlag
 from app.road_data.graph import RoadGraph
-from app.road_data.spatial_index import RoadPosition
-from app.routing.path_search import get_offset_m
+from app.road_data.spatial_index import RoadPosition, get_offsets_m
 
 ROUNDABOUT_CLEARANCE_M = 25
 
@@ -38,9 +37,8 @@ def _find_next_exit(graph: RoadGraph, ring_segment: int) -> int | None:
 def _find_adjoining_exit(graph: RoadGraph, position: RoadPosition) -> int | None:
     """Return the direction of the position's road that has just left a ring, if one has."""
     offsets = graph.nodes.segment_offsets
-    for segment in (position.segment, graph.get_reverse_segment(position.segment)):
-        offset_m = None if segment == NO_SEGMENT else get_offset_m(graph, position, segment)
-        if offset_m is not None and offset_m < ROUNDABOUT_CLEARANCE_M:
+    for segment, offset_m in get_offsets_m(graph, position).items():
+        if offset_m < ROUNDABOUT_CLEARANCE_M:
             node = graph.segments.from_node.item(segment)
             siblings = range(offsets.item(node), offsets.item(node + 1))
             if any(_is_ring(graph, sibling) for sibling in siblings):

@@ -36,12 +36,11 @@ def calibrate_detour_tolerance(road_data: RoadData) -> float:
     path_pairs = list(_iterate_path_pairs(road_data))
 
     def exceeds_limit(tolerance: float) -> bool:
-        extra_time_ratio_sum = sum(
-            limit_extra_time(low_stress, fastest, False, tolerance).compute_duration_s(False)
-            / fastest.compute_duration_s(False)
-            - 1
-            for low_stress, fastest in path_pairs
-        )
+        extra_time_ratio_sum = 0.0
+        for low_stress, fastest in path_pairs:
+            path = limit_extra_time(low_stress, fastest, is_peak_period=False, tolerance=tolerance)
+            fastest_s = fastest.compute_duration_s(is_peak_period=False)
+            extra_time_ratio_sum += path.compute_duration_s(is_peak_period=False) / fastest_s - 1
         return extra_time_ratio_sum > MAX_MEAN_EXTRA_TIME_RATIO * len(path_pairs)
 
     return TOLERANCES[max(bisect_left(TOLERANCES, True, key=exceeds_limit) - 1, 0)]
@@ -67,7 +66,9 @@ def _iterate_path_pairs(road_data: RoadData) -> Iterator[tuple[RoadPath, RoadPat
     generator = np.random.default_rng(0)
     positions, coordinates = draw_street_positions(road_data.graph, POSITION_COUNT, generator)
     searches = [
-        PathSearch(road_data, Dataset(is_low_stress, False), excludes_motorways=False)
+        PathSearch(
+            road_data, Dataset(is_low_stress, avoids_traffic=False), excludes_motorways=False
+        )
         for is_low_stress in (True, False)
     ]
     min_distance_m, max_distance_m = TRIP_DISTANCES_M

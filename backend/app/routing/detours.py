@@ -39,9 +39,9 @@ class RunningCosts:
 
 
 def limit_extra_time(
-    low_stress: RoadPath, fastest: RoadPath, is_peak_period: bool, tolerance: float
+    low_stress: RoadPath, fastest: RoadPath, *, is_peak_period: bool, tolerance: float
 ) -> RoadPath:
-    """Return `low_stress`, or else `fastest` with those of its detours that pay for themselves.
+    """Return `low_stress`, or else `fastest` with the detours whose benefit exceeds their time.
 
     The dataset has one weight for an event, but minutes matter more on a short trip than on a long
     one. Choosing detours one by one keeps most of the benefit where all of them are too slow.
@@ -49,8 +49,8 @@ def limit_extra_time(
     """
     if np.array_equal(low_stress.segments, fastest.segments):
         return low_stress
-    fastest_s = fastest.compute_duration_s(is_peak_period)
-    extra_time_s = low_stress.compute_duration_s(is_peak_period) - fastest_s
+    fastest_s = fastest.compute_duration_s(is_peak_period=is_peak_period)
+    extra_time_s = low_stress.compute_duration_s(is_peak_period=is_peak_period) - fastest_s
     if extra_time_s <= tolerance * NEGLIGIBLE_EXTRA_TIME_S:
         return low_stress
     limit_s = max(MAX_EXTRA_TIME_RATIO * fastest_s, MAX_EXTRA_TIME_S) - ROUNDING_MARGIN_S
@@ -63,13 +63,13 @@ def limit_extra_time(
         return low_stress
 
     detours = _list_detours(low_stress, fastest, totals, fastest_totals)
-    worthwhile = [detour for detour in detours if detour.extra_time_s <= detour.benefit_s]
+    beneficial = [detour for detour in detours if detour.extra_time_s <= detour.benefit_s]
     chosen: list[Detour] = []
     path = fastest
-    for detour in sorted(worthwhile, key=lambda d: d.extra_time_s / max(d.benefit_s, 1)):
+    for detour in sorted(beneficial, key=lambda d: d.extra_time_s / max(d.benefit_s, 1)):
         candidate = _splice_detours(low_stress, fastest, [*chosen, detour])
-        is_affordable = candidate.compute_duration_s(is_peak_period) <= fastest_s + allowance_s
-        if is_affordable and candidate.is_legal():
+        duration_s = candidate.compute_duration_s(is_peak_period=is_peak_period)
+        if duration_s <= fastest_s + allowance_s and candidate.is_legal():
             chosen.append(detour)
             path = candidate
     return path
@@ -100,7 +100,7 @@ def _list_detours(
 
 def _accumulate_costs(path: RoadPath, is_peak_period: bool, event_value_s: float) -> RunningCosts:
     """Stress is the value of the events, plus the time spent on single-track roads."""
-    durations_s = path.get_durations_s(is_peak_period)
+    durations_s = path.get_durations_s(is_peak_period=is_peak_period)
     stress_s = durations_s * path.is_single_track
     for event in list_stress_events(path):
         stress_s[event.position - 1] += event_value_s

@@ -2,7 +2,7 @@
 
 import math
 from dataclasses import dataclass
-from itertools import pairwise
+from itertools import pairwise, starmap
 
 import numpy as np
 
@@ -12,6 +12,7 @@ from app.road_data.geometry import (
     IndexArray,
     compute_bearing_deg,
     interpolate_coordinate,
+    interpolate_coordinates,
     normalize_angle_deg,
 )
 from app.routing.path import RoadPath
@@ -45,14 +46,15 @@ class Line:
         It is not wrapped: a loop of 200° to the right is 200, although it leaves at -160.
         """
         start_deg = self.compute_bearing_deg(*approach_m)
-        turn_deg = normalize_angle_deg(self.compute_bearing_deg(*departure_m) - start_deg)
+        end_deg = self.compute_bearing_deg(*departure_m)
+        turn_deg = normalize_angle_deg(end_deg - start_deg)
         if abs(turn_deg) <= MAX_UNAMBIGUOUS_TURN_DEG:
             return turn_deg
         # Following the line in short chords shows which way it went round.
         chord_count = math.ceil((departure_m[0] - approach_m[1]) / MAX_CHORD_LENGTH_M)
-        marks_m = np.linspace(approach_m[1], departure_m[0], max(chord_count, 0) + 1).tolist()
-        chords = [approach_m, *pairwise(marks_m), departure_m]
-        bearings_deg = [self.compute_bearing_deg(*chord) for chord in chords]
+        marks_m = np.linspace(approach_m[1], departure_m[0], max(chord_count, 0) + 1)
+        points = interpolate_coordinates(self.coordinates, self.distances_m, marks_m).tolist()
+        bearings_deg = [start_deg, *starmap(compute_bearing_deg, pairwise(points)), end_deg]
         return sum(normalize_angle_deg(end - start) for start, end in pairwise(bearings_deg))
 
 

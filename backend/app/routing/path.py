@@ -57,17 +57,31 @@ class RoadPath:
         is_single_track: BoolArray = flags & SegmentFlag.SINGLE_TRACK != 0
         return is_single_track
 
-    def get_durations_s(self, is_peak_period: bool) -> FloatArray:
+    def get_durations_s(self, *, is_peak_period: bool) -> FloatArray:
         """Return the time on each segment, including the turn at its end."""
         return self._peak_durations_s if is_peak_period else self._off_peak_durations_s
 
-    def compute_duration_s(self, is_peak_period: bool) -> float:
-        return float(self.get_durations_s(is_peak_period).sum())
+    def compute_duration_s(self, *, is_peak_period: bool) -> float:
+        return float(self.get_durations_s(is_peak_period=is_peak_period).sum())
 
     def is_legal(self) -> bool:
         return bool(self.graph.turns.is_legal[self.turns].all()) and not (
             self.graph.forbidden_sequences.occur_in(self.segments)
         )
+
+    def trim_start(self, min_length_m: float) -> "RoadPath":
+        """Drop the first segment if less than `min_length_m` of it is driven."""
+        length_m = self.graph.segments.length_m.item(self.segments.item(0))
+        if len(self.segments) == 1 or length_m - self.start_offset_m >= min_length_m:
+            return self
+        return RoadPath(self.graph, self.segments[1:], 0.0, self.end_offset_m)
+
+    def trim_end(self, min_length_m: float) -> "RoadPath":
+        """Drop the last segment if less than `min_length_m` of it is driven."""
+        if len(self.segments) == 1 or self.end_offset_m >= min_length_m:
+            return self
+        end_offset_m = self.graph.segments.length_m.item(self.segments.item(-2))
+        return RoadPath(self.graph, self.segments[:-1], self.start_offset_m, end_offset_m)
 
     def prepend_segments(self, segments: list[int], start_offset_m: float) -> "RoadPath":
         """Return this path reached by `segments`, starting at `start_offset_m` along the first."""

@@ -7,10 +7,10 @@ from dataclasses import dataclass
 import numpy as np
 
 from app.road_data.codes import NO_SEGMENT
-from app.road_data.geometry import IndexArray, compute_bearing_deg
+from app.road_data.geometry import IndexArray, compute_bearing_deg, interpolate_coordinate
 from app.road_data.graph import RoadGraph
 from app.road_data.osrm_engine import Waypoint
-from app.road_data.spatial_index import RoadPosition
+from app.road_data.spatial_index import RoadPosition, get_offsets_m
 from app.road_data.store import RoadData
 from app.road_data.weights import Dataset
 from app.routing.path import RoadPath
@@ -34,7 +34,11 @@ class PathSearch:
     ) -> RoadPath | None:
         """Return the path of least weight. If `is_directed`, it starts on `origin.segment`."""
         graph = self.road_data.graph
-        if direct_path := _find_direct_path(graph, origin, destination, is_directed):
+        start_offsets_m = (
+            {origin.segment: origin.offset_m} if is_directed else get_offsets_m(graph, origin)
+        )
+        end_offsets_m = get_offsets_m(graph, destination)
+        if direct_path := _find_direct_path(graph, start_offsets_m, end_offsets_m):
             return None if self._is_excluded(direct_path) else direct_path
         segments = self.road_data.engines[self.dataset].find_segments(
             _create_waypoint(graph, origin, is_directed),
@@ -43,13 +47,13 @@ class PathSearch:
         )
         if segments is None or not _is_connected(graph, segments):
             return None
-        if is_directed and segments[0] != origin.segment:
-            return None
-        start_offset_m = get_offset_m(graph, origin, segments.item(0))
-        end_offset_m = get_offset_m(graph, destination, segments.item(-1))
+        start_offset_m = start_offsets_m.get(segments.item(0))
+        end_offset_m = end_offsets_m.get(segments.item(-1))
         if start_offset_m is None or end_offset_m is None:
             return None
-        path = _trim_ends(RoadPath(graph, segments, start_offset_m, end_offset_m), is_directed)
+        path = RoadPath(graph, segments, start_offset_m, end_offset_m).trim_end(MIN_END_LENGTH_M)
+        if not is_directed:
+            path = path.trim_start(MIN_END_LENGTH_M)
         if self._is_excluded(path):
             logger.error("OSRM returned a motorway from dataset %s", self.dataset.name)
             return None
@@ -59,27 +63,13 @@ class PathSearch:
         return self.excludes_motorways and bool(path.is_motorway.any())
 
 
-def get_offset_m(graph: RoadGraph, position: RoadPosition, segment: int) -> float | None:
-    """Return how far along `segment` the position is, or None if it is on another edge."""
-    if segment == position.segment:
-        return position.offset_m
-    if segment == graph.get_reverse_segment(position.segment):
-        return max(graph.segments.length_m.item(segment) - position.offset_m, 0.0)
-    return None
-
-
 def _find_direct_path(
-    graph: RoadGraph, origin: RoadPosition, destination: RoadPosition, is_directed: bool
+    graph: RoadGraph, start_offsets_m: dict[int, float], end_offsets_m: dict[int, float]
 ) -> RoadPath | None:
-    """Return the path within one edge, if the destination is ahead on the origin's own edge."""
-    if graph.segments.edge.item(origin.segment) != graph.segments.edge.item(destination.segment):
-        return None
-    reverse_segment = NO_SEGMENT if is_directed else graph.get_reverse_segment(origin.segment)
-    for segment in (origin.segment, reverse_segment):
-        if segment == NO_SEGMENT:
-            break
-        start_m, end_m = (get_offset_m(graph, end, segment) for end in (origin, destination))
-        if start_m is not None and end_m is not None and end_m >= start_m - MIN_END_LENGTH_M:
+    """Return the path within one segment, if the end is ahead of the start on it."""
+    for segment, start_m in start_offsets_m.items():
+        end_m = end_offsets_m.get(segment)
+        if end_m is not None and end_m >= start_m - MIN_END_LENGTH_M:
             return RoadPath(graph, np.array([segment]), min(start_m, end_m), end_m)
     return None
 
@@ -92,11 +82,12 @@ def _create_waypoint(graph: RoadGraph, position: RoadPosition, is_directed: bool
         # At the precision of the coordinates, a very short piece has no reliable bearing.
         index = int(np.diff(distances_m).argmax()) + 1
     start_m, end_m = offsets_m[index - 1 : index + 1]
-    margin = min(WAYPOINT_MARGIN_M / (end_m - start_m), 0.5)
-    fraction = min(max((position.offset_m - start_m) / (end_m - start_m), margin), 1 - margin)
-    start, end = coordinates[index - 1 : index + 1].tolist()
-    lat, lng = start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction
-    return Waypoint(lat, lng, compute_bearing_deg(start, end) if is_directed else None)
+    margin_m = min(WAYPOINT_MARGIN_M, (end_m - start_m) / 2)
+    offset_m = min(max(position.offset_m, start_m + margin_m), end_m - margin_m)
+    lat, lng = interpolate_coordinate(coordinates, distances_m, offset_m)
+    if not is_directed:
+        return Waypoint(lat, lng)
+    return Waypoint(lat, lng, compute_bearing_deg(*coordinates[index - 1 : index + 1].tolist()))
 
 
 def _is_connected(graph: RoadGraph, segments: IndexArray) -> bool:
@@ -104,15 +95,3 @@ def _is_connected(graph: RoadGraph, segments: IndexArray) -> bool:
         return False
     table = graph.segments
     return not np.count_nonzero(table.to_node[segments[:-1]] != table.from_node[segments[1:]])
-
-
-def _trim_ends(path: RoadPath, is_directed: bool) -> RoadPath:
-    segments, start_m, end_m = path.segments, path.start_offset_m, path.end_offset_m
-    lengths_m = path.graph.segments.length_m
-    if len(segments) > 1 and end_m < MIN_END_LENGTH_M:
-        segments = segments[:-1]
-        end_m = lengths_m.item(segments[-1])
-    is_at_junction = lengths_m.item(segments[0]) - start_m < MIN_END_LENGTH_M
-    if len(segments) > 1 and is_at_junction and not is_directed:
-        segments, start_m = segments[1:], 0.0
-    return RoadPath(path.graph, segments, start_m, end_m)

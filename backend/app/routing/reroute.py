@@ -8,9 +8,9 @@ import numpy as np
 
 from app.road_data.codes import ManeuverCode, RoadRank, SegmentFlag, StressFlag
 from app.road_data.graph import RoadGraph
-from app.road_data.spatial_index import RoadPosition
+from app.road_data.spatial_index import RoadPosition, get_offsets_m
 from app.routing.path import RoadPath
-from app.routing.path_search import PathSearch, get_offset_m
+from app.routing.path_search import PathSearch
 from app.routing.stress_events import list_stress_events
 
 REACTION_TIME_S = 8
@@ -74,8 +74,9 @@ def _continue_path(
     graph = search.road_data.graph
     if len(lead) == 1:
         return search.find_path(origin, destination, is_directed=True)
+    end_offsets_m = get_offsets_m(graph, destination)
     for position, segment in enumerate(lead):
-        end_offset_m = get_offset_m(graph, destination, segment)
+        end_offset_m = end_offsets_m.get(segment)
         if end_offset_m is not None and (position > 0 or end_offset_m >= origin.offset_m):
             return RoadPath(graph, np.array(lead[: position + 1]), origin.offset_m, end_offset_m)
     start = RoadPosition(lead[-1], graph.segments.length_m.item(lead[-1]) / 2)
@@ -113,7 +114,9 @@ def _leave_motorway(
             paths.append(path)
             max_distance_m = min(max_distance_m, distance_m + MOTORWAY_JUNCTION_LENGTH_M)
     return min(
-        paths, key=lambda path: (_has_u_turn(path), path.compute_duration_s(False)), default=None
+        paths,
+        key=lambda path: (_has_u_turn(path), path.compute_duration_s(is_peak_period=False)),
+        default=None,
     )
 
 

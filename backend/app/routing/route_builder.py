@@ -31,7 +31,7 @@ def build_route(
     """`destination` is the point that the driver asked for, and gives the side of arrival."""
     is_peak = is_peak_period(departure_time)
     line = trace_line(path)
-    times_s = [0.0, *path.get_durations_s(is_peak).cumsum().tolist()]
+    times_s = [0.0, *path.get_durations_s(is_peak_period=is_peak).cumsum().tolist()]
     steps = build_steps(path, line, times_s, destination)
     roundabout_count = sum(step.roundabout is not None for step in steps)
     maneuver_count = sum(step.maneuver not in NON_JUNCTION_MANEUVERS for step in steps)

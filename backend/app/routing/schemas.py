@@ -1,5 +1,6 @@
 """Requests and responses of the routing API. Every `*_idx` is an index into `Route.polyline`."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
@@ -76,46 +77,61 @@ class StressEventType(StrEnum):
     U_TURN = "u_turn"
 
 
-class Roundabout(BaseModel):
+# A route has dozens of these parts, and a dataclass is built several times faster than a model.
+@dataclass(slots=True)
+class Roundabout:
     exit_number: int
-    exit_angle_deg: int = Field(
-        description="Clockwise sweep from the entry: 90 is left, 180 straight ahead, 270 right."
-    )
-    exit_idx: int = Field(description="Where the route leaves the roundabout.")
+    exit_angle_deg: Annotated[
+        int,
+        Field(
+            description="Clockwise sweep from the entry: 90 is left, 180 straight ahead, 270 right."
+        ),
+    ]
+    exit_idx: Annotated[int, Field(description="Where the route leaves the roundabout.")]
 
 
-class Lane(BaseModel):
+@dataclass(slots=True)
+class Lane:
     indications: list[TurnDirection]
-    is_valid: bool = Field(description="Whether the manoeuvre can be made from this lane.")
+    is_valid: Annotated[
+        bool, Field(description="Whether the manoeuvre can be made from this lane.")
+    ]
 
 
-class Step(BaseModel):
+@dataclass(slots=True)
+class Step:
     """A manoeuvre at `location`, then the road up to the next step."""
 
     maneuver: ManeuverType
-    direction: TurnDirection = Field(description="For `arrive`, the destination's side.")
+    direction: Annotated[TurnDirection, Field(description="For `arrive`, the destination's side.")]
     location: Point
     start_idx: int
     distance_m: int
     duration_s: int
     road_class: RoadClass
     road_name: str | None
-    road_ref: str | None = Field(description="The signed UK road number, such as A1(M).")
-    junction_ref: str | None = Field(description="The motorway junction number.")
-    destinations: list[str] = Field(description="Signed destinations.")
-    arm_count: int = Field(description="Roads that meet at the junction, including the approach.")
+    road_ref: Annotated[str | None, Field(description="The signed UK road number, such as A1(M).")]
+    junction_ref: Annotated[str | None, Field(description="The motorway junction number.")]
+    destinations: Annotated[list[str], Field(description="Signed destinations.")]
+    arm_count: Annotated[
+        int, Field(description="Roads that meet at the junction, including the approach.")
+    ]
     roundabout: Roundabout | None
-    lanes: list[Lane] = Field(description="Approach lanes from left to right; empty if unmapped.")
+    lanes: Annotated[
+        list[Lane], Field(description="Approach lanes from left to right; empty if unmapped.")
+    ]
 
 
-class MotorwaySegment(BaseModel):
+@dataclass(slots=True)
+class MotorwaySegment:
     """A continuous run of motorway, including its entry and exit slip roads."""
 
     start_idx: int
     end_idx: int
 
 
-class SpeedLimit(BaseModel):
+@dataclass(slots=True)
+class SpeedLimit:
     """A mapped limit. Stretches with no mapped limit have no entry."""
 
     start_idx: int
@@ -123,7 +139,8 @@ class SpeedLimit(BaseModel):
     limit_mph: int
 
 
-class StressEvent(BaseModel):
+@dataclass(slots=True)
+class StressEvent:
     type: StressEventType
     location: Point
     polyline_idx: int

@@ -51,7 +51,8 @@ def plan_path(
     low_stress = _find_path(low_stress_search, request, ends)
     if low_stress is None:
         return fastest
-    return limit_extra_time(low_stress, fastest, is_peak, road_data.manifest.detour_tolerance)
+    tolerance = road_data.manifest.detour_tolerance
+    return limit_extra_time(low_stress, fastest, is_peak_period=is_peak, tolerance=tolerance)
 
 
 def _find_fastest_path(search: PathSearch, request: RouteRequest) -> tuple[Ends, RoadPath]:

@@ -2,11 +2,9 @@
 
 from itertools import pairwise
 
-import numpy as np
-
 from app.geo import Point
 from app.road_data.codes import NO_TEXT, DirectionCode, ManeuverCode, RoadRank, SegmentFlag
-from app.road_data.geometry import compute_bearings_deg, compute_distances_m, normalize_angle_deg
+from app.road_data.geometry import compute_bearing_deg, compute_distance_m, normalize_angle_deg
 from app.routing.instructions import Instruction, list_instructions
 from app.routing.lanes import TURN_DIRECTIONS, build_lanes
 from app.routing.line import Line
@@ -128,12 +126,12 @@ def _count_arms(path: RoadPath, instruction: Instruction, node: int) -> int:
 def _get_destination_side(line: Line, destination: Point | None) -> TurnDirection:
     if destination is None:
         return TurnDirection.STRAIGHT
-    end, target = line.coordinates[-1], np.array([destination.lat, destination.lng])
+    end, target = line.coordinates[-1].tolist(), (destination.lat, destination.lng)
     end_m = line.distances_m.item(-1)
-    if end_m < 1 or compute_distances_m(end, target) < MIN_SIDE_DISTANCE_M:
+    if end_m < 1 or compute_distance_m(end, target) < MIN_SIDE_DISTANCE_M:
         return TurnDirection.STRAIGHT
     travel_bearing_deg = line.compute_bearing_deg(end_m - 10, end_m)
-    angle_deg = normalize_angle_deg(float(compute_bearings_deg(end, target)) - travel_bearing_deg)
+    angle_deg = normalize_angle_deg(compute_bearing_deg(end, target) - travel_bearing_deg)
     if not MIN_SIDE_ANGLE_DEG <= abs(angle_deg) <= 180 - MIN_SIDE_ANGLE_DEG:
         return TurnDirection.STRAIGHT
     return TurnDirection.RIGHT if angle_deg > 0 else TurnDirection.LEFT

@@ -88,4 +88,5 @@ def test_reroutes_make_only_legal_turns(island_road_data, trips):
             heading_deg=index * 37 % 360,
             speed_mps=index % 30,
         )
-        assert plan_path(island_road_data, request, False, False).is_legal()
+        path = plan_path(island_road_data, request, excludes_motorways=False, is_peak=False)
+        assert path.is_legal()
