@@ -7,8 +7,8 @@ from pydantic import BaseModel
 from redis import RedisError
 from sqlmodel import select
 
-from app.database import SessionDep
 from app.errors import ServiceUnavailableError
+from app.request_session import SessionDep
 from app.road_data.dependencies import RoadDataDep
 from app.services import ServicesDep
 

@@ -6,13 +6,8 @@ Those reach logs through request URLs and exception messages, so neither is ever
 import copy
 import logging
 import re
-import time
 import traceback
 from collections.abc import Mapping
-
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
-
-access_logger = logging.getLogger("app.access")
 
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s %(message)s"
 QUERY_STRING_PATTERN = re.compile(r"\?[^\s\"]+")
@@ -92,33 +87,3 @@ def configure_logging(level: str) -> None:
     uvicorn_access_logger = logging.getLogger("uvicorn.access")
     uvicorn_access_logger.handlers.clear()
     uvicorn_access_logger.propagate = False
-
-
-class AccessLogMiddleware:
-    """Replaces uvicorn's access log, naming the route's template in place of the URL."""
-
-    def __init__(self, app: ASGIApp) -> None:
-        self.app = app
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
-            await self.app(scope, receive, send)
-            return
-
-        start_time = time.perf_counter()
-        status_code = 500
-
-        async def send_and_record_status(message: Message) -> None:
-            nonlocal status_code
-            if message["type"] == "http.response.start":
-                status_code = message["status"]
-            await send(message)
-
-        try:
-            await self.app(scope, receive, send_and_record_status)
-        finally:
-            route_template = getattr(scope.get("route"), "path_format", "-")
-            duration_ms = (time.perf_counter() - start_time) * 1000
-            access_logger.info(
-                "%s %s %d %.1f ms", scope["method"], route_template, status_code, duration_ms
-            )

@@ -16,22 +16,24 @@ from app.error_handlers import register_error_handlers
 from app.errors import ErrorResponse
 from app.live_updates.hub import LiveUpdateHub
 from app.live_updates.router import router as live_updates_router
-from app.logs import AccessLogMiddleware, configure_logging
+from app.logs import configure_logging
+from app.middleware.access_log import AccessLogMiddleware
+from app.middleware.body_limits import BodyLimitMiddleware
+from app.middleware.concurrency_limit import ConcurrencyLimitMiddleware
 from app.places.router import router as places_router
 from app.practice.router import router as practice_router
 from app.profiles.router import router as profiles_router
-from app.request_limits import BodyLimitMiddleware, ConcurrencyLimitMiddleware
 from app.road_data.store import RoadDataStore
 from app.routing.router import router as routing_router
 from app.search.router import router as search_router
 from app.services import Integrations, create_services
 
-# At the default of 700, objects of requests in progress trigger a collection every few requests.
+# At the default, the objects of requests in progress trigger a collection every few requests.
 GC_ALLOCATION_THRESHOLD = 5000
 
 
 @asynccontextmanager
-async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
+async def close_connections_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
     yield
     await app.state.live_update_hub.close()
     app.state.services.close_connections()
@@ -42,7 +44,7 @@ def create_api() -> FastAPI:
     app = FastAPI(
         title="Steadyway API",
         version="1.0.0",
-        lifespan=manage_connections,
+        lifespan=close_connections_on_shutdown,
         docs=None,
         redirect_slashes=False,
         # Spans and log records would carry URLs, request values and exception messages.

@@ -8,10 +8,10 @@ from app.account.export import build_export_without_drives, generate_export_json
 from app.account.schemas import AccountExport
 from app.auth.dependencies import PrincipalDep
 from app.auth.email_codes import delete_code
-from app.database import SessionDep
 from app.errors import ServiceUnavailableError
 from app.profiles.models import Profile
 from app.profiles.service import get_profile
+from app.request_session import SessionDep
 from app.services import ServicesDep
 from app.task_queue import TaskName
 

@@ -16,8 +16,7 @@ IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-def admit_token(services: Services, token: str) -> Principal:
-    """Authenticate `token` and count the request against its account's rate limit."""
+def authenticate_and_rate_limit(services: Services, token: str) -> Principal:
     principal = authenticate_token(services.lookup_engine, services.settings, token)
     services.rate_limiter.consume(
         services.settings.account_rate_limit, f"account:{principal.user_id}"
@@ -28,7 +27,7 @@ def admit_token(services: Services, token: str) -> Principal:
 def get_principal(credentials: BearerDep, request: Request) -> Principal:
     if credentials is None:
         raise UnauthorizedError("The Authorization header has no bearer token.")
-    return admit_token(request.app.state.services, credentials.credentials)
+    return authenticate_and_rate_limit(request.app.state.services, credentials.credentials)
 
 
 PrincipalDep = Annotated[Principal, Depends(get_principal)]
@@ -50,10 +49,3 @@ def get_client_key(host: str) -> str:
 def limit_sign_in_requests(request: Request, services: ServicesDep) -> None:
     client_key = get_client_key(request.client.host if request.client else "unknown")
     services.rate_limiter.consume(services.settings.sign_in_rate_limit, f"sign-in:{client_key}")
-
-
-def limit_practice_requests(principal: PrincipalDep, services: ServicesDep) -> None:
-    """Apply the lower limit of the endpoints that search for or match a whole route."""
-    services.rate_limiter.consume(
-        services.settings.practice_rate_limit, f"practice:{principal.user_id}"
-    )

@@ -4,7 +4,8 @@ from app.auth import apple_tokens, email_codes, sessions
 from app.auth.dependencies import PrincipalDep, limit_sign_in_requests
 from app.auth.errors import AppleUnavailableError
 from app.auth.schemas import AppleCredential, EmailCodeRequest, EmailCodeVerification, SessionToken
-from app.database import SessionDep, open_session
+from app.database import open_session
+from app.request_session import SessionDep
 from app.services import ServicesDep
 from app.task_queue import TaskName
 

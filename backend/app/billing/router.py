@@ -3,7 +3,8 @@ from fastapi import APIRouter
 from app.auth.dependencies import PrincipalDep
 from app.billing import service
 from app.billing.schemas import Entitlement, PurchaseProof
-from app.database import SessionDep, open_session
+from app.database import open_session
+from app.request_session import SessionDep
 from app.services import ServicesDep
 
 router = APIRouter(prefix="/billing", tags=["billing"])

@@ -4,7 +4,6 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Query
 
 from app.auth.dependencies import PrincipalDep
-from app.database import SessionDep
 from app.drives import service
 from app.drives.models import Drive
 from app.drives.schemas import (
@@ -15,6 +14,7 @@ from app.drives.schemas import (
     ExposureCompletionPublic,
 )
 from app.live_updates.schemas import Resource
+from app.request_session import SessionDep
 from app.writes.dependencies import AccountWriteDep
 
 router = APIRouter(tags=["drives"])

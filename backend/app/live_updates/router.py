@@ -13,7 +13,7 @@ from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
-from app.auth.dependencies import admit_token
+from app.auth.dependencies import authenticate_and_rate_limit
 from app.auth.errors import AccountDeletedError, UnauthorizedError
 from app.errors import ApiError
 from app.live_updates.hub import LiveUpdateHub, Subscriber
@@ -52,7 +52,7 @@ async def reject_further_messages(websocket: WebSocket) -> CloseCode:
 async def serve_connection(websocket: WebSocket, services: Services) -> CloseCode:
     text = await asyncio.wait_for(receive_text(websocket), AUTHENTICATION_TIMEOUT_S)
     token = AuthenticationMessage.model_validate_json(text).token
-    principal = await run_in_threadpool(admit_token, services, token)
+    principal = await run_in_threadpool(authenticate_and_rate_limit, services, token)
     hub: LiveUpdateHub = websocket.app.state.live_update_hub
     async with hub.subscribe(principal.user_id, principal.session_id) as subscriber:
         tasks = [

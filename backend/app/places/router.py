@@ -4,11 +4,11 @@ from uuid import UUID
 from fastapi import APIRouter, Path
 
 from app.auth.dependencies import PrincipalDep
-from app.database import SessionDep
 from app.live_updates.schemas import Resource
 from app.places import service
 from app.places.models import SavedPlace
 from app.places.schemas import SavedPlaceCreate, SavedPlacePublic, SavedPlaceUpdate
+from app.request_session import SessionDep
 from app.writes.dependencies import AccountWriteDep
 
 router = APIRouter(prefix="/places", tags=["places"])

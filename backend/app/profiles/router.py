@@ -1,10 +1,10 @@
 from fastapi import APIRouter
 
 from app.auth.dependencies import PrincipalDep
-from app.database import SessionDep
 from app.live_updates.schemas import Resource
 from app.profiles import service
 from app.profiles.schemas import ProfilePublic, ProfileUpdate
+from app.request_session import SessionDep
 from app.writes.dependencies import AccountWriteDep
 
 router = APIRouter(prefix="/profile", tags=["profile"])

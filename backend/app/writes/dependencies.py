@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import Depends, Header
 
 from app.auth.dependencies import PrincipalDep
-from app.database import SessionDep
+from app.request_session import SessionDep
 from app.services import ServicesDep
 from app.writes.service import AccountWrite
 

@@ -6,7 +6,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from app.main import create_app
-from app.request_limits import DEFAULT_MAX_BODY_BYTES, MEBIBYTE
+from app.middleware.body_limits import DEFAULT_MAX_BODY_BYTES, MEBIBYTE
 from tests.api_helpers import build_drive, build_place, get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -36,7 +36,7 @@ def test_oversized_chunked_body_is_refused(post_json_text):
 
 
 def test_stalled_body_is_refused(app, monkeypatch):
-    monkeypatch.setattr("app.request_limits.BODY_IDLE_TIMEOUT_S", 0.01)
+    monkeypatch.setattr("app.middleware.body_limits.BODY_IDLE_TIMEOUT_S", 0.01)
 
     async def generate_stalled_body():
         yield b"{"

@@ -1,4 +1,4 @@
-"""Middleware that bounds the memory that requests can take."""
+"""Bounds the size, the structure and the arrival time of a request body."""
 
 import asyncio
 import re
@@ -7,8 +7,7 @@ from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from app.error_handlers import create_error_response, render_api_error
-from app.errors import ServiceUnavailableError
+from app.error_handlers import create_error_response
 
 MEBIBYTE = 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
@@ -56,7 +55,8 @@ class BodyReader:
         if self._is_complete:
             return await self._receive()
         try:
-            message = await asyncio.wait_for(self._receive(), BODY_IDLE_TIMEOUT_S)
+            async with asyncio.timeout(BODY_IDLE_TIMEOUT_S):
+                message = await self._receive()
         except TimeoutError:
             raise HTTPException(408, f"No body arrived for {BODY_IDLE_TIMEOUT_S} s.") from None
         chunk = message.get("body", b"")
@@ -94,28 +94,3 @@ class BodyLimitMiddleware:
 
         is_multipart = headers.get("content-type", "").lower().startswith("multipart/")
         await self.app(scope, BodyReader(receive, max_bytes, is_json=not is_multipart), send)
-
-
-class ConcurrencyLimitMiddleware:
-    """Sheds load with a 503. Unlike uvicorn's limit, it does not count idle connections."""
-
-    def __init__(self, app: ASGIApp, max_requests: int) -> None:
-        self.app = app
-        self.max_requests = max_requests
-        self.request_count = 0
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
-            await self.app(scope, receive, send)
-            return
-
-        if self.request_count >= self.max_requests:
-            error = ServiceUnavailableError(f"{self.max_requests} requests are in progress.")
-            await render_api_error(error)(scope, receive, send)
-            return
-
-        self.request_count += 1
-        try:
-            await self.app(scope, receive, send)
-        finally:
-            self.request_count -= 1
