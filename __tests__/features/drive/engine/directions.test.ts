@@ -71,6 +71,31 @@ describe('directions', () => {
     ).toBeGreaterThanOrEqual(5000);
   });
 
+  it('starts the final direction for a merge 5 s ahead of a driver who is about to speed up', () => {
+    const route = buildRoute([
+      { lengthM: 600, limitMph: 20 },
+      { maneuver: 'merge', direction: 'slight_right', lengthM: 500 },
+    ]);
+    const speedMps = 20 * MPS_PER_MPH;
+    const acceleratingTravelM = 5 * speedMps + (2 * 5 ** 2) / 2;
+
+    const [final] = driveRoute(route, { speedMps }).listUtterances('final');
+
+    expect(final.maneuverDistanceM).toBeGreaterThan(acceleratingTravelM);
+  });
+
+  it('starts the final direction 5 s ahead although one fix lags by 25 m', () => {
+    const fixes = listStraightFixes(getPoint(4), 0, 9, 110);
+    // The vehicle is at 949 m, where the direction is due.
+    fixes[105].point = getPoint(949 - 25);
+
+    const [final] = new EngineRunner(leftTurnRoute)
+      .feedFixes(fixes)
+      .listUtterances('final');
+
+    expect(996 / 9 - final.startTimeMs / 1000).toBeGreaterThanOrEqual(5);
+  });
+
   it('starts the final direction 50 m out in slow traffic', () => {
     const [final] = driveRoute(leftTurnRoute, { speedMps: 3 }).listUtterances(
       'final',

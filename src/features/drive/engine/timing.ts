@@ -25,6 +25,8 @@ const FINAL_LEAD_S = 6;
 /** A lead of 5 s, and one tick. */
 const MIN_FINAL_LEAD_S = 5.5;
 const MIN_FINAL_DISTANCE_M = 50;
+/** What an acceleration of 2 m/s² adds to the travel in FINAL_LEAD_S. */
+const ACCELERATION_MARGIN_M = 36;
 const EXIT_FINAL_DISTANCE_M = 300 * METRES_PER_YARD;
 const EXIT_ADVANCE_DISTANCES_M = [METRES_PER_MILE, METRES_PER_MILE / 2];
 const FAST_ROAD_MPH = 40;
@@ -38,7 +40,8 @@ function getFinalDistanceM(step: Step, speedMps: number): number {
     step.maneuver === 'motorway_exit'
       ? EXIT_FINAL_DISTANCE_M
       : MIN_FINAL_DISTANCE_M,
-    FINAL_LEAD_S * speedMps,
+    FINAL_LEAD_S * speedMps +
+      (requiresBraking(step) ? 0 : ACCELERATION_MARGIN_M),
   );
 }
 
@@ -99,6 +102,11 @@ export function isJunction({ maneuver, direction }: Step): boolean {
     default:
       return false;
   }
+}
+
+/** Before any other manoeuvre, such as a fork or a merge, the driver may speed up at any moment. */
+export function requiresBraking(step: Step): boolean {
+  return isJunction(step) || step.maneuver === 'arrive';
 }
 
 /** Whether the junction prompt's own conditions hold, now or within `leadS`, whatever else is due. */

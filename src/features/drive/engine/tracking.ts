@@ -142,7 +142,7 @@ export function trackFix(
   switch (classifyDeviation(tracking, motion, projection)) {
     case 'on_route': {
       const filtered = filterProgress(
-        tracking,
+        state,
         projection.offsetM,
         hasJoined ? previous : null,
         motion,
