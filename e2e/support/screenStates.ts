@@ -5,6 +5,8 @@ import type { Fixtures } from './fixtures';
 
 const STATES_DIRECTORY = path.resolve(__dirname, '../screenStates');
 
+export type StateContext = Fixtures & { page: Page };
+
 export interface ScreenState {
   /** In kebab case; it names the screenshot. */
   name: string;
@@ -12,7 +14,7 @@ export interface ScreenState {
   /** Opens the keyboard for the text field that `arrange` leaves focused. */
   hasKeyboard?: boolean;
   /** Opens the app, brings it to the state, and waits until the state is visible. */
-  arrange: (fixtures: Fixtures & { page: Page }) => Promise<void>;
+  arrange: (context: StateContext) => Promise<void>;
 }
 
 /** The `states` export of every file in e2e/screenStates/, with ids such as `home/empty`. */

@@ -1,5 +1,7 @@
 import './keyboard.css';
 import {
+  DeviceEventEmitter,
+  Keyboard,
   KeyboardAvoidingView,
   type KeyboardAvoidingViewProps,
 } from 'react-native';
@@ -12,6 +14,13 @@ const LETTER_ROWS = [
   ['123', 'space', 'return'],
 ];
 const DIGIT_ROWS = [[...'123'], [...'456'], [...'789'], ['0']];
+
+/** Call before the app mounts. react-native-web's `Keyboard` is a stub. */
+export function connectKeyboardEvents() {
+  Keyboard.isVisible = () => document.querySelector('.keyboard') !== null;
+  Keyboard.addListener = (eventName, listener) =>
+    DeviceEventEmitter.addListener(eventName, listener);
+}
 
 function drawKeyboard(isNumeric: boolean): HTMLElement {
   const keyboard = document.createElement('div');
@@ -45,6 +54,7 @@ export function emulateKeyboard() {
     throw new Error('emulateKeyboard requires a focused text field.');
   }
   const keyboard = drawKeyboard(field.inputMode === 'numeric');
+  DeviceEventEmitter.emit('keyboardDidShow');
   for (const view of document.querySelectorAll('div')) {
     const props = getComponentFibers<KeyboardAvoidingViewProps>(view).find(
       fiber => fiber.type === KeyboardAvoidingView,

@@ -13,7 +13,7 @@ import { connectBrowserSound } from './browserSound';
 import { createBrowserStorage } from './browserStorage';
 import { createTrackedMapView } from './createTrackedMapView';
 import { emulateFontScale } from './emulateFontScale';
-import { emulateKeyboard } from './emulateKeyboard';
+import { connectKeyboardEvents, emulateKeyboard } from './emulateKeyboard';
 import { getPreviewOptions } from './previewOptions';
 
 const options = getPreviewOptions();
@@ -37,6 +37,7 @@ window.addEventListener('pagehide', () =>
   saveDeviceState(simulator.getState()),
 );
 
+connectKeyboardEvents();
 if (options.isSoundEnabled) {
   connectBrowserSound(fakes.audio, () => simulator.getState().timeScale);
 }

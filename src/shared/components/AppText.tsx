@@ -1,5 +1,10 @@
 import { Text, type TextProps } from 'react-native';
-import { colors, typography, type ColorName } from '../constants/theme';
+import {
+  colors,
+  maxFontScales,
+  typography,
+  type ColorName,
+} from '../constants/theme';
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
@@ -16,7 +21,7 @@ export function AppText({
 }: Props) {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales.full}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -1,12 +1,14 @@
 import {
   createContext,
-  useCallback,
+  useEffect,
   useRef,
+  useState,
   type ComponentRef,
   type ReactNode,
   type RefObject,
 } from 'react';
 import {
+  Keyboard,
   ScrollView,
   StyleSheet,
   View,
@@ -14,8 +16,15 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { spacing, touchTargets } from '../constants/theme';
+import { useLayoutHeight } from '../hooks/useLayoutHeight';
 
-type Props = { contentStyle: StyleProp<ViewStyle>; children: ReactNode };
+type Props = {
+  style?: StyleProp<ViewStyle>;
+  /** Added to `style` while the content is taller than the viewport. */
+  overflowStyle?: StyleProp<ViewStyle>;
+  contentStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
 
 type ViewRef = RefObject<ComponentRef<typeof View> | null>;
 
@@ -27,58 +36,59 @@ export const ScrollTargetContext = createContext<
 /** Room for a submit button under the target. */
 const TARGET_MARGIN_BOTTOM = touchTargets.large + spacing.lg;
 
-/** Scrolls down to its target when that is set, and when the keyboard shrinks the viewport. */
-export function AutoScrollView({ contentStyle, children }: Props) {
+/** Scrolls down to its target when that is set, when the keyboard shrinks the viewport and when the content grows. */
+export function AutoScrollView({
+  style,
+  overflowStyle,
+  contentStyle,
+  children,
+}: Props) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef: ViewRef = useRef(null);
-  const targetRef = useRef<ViewRef>(null);
-  const viewportRef = useRef({ offsetY: 0, height: 0 });
+  const offsetYRef = useRef(0);
+  const [targetRef, setTargetRef] = useState<ViewRef | null>(null);
+  const [viewportHeight, handleViewportLayout] = useLayoutHeight();
+  const [contentHeight, handleContentLayout] = useLayoutHeight();
 
-  const scrollToTarget = useCallback(() => {
-    const target = targetRef.current?.current;
-    const viewport = viewportRef.current;
-    if (!target || !contentRef.current || viewport.height === 0) {
+  useEffect(() => {
+    const target = targetRef?.current;
+    if (!target || !contentRef.current || viewportHeight === 0) {
       return;
     }
     target.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const y = Math.min(
         top,
-        top + height + TARGET_MARGIN_BOTTOM - viewport.height,
+        top + height + TARGET_MARGIN_BOTTOM - viewportHeight,
       );
-      if (y > viewport.offsetY) {
+      if (y > offsetYRef.current) {
         scrollViewRef.current?.scrollTo({ y, animated: false });
       }
     });
-  }, []);
-
-  const setTarget = useCallback(
-    (nextTargetRef: ViewRef | null) => {
-      targetRef.current = nextTargetRef;
-      scrollToTarget();
-    },
-    [scrollToTarget],
-  );
+  }, [contentHeight, targetRef, viewportHeight]);
 
   return (
     <ScrollView
       ref={scrollViewRef}
+      alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
+      style={[style, contentHeight > viewportHeight && overflowStyle]}
       contentContainerStyle={styles.grow}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
-        viewportRef.current.offsetY = nativeEvent.contentOffset.y;
+        offsetYRef.current = nativeEvent.contentOffset.y;
       }}
-      onLayout={({ nativeEvent }) => {
-        viewportRef.current.height = nativeEvent.layout.height;
-        scrollToTarget();
-      }}
+      onScrollBeginDrag={Keyboard.dismiss}
+      onLayout={handleViewportLayout}
     >
       <View
         ref={contentRef}
         collapsable={false}
         style={[styles.grow, contentStyle]}
+        onLayout={handleContentLayout}
       >
-        <ScrollTargetContext value={setTarget}>{children}</ScrollTargetContext>
+        <ScrollTargetContext value={setTargetRef}>
+          {children}
+        </ScrollTargetContext>
       </View>
     </ScrollView>
   );

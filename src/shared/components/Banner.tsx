@@ -1,5 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing, touchTargets } from '../constants/theme';
+import {
+  colors,
+  maxFontScales,
+  radii,
+  spacing,
+  touchTargets,
+} from '../constants/theme';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -10,9 +16,6 @@ type Props = {
   message: string;
   action?: { label: string; onPress: () => void };
 };
-
-/** A banner is often pinned, where it cannot scroll. */
-const MAX_FONT_SIZE_MULTIPLIER = 1.5;
 
 /** A neutral notice. Nothing in the app alarms. */
 export function Banner({ icon, message, action }: Props) {
@@ -25,7 +28,7 @@ export function Banner({ icon, message, action }: Props) {
     >
       {!isLargeText && <Icon name={icon} size={20} color="textSecondary" />}
       <AppText
-        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+        maxFontSizeMultiplier={maxFontScales.limited}
         style={[styles.message, !isLargeText && styles.fill]}
       >
         {message}
@@ -39,7 +42,7 @@ export function Banner({ icon, message, action }: Props) {
           <AppText
             variant="bodyStrong"
             color="accent"
-            maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+            maxFontSizeMultiplier={maxFontScales.limited}
           >
             {action.label}
           </AppText>

@@ -30,5 +30,5 @@ export function BenefitList({ benefits }: Props) {
 const styles = StyleSheet.create({
   list: { gap: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

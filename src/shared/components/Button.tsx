@@ -6,6 +6,7 @@ import {
 } from 'react-native';
 import {
   colors,
+  maxFontScales,
   spacing,
   touchTargets,
   type ColorName,
@@ -55,6 +56,7 @@ export function Button({
         variant={variant === 'text' ? 'bodyStrong' : 'heading'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontScales.limited}
         style={styles.label}
       >
         {label}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CALM_RATINGS } from '../constants/calmRatings';
-import { colors, radii, spacing } from '../constants/theme';
+import { colors, maxFontScales, radii, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -13,8 +13,7 @@ type Props = {
   onChange: (value: number | null) => void;
 };
 
-/** Any larger, and the two end labels would meet on the narrowest screen. */
-const MAX_LABEL_SCALE = 1.5;
+const END_RATINGS = [1, 5] as const;
 
 export function CalmRatingPicker({ label, value, onChange }: Props) {
   const { t } = useTranslation();
@@ -42,20 +41,16 @@ export function CalmRatingPicker({ label, value, onChange }: Props) {
         })}
       </View>
       <View aria-hidden style={styles.row}>
-        <AppText
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
-          variant="caption"
-          color="textSecondary"
-        >
-          {t('common.calmRating.1')}
-        </AppText>
-        <AppText
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
-          variant="caption"
-          color="textSecondary"
-        >
-          {t('common.calmRating.5')}
-        </AppText>
+        {END_RATINGS.map(rating => (
+          <AppText
+            key={rating}
+            maxFontSizeMultiplier={maxFontScales.limited}
+            variant="caption"
+            color="textSecondary"
+          >
+            {t(`common.calmRating.${rating}`)}
+          </AppText>
+        ))}
       </View>
     </View>
   );

@@ -8,25 +8,13 @@ type Props = {
   icon: IconName;
   label: string;
   onPress: () => void;
-
   style?: StyleProp<ViewStyle>;
 };
 
 /** A small pill for a secondary action. */
-export function Chip({
-  icon,
-  label,
-  onPress,
-
-  style,
-}: Props) {
+export function Chip({ icon, label, onPress, style }: Props) {
   return (
-    <Touchable
-      label={label}
-
-      onPress={onPress}
-      style={[styles.chip, style]}
-    >
+    <Touchable label={label} onPress={onPress} style={[styles.chip, style]}>
       <Icon name={icon} size={20} color="accent" />
       <AppText
         variant="bodyStrong"

@@ -11,6 +11,7 @@ type Props = {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** The confirmed action is under way, so it can no longer be cancelled. */
   isLoading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
@@ -29,7 +30,7 @@ export function ConfirmDialog({
   return (
     <Dialog
       tone={isDestructive ? 'danger' : 'accent'}
-      onDismiss={onCancel}
+      onDismiss={() => !isLoading && onCancel()}
       {...dialogProps}
     >
       <Button
@@ -41,6 +42,7 @@ export function ConfirmDialog({
       <Button
         label={cancelLabel ?? t('common.cancel')}
         variant="secondary"
+        isDisabled={isLoading}
         onPress={onCancel}
       />
     </Dialog>

@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing, type Tone } from '../constants/theme';
+import {
+  colors,
+  maxFontScales,
+  radii,
+  spacing,
+  type Tone,
+} from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useIsCompactWithKeyboard } from '../hooks/useIsCompactWithKeyboard';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsReduceMotionEnabled } from '../hooks/useIsReduceMotionEnabled';
 import { useModalQueue } from '../hooks/useModalQueue';
 import { AppText } from './AppText';
-import { ScrollTargetContext } from './AutoScrollView';
+import { AutoScrollView } from './AutoScrollView';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 
@@ -25,12 +26,9 @@ type Props = {
   tone?: Tone;
   /** Called by the system back action. */
   onDismiss: () => void;
-  /** Fields and buttons, stacked, with the primary action first. */
+  /** Fields and buttons, stacked. */
   children: ReactNode;
 };
-
-/** Any larger, and the text would push the buttons off a small screen. */
-const MAX_FONT_SIZE_MULTIPLIER = 1.5;
 
 export function Dialog({
   isVisible,
@@ -44,8 +42,10 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
   const bottomInset = useBottomInset();
-  // Large text needs the icon's room and the margins, to keep the buttons in view.
   const isLargeText = useIsLargeText();
+  // The icon, the margins and then the message give way, to keep the buttons in view.
+  const hasRoomForMessage = !useIsCompactWithKeyboard();
+  const isSpacious = hasRoomForMessage && !isLargeText;
   const isPresented = useModalQueue(isVisible);
   const safeArea = {
     marginTop: insets.top + spacing.sm,
@@ -63,38 +63,30 @@ export function Dialog({
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
+        <AutoScrollView
           style={[styles.dialog, safeArea]}
-          contentContainerStyle={[
-            styles.content,
-            isLargeText && styles.narrowMargins,
-          ]}
+          contentStyle={[styles.content, !isSpacious && styles.narrowMargins]}
         >
-          {icon && !isLargeText && (
+          {icon && isSpacious && (
             <IconBadge icon={icon} tone={tone} size={52} />
           )}
           <AppText
             role="heading"
             variant="title"
-            maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+            maxFontSizeMultiplier={maxFontScales.limited}
           >
             {title}
           </AppText>
-          {!!message && (
+          {!!message && hasRoomForMessage && (
             <AppText
               color="textSecondary"
-              maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+              maxFontSizeMultiplier={maxFontScales.limited}
             >
               {message}
             </AppText>
           )}
-          <View style={styles.actions}>
-            {/* A field in here must not scroll the screen behind. */}
-            <ScrollTargetContext value={null}>{children}</ScrollTargetContext>
-          </View>
-        </ScrollView>
+          <View style={styles.actions}>{children}</View>
+        </AutoScrollView>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -118,6 +110,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   content: { gap: 12, padding: spacing.lg },
-  narrowMargins: { padding: spacing.md },
+  narrowMargins: { gap: spacing.sm, padding: spacing.md },
   actions: { gap: spacing.sm, marginTop: spacing.sm },
 });

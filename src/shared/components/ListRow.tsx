@@ -12,6 +12,7 @@ type Props = {
   /** A small line above the title. */
   overline?: string;
   subtitle?: string;
+  subtitleLineCount?: number;
   icon?: IconName;
   tone?: Tone;
   /** Must not be a control if the row has `onPress`. */
@@ -25,6 +26,7 @@ export function ListRow({
   title,
   overline,
   subtitle,
+  subtitleLineCount,
   icon,
   tone,
   trailing,
@@ -49,7 +51,11 @@ export function ListRow({
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={subtitleLineCount}
+          >
             {subtitle}
           </AppText>
         )}

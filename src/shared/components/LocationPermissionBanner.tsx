@@ -14,15 +14,18 @@ export function LocationPermissionBanner() {
   }
   const action =
     status === 'undetermined'
-      ? { label: t('home.permission.allow'), onPress: requestPermission }
+      ? {
+          label: t('common.locationPermission.allow'),
+          onPress: requestPermission,
+        }
       : {
-          label: t('home.permission.openSettings'),
+          label: t('common.locationPermission.openSettings'),
           onPress: () => locationPermissions.openSettings(),
         };
   return (
     <Banner
       icon="map-marker-off-outline"
-      message={t(`home.permission.${status}`)}
+      message={t(`common.locationPermission.${status}`)}
       action={action}
     />
   );

@@ -1,13 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
-import {
-  PanResponder,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ViewProps,
-} from 'react-native';
+import { PanResponder, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../constants/theme';
+import { AutoScrollView } from './AutoScrollView';
 import { Touchable } from './Touchable';
 
 type Props = {
@@ -55,14 +50,14 @@ export function MapSheet({
   return (
     <View onLayout={onLayout} style={[styles.sheet, bounds]}>
       {header && <View style={styles.header}>{header}</View>}
-      <ScrollView
+      <AutoScrollView
         // A fresh scroll position for each of the two states.
         key={String(isExpanded)}
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
+        overflowStyle={!!footer && styles.divided}
+        contentStyle={styles.content}
       >
         {children}
-      </ScrollView>
+      </AutoScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
       <View style={styles.handleArea} {...panHandlers}>
         <Touchable
@@ -89,6 +84,7 @@ const styles = StyleSheet.create({
   },
   header: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   content: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  divided: { borderBottomWidth: 1, borderBottomColor: colors.border },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

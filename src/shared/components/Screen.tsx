@@ -30,30 +30,27 @@ export function Screen({
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: footer ? bottomInset : 0,
   };
+  const bottomPadding = { paddingBottom: bottomInset };
   return (
     <View style={[styles.screen, safeArea]}>
       {backdropTone && <ScreenBackdrop tone={backdropTone} />}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={spacing.sm}
-        style={styles.fill}
-      >
+      {/* Edge to edge, Android does not resize the window for the keyboard, so both phones need this. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         {isScrollable ? (
           <AutoScrollView
-            contentStyle={[
-              styles.content,
-              !footer && { paddingBottom: bottomInset + spacing.sm },
-            ]}
+            overflowStyle={!!footer && styles.divided}
+            contentStyle={[styles.content, !footer && bottomPadding]}
           >
             {children}
           </AutoScrollView>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <View style={[styles.fill, !!footer && styles.divided]}>
+            {children}
+          </View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -62,6 +59,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
+  divided: { borderBottomWidth: 1, borderBottomColor: colors.border },
   content: {
     gap: 12,
     paddingHorizontal: spacing.md,

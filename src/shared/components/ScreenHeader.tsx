@@ -26,7 +26,7 @@ export function ScreenHeader({ title, onBack, action }: Props) {
             role="heading"
             variant="heading"
             align="center"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.2}
           >
             {title}
           </AppText>

@@ -1,11 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../constants/theme';
+import { maxFontScales, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 
 type Props = { title: string; subtitle: string; align?: 'left' | 'center' };
-
-/** Any larger, and the introduction would fill a small screen. */
-const MAX_FONT_SIZE_MULTIPLIER = 1.5;
 
 /** A screen's large title and the line under it. */
 export function ScreenIntro({ title, subtitle, align }: Props) {
@@ -15,14 +12,14 @@ export function ScreenIntro({ title, subtitle, align }: Props) {
         role="heading"
         variant="largeTitle"
         align={align}
-        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+        maxFontSizeMultiplier={maxFontScales.limited}
       >
         {title}
       </AppText>
       <AppText
         color="textSecondary"
         align={align}
-        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+        maxFontSizeMultiplier={maxFontScales.limited}
       >
         {subtitle}
       </AppText>

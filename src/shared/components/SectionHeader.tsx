@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing, touchTargets } from '../constants/theme';
+import { maxFontScales, spacing, touchTargets } from '../constants/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -8,16 +8,13 @@ type Props = {
   action?: { label: string; onPress: () => void };
 };
 
-/** Keeps the title and its action on one line on the narrowest screen. */
-const MAX_FONT_SIZE_MULTIPLIER = 1.5;
-
 export function SectionHeader({ title, action }: Props) {
   return (
     <View style={styles.header}>
       <AppText
         role="heading"
         variant="heading"
-        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+        maxFontSizeMultiplier={maxFontScales.limited}
         style={styles.title}
       >
         {title}
@@ -28,10 +25,7 @@ export function SectionHeader({ title, action }: Props) {
           onPress={action.onPress}
           style={styles.action}
         >
-          <AppText
-            color="accent"
-            maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
-          >
+          <AppText color="accent" maxFontSizeMultiplier={maxFontScales.limited}>
             {action.label}
           </AppText>
         </Touchable>

@@ -22,14 +22,7 @@ export function SegmentedControl<Value extends string>({
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.field}>
-      <View>
-        <AppText>{label}</AppText>
-        {!!description && (
-          <AppText variant="caption" color="textSecondary">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <AppText>{label}</AppText>
       <View
         role="radiogroup"
         aria-label={label}
@@ -44,7 +37,11 @@ export function SegmentedControl<Value extends string>({
               label={option.label}
               aria-checked={isSelected}
               onPress={() => onValueChange(option.value)}
-              style={[styles.segment, isSelected && styles.selected]}
+              style={[
+                styles.segment,
+                !isLargeText && styles.equalWidth,
+                isSelected && styles.selected,
+              ]}
             >
               <AppText
                 variant="bodyStrong"
@@ -57,12 +54,17 @@ export function SegmentedControl<Value extends string>({
           );
         })}
       </View>
+      {!!description && (
+        <AppText variant="caption" color="textSecondary">
+          {description}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 12 },
+  field: { gap: spacing.sm },
   track: {
     flexDirection: 'row',
     padding: spacing.xs,
@@ -71,10 +73,10 @@ const styles = StyleSheet.create({
   },
   stacked: { flexDirection: 'column' },
   segment: {
-    flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    padding: spacing.xs,
     borderRadius: radii.full,
   },
+  equalWidth: { flex: 1 },
   selected: { backgroundColor: colors.accent },
 });

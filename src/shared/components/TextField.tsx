@@ -1,6 +1,7 @@
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import {
   colors,
+  maxFontScales,
   radii,
   spacing,
   touchTargets,
@@ -8,6 +9,7 @@ import {
 } from '../constants/theme';
 import { useFieldFocus } from '../hooks/useFieldFocus';
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 
 type Props = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   label: string;
@@ -18,13 +20,17 @@ export function TextField({ label, error, ...inputProps }: Props) {
   const { isFocused, fieldRef, focusHandlers } = useFieldFocus();
   return (
     <View ref={fieldRef} collapsable={false} style={styles.field}>
-      <AppText variant="captionStrong" color="textSecondary">
+      <AppText
+        variant="captionStrong"
+        color="textSecondary"
+        maxFontSizeMultiplier={maxFontScales.limited}
+      >
         {label}
       </AppText>
       <TextInput
         aria-label={label}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScales.limited}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
         {...focusHandlers}
@@ -36,11 +42,7 @@ export function TextField({ label, error, ...inputProps }: Props) {
         ]}
         {...inputProps}
       />
-      {!!error && (
-        <AppText role="alert" variant="caption" color="caution">
-          {error}
-        </AppText>
-      )}
+      {!!error && <FieldError message={error} />}
     </View>
   );
 }
@@ -57,7 +59,8 @@ const styles = StyleSheet.create({
     color: colors.text,
     fontSize: typography.body.fontSize,
   },
-  multiline: { minHeight: 92, textAlignVertical: 'top' },
+  // Past `maxHeight` the text scrolls, so that the caret stays above the keyboard.
+  multiline: { minHeight: 92, maxHeight: 120, textAlignVertical: 'top' },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.caution },
 });

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToastStore } from '../../store/toastStore';
-import { spacing } from '../constants/theme';
+import { colors, radii, spacing } from '../constants/theme';
 import { Banner } from './Banner';
 
 const TOAST_DURATION_MS = 4000;
@@ -35,6 +35,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
+    borderRadius: radii.lg,
+    boxShadow: `0 8px 24px ${colors.scrim}`,
     pointerEvents: 'none',
   },
 });

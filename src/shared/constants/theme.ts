@@ -85,6 +85,12 @@ export const radii = { sm: 6, md: 12, lg: 20, xl: 24, full: 999 } as const;
 
 export const touchTargets = { minimum: 44, large: 56 } as const;
 
+/**
+ * Caps on the system text size. `limited` is for titles, controls and pinned
+ * text, which would otherwise push the content off a small screen.
+ */
+export const maxFontScales = { full: 2, limited: 1.5 } as const;
+
 export const typography = {
   display: { fontSize: 38, lineHeight: 44, fontWeight: '700' },
   largeTitle: { fontSize: 30, lineHeight: 36, fontWeight: '700' },

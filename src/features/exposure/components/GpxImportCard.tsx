@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { getErrorMessage } from '../../../shared/api/getErrorMessage';
+import { ActionRow } from '../../../shared/components/ActionRow';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Dialog } from '../../../shared/components/Dialog';
-import { Icon } from '../../../shared/components/Icon';
-import { ListRow } from '../../../shared/components/ListRow';
-import { colors } from '../../../shared/constants/theme';
 import { InstructorDialog } from '../../routePreview/components/InstructorDialog';
 import { useGpxImport } from '../hooks/useGpxImport';
 
@@ -23,20 +20,15 @@ export function GpxImportCard() {
 
   return (
     <Card hasPadding={false}>
-      <ListRow
+      <ActionRow
+        hasChevron
         icon="file-import-outline"
         title={t('exposure.gpx.title')}
         subtitle={t(
           isImporting ? 'exposure.gpx.importing' : 'exposure.gpx.subtitle',
         )}
-        trailing={
-          isImporting ? (
-            <ActivityIndicator aria-hidden color={colors.accent} />
-          ) : (
-            <Icon name="chevron-right" color="textSecondary" />
-          )
-        }
-        onPress={isImporting ? undefined : pickFile}
+        isBusy={isImporting}
+        onPress={pickFile}
       />
       <InstructorDialog
         isVisible={needsInstructor}
