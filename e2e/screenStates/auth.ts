@@ -5,8 +5,15 @@ import {
   submitEmailAddress,
 } from '../support/accountScreens';
 import { expect } from '../support/fixtures';
-import type { ScreenState } from '../support/screenStates';
+import type { ScreenState, StateContext } from '../support/screenStates';
 import { getButton, getVisibleText } from '../support/trips';
+
+const LONG_EMAIL_PREFIX = 'a.rather.long.name.';
+
+async function openEmailCode({ app, page }: StateContext, emailPrefix = '') {
+  await app.open();
+  await submitEmailAddress(page, emailPrefix + generateEmailAddress());
+}
 
 export const states: ScreenState[] = [
   {
@@ -33,10 +40,12 @@ export const states: ScreenState[] = [
   },
   {
     name: 'welcome-invalid-email',
+    hasKeyboard: true,
     async arrange({ app, page }) {
       await app.open();
       await submitEmailAddress(page, 'driver.example.com');
       await expect(page.getByRole('alert')).toBeVisible();
+      await page.getByLabel('Email address').focus();
     },
   },
   {
@@ -50,27 +59,43 @@ export const states: ScreenState[] = [
   {
     name: 'code',
     hasKeyboard: true,
-    async arrange({ app, page }) {
-      await app.open();
-      await submitEmailAddress(
-        page,
-        `a.rather.long.name.${generateEmailAddress()}`,
-      );
-      await enterSignInCode(page, '204');
+    async arrange(context) {
+      await openEmailCode(context, LONG_EMAIL_PREFIX);
+      await enterSignInCode(context.page, '204');
+    },
+  },
+  {
+    name: 'code-verifying',
+    hasKeyboard: true,
+    async arrange(context) {
+      await context.app.stallRequests('/auth/email/verify');
+      await openEmailCode(context);
+      await enterSignInCode(context.page, '204816');
+      await expect(getButton(context.page, 'Signing in')).toBeVisible();
     },
   },
   {
     name: 'code-wrong',
-    async arrange({ app, page, simulator }) {
-      await app.open();
-      await app.failRequests('/auth/email/verify', {
+    hasKeyboard: true,
+    async arrange(context) {
+      await context.app.failRequests('/auth/email/verify', {
         status: 400,
         code: 'invalid_code',
       });
-      await submitEmailAddress(page, generateEmailAddress());
-      await enterSignInCode(page, '000000');
-      await simulator.advanceClock(31_000);
-      await expect(getButton(page, 'Send a new code')).toBeVisible();
+      await openEmailCode(context);
+      await enterSignInCode(context.page, '000000');
+      await context.simulator.advanceClock(31_000);
+      await expect(getButton(context.page, 'Send a new code')).toBeVisible();
+    },
+  },
+  {
+    name: 'code-offline',
+    async arrange(context) {
+      await openEmailCode(context);
+      await expect(getHeading(context.page, 'Check your email')).toBeVisible();
+      await context.simulator.updateSettings({ isOnline: false });
+      await enterSignInCode(context.page, '204816');
+      await expect(getButton(context.page, 'Try again')).toBeVisible();
     },
   },
   {

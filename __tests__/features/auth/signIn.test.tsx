@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createErrorResponse, SIGN_IN_CODE } from '../../support/fakeServer';
 import { enterText, pressControl, renderApp } from '../../support/renderApp';
 
@@ -29,7 +30,7 @@ describe('signing in', () => {
   it('explains a malformed address', async () => {
     await requestCode('driver.example.com');
 
-    expect(await screen.findByText(/Enter an email address/)).toBeVisible();
+    expect(await screen.findByText(/Enter a valid email/)).toBeVisible();
   });
 
   it('explains a wrong code and clears it', async () => {
@@ -39,6 +40,42 @@ describe('signing in', () => {
 
     expect(await screen.findByText(/code doesn’t match/)).toBeVisible();
     expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
+  });
+
+  it('replaces half a code with a whole one that is pasted after it', async () => {
+    await requestCode('driver@example.com');
+    await enterText('Sign-in code', '20');
+
+    await enterText('Sign-in code', `20${SIGN_IN_CODE}`);
+
+    expect(await screen.findByText('Where to?')).toBeVisible();
+  });
+
+  it('keeps the code for a retry when the connection drops', async () => {
+    const { setOnline } = await requestCode('driver@example.com');
+    await setOnline(false);
+    await enterText('Sign-in code', SIGN_IN_CODE);
+    await setOnline(true);
+
+    await pressControl('Try again');
+
+    expect(await screen.findByText('Where to?')).toBeVisible();
+  });
+
+  it('closes the keyboard before the code screen opens', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await requestCode('driver@example.com');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  it('announces a field error to a screen reader', async () => {
+    await requestCode('driver.example.com');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringMatching(/^Enter a valid email/),
+    );
   });
 
   it('offers a new code after 30 seconds', async () => {

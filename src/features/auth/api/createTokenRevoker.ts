@@ -6,7 +6,7 @@ import { unwrapResponse } from '../../../shared/api/unwrapResponse';
 import { createStoredValue } from '../../../shared/storage/storedValue';
 import { createSerialExecutor } from '../../../shared/utils/createSerialExecutor';
 
-export interface TokenRevoker {
+interface TokenRevoker {
   /** Resolves once `token` is recorded, without waiting for the server. */
   scheduleRevocation(token: string): Promise<void>;
   revokeScheduledTokens(): Promise<void>;

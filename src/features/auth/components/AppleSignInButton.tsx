@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { ApiError } from '../../../shared/api/ApiError';
@@ -12,30 +12,26 @@ export function AppleSignInButton() {
   const { t } = useTranslation();
   const platform = usePlatform();
   const sessionManager = useSessionManager();
-  const [isSigningIn, setIsSigningIn] = useState(false);
-
-  async function signIn() {
-    setIsSigningIn(true);
-    try {
+  const { mutate, isPending } = useMutation({
+    async mutationFn() {
       const credentials = await authenticateWithApple(platform);
       if (credentials) {
         await sessionManager.signIn(credentials);
       }
-    } catch (error) {
+    },
+    onError: error =>
       showToast(
         error instanceof ApiError
           ? getErrorMessage(error)
           : t('errors.apple_sign_in_unavailable'),
-      );
-    } finally {
-      setIsSigningIn(false);
-    }
-  }
+      ),
+  });
+  const signIn = () => mutate();
 
   if (!platform.appleSignIn.isSupported) {
     return null;
   }
-  return isSigningIn ? (
+  return isPending ? (
     <Button
       isLoading
       variant="secondary"

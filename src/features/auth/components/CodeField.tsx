@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
-import { colors, radii, spacing } from '../../../shared/constants/theme';
+import {
+  colors,
+  maxFontScales,
+  radii,
+  spacing,
+} from '../../../shared/constants/theme';
 import { useFieldFocus } from '../../../shared/hooks/useFieldFocus';
 
 type Props = {
@@ -12,6 +17,14 @@ type Props = {
 };
 
 export const CODE_LENGTH = 6;
+
+function parseCode(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const insertedDigits = digits.slice(previousCode.length);
+  // A whole code that is pasted or autofilled replaces the digits already typed.
+  const code = insertedDigits.length >= CODE_LENGTH ? insertedDigits : digits;
+  return code.slice(0, CODE_LENGTH);
+}
 
 /** One real input over the boxes, which keeps paste, autofill and screen readers working. */
 export function CodeField({ value, isInvalid, onChange }: Props) {
@@ -29,7 +42,12 @@ export function CodeField({ value, isInvalid, onChange }: Props) {
               index === value.length && styles.active,
             ]}
           >
-            <AppText variant="title">{value[index]}</AppText>
+            <AppText
+              variant="title"
+              maxFontSizeMultiplier={maxFontScales.limited}
+            >
+              {value[index]}
+            </AppText>
           </View>
         ))}
       </View>
@@ -43,9 +61,7 @@ export function CodeField({ value, isInvalid, onChange }: Props) {
         selectionColor={colors.transparent}
         value={value}
         {...focusHandlers}
-        onChangeText={text =>
-          onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))
-        }
+        onChangeText={text => onChange(parseCode(text, value))}
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>
@@ -58,7 +74,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 64,
+    minHeight: 60,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.md,

@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { i18n } from '../../../i18n';
 import { usePlatform } from '../../../platform/PlatformContext';
+import { hasErrorCode } from '../../../shared/api/ApiError';
+import { getErrorMessage } from '../../../shared/api/getErrorMessage';
 import { Button } from '../../../shared/components/Button';
 import { TextField } from '../../../shared/components/TextField';
-import { getSignInErrorMessage } from '../api/getSignInErrorMessage';
 import { requestEmailCode } from '../api/signInRequests';
 
 type Props = { onCodeSent: (email: string) => void };
@@ -28,11 +30,17 @@ export function EmailForm({ onCodeSent }: Props) {
   });
 
   const submitForm = handleSubmit(async ({ email }) => {
+    // Android tells a new screen nothing of a keyboard that is already open.
+    Keyboard.dismiss();
     try {
       await requestEmailCode(platform, email);
       onCodeSent(email);
     } catch (error) {
-      setError('email', { message: getSignInErrorMessage(error) });
+      // The server checks addresses more strictly than the form does.
+      const message = hasErrorCode(error, 'invalid_request')
+        ? t('auth.invalidEmail')
+        : getErrorMessage(error);
+      setError('email', { message });
     }
   });
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePlatform } from '../../../platform/PlatformContext';
@@ -17,25 +17,24 @@ export function ResendCodeButton({ email, onCodeSent }: Props) {
   const { t } = useTranslation();
   const platform = usePlatform();
   const countdown = useCountdown(RESEND_DELAY_MS);
-  const [isSending, setIsSending] = useState(false);
-
-  async function resendCode() {
-    setIsSending(true);
-    try {
-      await requestEmailCode(platform, email);
+  const resend = useMutation({
+    mutationFn: () => requestEmailCode(platform, email),
+    onSuccess() {
       countdown.restart();
       showToast(t('auth.code.resent'));
       onCodeSent();
-    } catch (error) {
-      showToast(getErrorMessage(error));
-    } finally {
-      setIsSending(false);
-    }
-  }
+    },
+    onError: error => showToast(getErrorMessage(error)),
+  });
 
   if (countdown.remainingS > 0) {
     return (
-      <AppText color="textSecondary" align="center" style={styles.countdown}>
+      <AppText
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+        style={styles.countdown}
+      >
         {t('auth.code.resendIn', { seconds: countdown.remainingS })}
       </AppText>
     );
@@ -44,8 +43,8 @@ export function ResendCodeButton({ email, onCodeSent }: Props) {
     <Button
       variant="text"
       label={t('auth.code.resend')}
-      isLoading={isSending}
-      onPress={resendCode}
+      isLoading={resend.isPending}
+      onPress={() => resend.mutate()}
     />
   );
 }

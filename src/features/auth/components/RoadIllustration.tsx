@@ -1,5 +1,5 @@
-import { useId, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useId } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, {
   Circle,
   Defs,
@@ -10,10 +10,11 @@ import Svg, {
   Rect,
   Stop,
 } from 'react-native-svg';
+import { IllustrationSlot } from '../../../shared/components/IllustrationSlot';
 import { colors, mapColors, spacing } from '../../../shared/constants/theme';
 
 /** Any less shows only a strip of sky. */
-const MIN_HEIGHT = 96;
+const MIN_HEIGHT = 112;
 
 const TREES = [
   { x: 66, y: 126, scale: 1 },
@@ -23,18 +24,11 @@ const TREES = [
   { x: 104, y: 186, scale: 1.25 },
 ];
 
-/** A road winding through hills at sunrise. It fills the height that is left over. */
+/** A road winding through hills at sunrise. */
 export function RoadIllustration() {
   const id = useId();
-  const [isCropped, setIsCropped] = useState(false);
   return (
-    <View
-      aria-hidden
-      style={[styles.frame, isCropped && styles.hidden]}
-      onLayout={event =>
-        setIsCropped(event.nativeEvent.layout.height < MIN_HEIGHT)
-      }
-    >
+    <IllustrationSlot minHeight={MIN_HEIGHT} style={styles.fullWidth}>
       <Svg
         width="100%"
         height="100%"
@@ -111,11 +105,10 @@ export function RoadIllustration() {
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${id}fade)`} />
       </Svg>
-    </View>
+    </IllustrationSlot>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, marginHorizontal: -spacing.md, overflow: 'hidden' },
-  hidden: { opacity: 0 },
+  fullWidth: { marginHorizontal: -spacing.md },
 });

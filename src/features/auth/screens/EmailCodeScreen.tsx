@@ -1,22 +1,20 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePlatform } from '../../../platform/PlatformContext';
-import { ApiError } from '../../../shared/api/ApiError';
-import { getErrorMessage } from '../../../shared/api/getErrorMessage';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
+import { FieldError } from '../../../shared/components/FieldError';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { OfflineBanner } from '../../../shared/components/OfflineBanner';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { ScreenIntro } from '../../../shared/components/ScreenIntro';
+import { spacing } from '../../../shared/constants/theme';
 import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { useSessionManager } from '../api/SessionContext';
-import { verifyEmailCode } from '../api/signInRequests';
+import { addLineBreakHints } from '../../../shared/utils/addLineBreakHints';
 import { CODE_LENGTH, CodeField } from '../components/CodeField';
 import { ResendCodeButton } from '../components/ResendCodeButton';
+import { useCodeVerification } from '../hooks/useCodeVerification';
 
 export function EmailCodeScreen({
   navigation,
@@ -24,80 +22,60 @@ export function EmailCodeScreen({
 }: ScreenProps<'EmailCode'>) {
   const { email } = route.params;
   const { t } = useTranslation();
-  const platform = usePlatform();
-  const sessionManager = useSessionManager();
   const isCompact = useIsCompactHeight();
-  const [code, setCode] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const [isVerifying, setIsVerifying] = useState(false);
-
-  async function submitCode(submittedCode: string) {
-    if (submittedCode.length < CODE_LENGTH) {
-      setErrorMessage(t('auth.code.incomplete'));
-      return;
-    }
-    setIsVerifying(true);
-    try {
-      await sessionManager.signIn(
-        await verifyEmailCode(platform, { email, code: submittedCode }),
-      );
-    } catch (error) {
-      setErrorMessage(getErrorMessage(error));
-      if (error instanceof ApiError && !error.isTransient) {
-        setCode('');
-      }
-    } finally {
-      setIsVerifying(false);
-    }
-  }
-
-  function changeCode(nextCode: string) {
-    if (isVerifying) {
-      return;
-    }
-    setCode(nextCode);
-    setErrorMessage(null);
-    if (nextCode.length === CODE_LENGTH) {
-      submitCode(nextCode);
-    }
-  }
-
+  const { code, errorMessage, isVerifying, changeCode } =
+    useCodeVerification(email);
+  const isComplete = code.length === CODE_LENGTH;
+  const title = t('auth.code.title');
+  const subtitle = t('auth.code.subtitle', { email: addLineBreakHints(email) });
   return (
     <Screen
       backdropTone="accent"
-      header={<ScreenHeader onBack={navigation.goBack} />}
-      footer={
-        <Button
-          label={t('auth.code.submit')}
-          isLoading={isVerifying}
-          onPress={() => submitCode(code)}
+      header={
+        <ScreenHeader
+          title={isCompact ? title : undefined}
+          onBack={navigation.goBack}
         />
       }
     >
-      {!isCompact && (
-        <View style={styles.badge}>
-          <IconBadge icon="email-outline" size={76} />
+      {isCompact ? (
+        <AppText
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+        >
+          {subtitle}
+        </AppText>
+      ) : (
+        <View style={styles.intro}>
+          <IconBadge icon="email-outline" size={64} />
+          <ScreenIntro align="center" title={title} subtitle={subtitle} />
         </View>
       )}
-      <ScreenIntro
-        align="center"
-        title={t('auth.code.title')}
-        subtitle={t('auth.code.subtitle', { email })}
-      />
       <CodeField
         value={code}
-        isInvalid={errorMessage !== null}
+        isInvalid={errorMessage !== null && !isComplete}
         onChange={changeCode}
       />
-      {errorMessage !== null && (
-        <AppText role="alert" variant="caption" color="caution" align="center">
-          {errorMessage}
-        </AppText>
-      )}
-      <OfflineBanner message={t('auth.offline')} />
-      <ResendCodeButton email={email} onCodeSent={() => changeCode('')} />
+      <View>
+        {errorMessage !== null && (
+          <FieldError align="center" message={errorMessage} />
+        )}
+        {isComplete && (
+          <Button
+            variant="text"
+            label={t(isVerifying ? 'auth.signingIn' : 'common.retry')}
+            isLoading={isVerifying}
+            onPress={() => changeCode(code)}
+          />
+        )}
+        <ResendCodeButton email={email} onCodeSent={() => changeCode('')} />
+      </View>
+      {errorMessage === null && <OfflineBanner message={t('auth.offline')} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ badge: { alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  intro: { alignItems: 'center', gap: spacing.sm },
+});

@@ -6,6 +6,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { ScreenIntro } from '../../../shared/components/ScreenIntro';
 import { spacing } from '../../../shared/constants/theme';
 import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
+import { useIsCompactWithKeyboard } from '../../../shared/hooks/useIsCompactWithKeyboard';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { LegalLinks } from '../../legal/components/LegalLinks';
 import { AppleSignInButton } from '../components/AppleSignInButton';
@@ -18,19 +19,22 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const session = useSession();
   const isCompact = useIsCompactHeight();
+  const isFormOnly = useIsCompactWithKeyboard();
   const reason = session.status === 'signed_out' ? session.reason : null;
   return (
     <Screen backdropTone="accent">
       <View style={styles.hero}>
         <View style={[styles.brand, !isCompact && styles.spaciousBrand]}>
           <BrandMark size={isCompact ? 44 : 72} />
-          <ScreenIntro
-            align="center"
-            title={t('auth.appName')}
-            subtitle={t('auth.promise')}
-          />
+          {!isFormOnly && (
+            <ScreenIntro
+              align="center"
+              title={t('auth.appName')}
+              subtitle={t('auth.promise')}
+            />
+          )}
         </View>
-        <RoadIllustration />
+        {!isFormOnly && <RoadIllustration />}
       </View>
       {reason !== null && reason !== 'requested' && (
         <Banner
@@ -42,14 +46,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <EmailForm
         onCodeSent={email => navigation.navigate('EmailCode', { email })}
       />
-      <AppleSignInButton />
+      {!isFormOnly && <AppleSignInButton />}
       <LegalLinks preface={t('auth.agreement')} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1 },
+  hero: { flexGrow: 1, justifyContent: 'center' },
   brand: { alignItems: 'center', gap: spacing.xs },
   spaciousBrand: { gap: 12, paddingTop: spacing.lg },
 });
