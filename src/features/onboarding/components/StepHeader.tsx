@@ -3,7 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { IconButton } from '../../../shared/components/IconButton';
 import { SegmentedProgress } from '../../../shared/components/SegmentedProgress';
-import { spacing, touchTargets } from '../../../shared/constants/theme';
+import {
+  maxFontScales,
+  spacing,
+  touchTargets,
+} from '../../../shared/constants/theme';
 
 type Props = { stepNumber: number; stepCount: number; onBack: () => void };
 
@@ -25,7 +29,12 @@ export function StepHeader({ stepNumber, stepCount, onBack }: Props) {
         value={stepNumber}
         total={stepCount}
       />
-      <AppText aria-hidden variant="caption" color="textSecondary">
+      <AppText
+        aria-hidden
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={maxFontScales.limited}
+      >
         {label}
       </AppText>
     </View>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useUpdateProfile } from '../../../shared/account/useUpdateProfile';
 import { Button } from '../../../shared/components/Button';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenIntro } from '../../../shared/components/ScreenIntro';
-import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
 import { useLocationPermission } from '../../../shared/hooks/useLocationPermission';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { RouteSettings } from '../../settings/components/RouteSettings';
@@ -35,7 +35,6 @@ export function OnboardingScreen({
   const { locationPermissions, crashReporter } = usePlatform();
   const { requestPermission } = useLocationPermission();
   const updateProfile = useUpdateProfile();
-  const isCompact = useIsCompactHeight();
   const { name, Illustration, Content } = STEPS[stepIndex] ?? STEPS[0];
 
   async function requestLocation() {
@@ -77,8 +76,12 @@ export function OnboardingScreen({
         title={t(`onboarding.${name}.title`)}
         subtitle={t(`onboarding.${name}.subtitle`)}
       />
-      {!isCompact && <Illustration />}
-      <Content />
+      <View style={styles.body}>
+        <Illustration />
+        <Content />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ body: { flexGrow: 1 } });
