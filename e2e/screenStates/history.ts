@@ -63,6 +63,25 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'older-drives-error',
+    async arrange(context) {
+      const { account, page } = context;
+      await addDrives(account, 51);
+      await page.route(
+        url => url.searchParams.has('cursor'),
+        route => route.abort(),
+      );
+      await launchHistory(context);
+      await getVisibleText(page, /^\w+ \d{4}$/).hover();
+      await expect(async () => {
+        await page.mouse.wheel(0, 3000);
+        await expect(getButton(page, 'Try again')).toBeInViewport({
+          timeout: 100,
+        });
+      }).toPass({ intervals: [100] });
+    },
+  },
+  {
     name: 'offline',
     async arrange(context) {
       await addDrives(context.account, 2);

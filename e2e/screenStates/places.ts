@@ -1,9 +1,7 @@
 import { launchSavedPlaces } from '../support/accountScreens';
 import { expect } from '../support/fixtures';
-import type { ScreenState } from '../support/screenStates';
+import type { ScreenState, StateContext } from '../support/screenStates';
 import { getButton, getVisibleText } from '../support/trips';
-
-type Context = Parameters<ScreenState['arrange']>[0];
 
 const PLACES = [
   { label: 'Home', address: '12 Clatterford Road, Carisbrooke' },
@@ -14,7 +12,7 @@ const PLACES = [
   },
 ];
 
-async function openPlaces(context: Context, count = PLACES.length) {
+async function openPlaces(context: StateContext, count = PLACES.length) {
   for (let index = 0; index < count; index++) {
     await context.account.addPlace(
       PLACES[index] ?? { label: `Place ${index + 1}` },
@@ -24,7 +22,7 @@ async function openPlaces(context: Context, count = PLACES.length) {
   await expect(getButton(context.page, 'Rename Work')).toBeVisible();
 }
 
-async function renameWork({ page }: Context, label: string) {
+async function renameWork({ page }: StateContext, label: string) {
   await getButton(page, 'Rename Work').click();
   await page.getByRole('textbox', { name: 'Name' }).fill(label);
   await getButton(page, 'Save').click();
@@ -65,7 +63,17 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'rename',
+    hasKeyboard: true,
+    async arrange(context) {
+      await openPlaces(context);
+      await getButton(context.page, /^Rename Grandma/).click();
+      await expect(context.page.getByRole('dialog')).toBeVisible();
+    },
+  },
+  {
     name: 'rename-too-long',
+    hasKeyboard: true,
     async arrange(context) {
       await openPlaces(context);
       await renameWork(
@@ -73,6 +81,7 @@ export const states: ScreenState[] = [
         'The office car park round the back of the hospital',
       );
       await expect(context.page.getByRole('alert')).toBeVisible();
+      await context.page.getByRole('textbox', { name: 'Name' }).focus();
     },
   },
   {

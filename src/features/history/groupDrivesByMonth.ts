@@ -1,7 +1,7 @@
 import { format } from 'date-fns';
 import type { Drive } from '../../shared/api/types';
 
-export interface DriveSection {
+interface DriveSection {
   title: string;
   data: Drive[];
 }

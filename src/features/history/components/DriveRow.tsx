@@ -5,6 +5,7 @@ import { Card } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
 import { ListRow } from '../../../shared/components/ListRow';
 import { CALM_RATINGS } from '../../../shared/constants/calmRatings';
+import { useIsCompactWidth } from '../../../shared/hooks/useIsCompactWidth';
 import {
   formatDay,
   formatDuration,
@@ -19,8 +20,10 @@ const MIN_CALM_RATING = 4;
 export function DriveRow({ drive, onPress }: Props) {
   const { t } = useTranslation();
   const { clock } = usePlatform();
+  const isCompactWidth = useIsCompactWidth();
   const face = CALM_RATINGS.find(({ rating }) => rating === drive.calm_rating);
   const isPractice = drive.exposure_level !== null;
+  const icon = isPractice ? 'stairs' : 'map-marker-path';
   const details = [
     formatDay(Date.parse(drive.started_at), clock.getTimeMs()),
     formatMiles(drive.distance_m),
@@ -29,7 +32,7 @@ export function DriveRow({ drive, onPress }: Props) {
   return (
     <Card hasPadding={false}>
       <ListRow
-        icon={isPractice ? 'stairs' : 'map-marker-path'}
+        icon={isCompactWidth ? undefined : icon}
         tone={isPractice ? 'accent' : 'success'}
         title={drive.dest_label}
         subtitle={details.map(preventLineBreaks).join(' · ')}

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import {
   MAX_LABEL_LENGTH,
@@ -17,7 +17,6 @@ type Props = {
   title: string;
   message?: string;
   initialLabel: string;
-  confirmLabel?: string;
   onSubmit: (label: string) => unknown;
   onCancel: () => void;
 };
@@ -29,7 +28,6 @@ export function PlaceLabelDialog({
   title,
   message,
   initialLabel,
-  confirmLabel,
   onSubmit,
   onCancel,
 }: Props) {
@@ -58,19 +56,26 @@ export function PlaceLabelDialog({
           />
         )}
       />
-      <Button
-        label={confirmLabel ?? t('common.save')}
-        isLoading={formState.isSubmitting}
-        onPress={() => submitForm()}
-        style={styles.confirm}
-      />
-      <Button
-        label={t('common.cancel')}
-        variant="secondary"
-        onPress={onCancel}
-      />
+      <View style={styles.actions}>
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          onPress={onCancel}
+          style={styles.action}
+        />
+        <Button
+          label={t('common.save')}
+          isLoading={formState.isSubmitting}
+          onPress={() => submitForm()}
+          style={styles.action}
+        />
+      </View>
     </Dialog>
   );
 }
 
-const styles = StyleSheet.create({ confirm: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({
+  // Side by side, so that both fit above the keyboard.
+  actions: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
+  action: { flex: 1 },
+});

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SavedPlace } from '../../../shared/api/types';
 import { Card } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ListRow } from '../../../shared/components/ListRow';
-import { spacing } from '../../../shared/constants/theme';
+import { colors, spacing } from '../../../shared/constants/theme';
+import { useIsCompactWidth } from '../../../shared/hooks/useIsCompactWidth';
+import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { getPlaceIcon } from '../getPlaceIcon';
 
 type Props = {
@@ -14,47 +16,49 @@ type Props = {
   onDelete: () => void;
 };
 
-/** Below this width the icon gives its room to the name. */
-const MIN_WIDTH_FOR_ICON = 360;
-
 export function SavedPlaceRow({ place, onOpen, onRename, onDelete }: Props) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const isCompactWidth = useIsCompactWidth();
+  const isLargeText = useIsLargeText();
   const { label } = place;
-  const hasIcon = width >= MIN_WIDTH_FOR_ICON;
   return (
-    <Card hasPadding={false} style={styles.card}>
-      <View style={styles.place}>
+    <Card hasPadding={false} style={!isLargeText && styles.row}>
+      <View style={!isLargeText && styles.place}>
         <ListRow
-          icon={hasIcon ? getPlaceIcon(label) : undefined}
+          icon={isCompactWidth ? undefined : getPlaceIcon(label)}
           title={label}
           subtitle={place.address}
+          subtitleLineCount={isLargeText ? 2 : 1}
           onPress={onOpen}
         />
       </View>
-      <IconButton
-        icon="pencil-outline"
-        variant="plain"
-        color="textSecondary"
-        label={t('places.rename.label', { label })}
-        onPress={onRename}
-      />
-      <IconButton
-        icon="trash-can-outline"
-        variant="plain"
-        color="textSecondary"
-        label={t('places.delete.label', { label })}
-        onPress={onDelete}
-      />
+      <View style={[styles.actions, isLargeText && styles.actionBar]}>
+        <IconButton
+          icon="pencil-outline"
+          variant="plain"
+          color="textSecondary"
+          label={t('places.rename.label', { label })}
+          onPress={onRename}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          variant="plain"
+          color="textSecondary"
+          label={t('places.delete.label', { label })}
+          onPress={onDelete}
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: spacing.xs,
-  },
+  row: { flexDirection: 'row', alignItems: 'center' },
   place: { flex: 1, marginRight: -spacing.md },
+  actions: { flexDirection: 'row', paddingRight: spacing.xs },
+  actionBar: {
+    justifyContent: 'flex-end',
+    borderTopWidth: 1,
+    borderTopColor: colors.borderSubtle,
+  },
 });
