@@ -2,17 +2,15 @@ import { devServer } from '../support/account';
 import { getRadio } from '../support/accountScreens';
 import type { LaunchOptions } from '../support/app';
 import { expect } from '../support/fixtures';
-import type { ScreenState } from '../support/screenStates';
+import type { ScreenState, StateContext } from '../support/screenStates';
 import {
   getButton,
   getMotorwayNetworkStart,
   getVisibleText,
 } from '../support/trips';
 
-type Context = Parameters<ScreenState['arrange']>[0];
-
 async function openPaywall(
-  { account, app, page }: Context,
+  { account, app, page }: StateContext,
   options: LaunchOptions = {},
 ) {
   await app.open({
@@ -45,6 +43,16 @@ export const states: ScreenState[] = [
       await openPaywall(context, { point: island });
       await expect(
         getVisibleText(context.page, 'no roads near you'),
+      ).toBeVisible();
+    },
+  },
+  {
+    name: 'checking-roads',
+    async arrange(context) {
+      await context.app.stallRequests('/route/practice/availability');
+      await openPaywall(context);
+      await expect(
+        getVisibleText(context.page, 'Checking the roads'),
       ).toBeVisible();
     },
   },

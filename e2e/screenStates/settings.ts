@@ -1,13 +1,18 @@
+import type { Page } from '@playwright/test';
 import { getHeading, launchSettings } from '../support/accountScreens';
 import { expect } from '../support/fixtures';
 import type { ScreenState } from '../support/screenStates';
-import { getButton } from '../support/trips';
+import { getButton, getVisibleText } from '../support/trips';
 
 const ABOUT_PAGES = [
   { name: 'licences', title: 'Licences' },
   { name: 'terms', title: 'Terms of use' },
   { name: 'privacy', title: 'Privacy notice' },
 ];
+
+function scrollToHeading(page: Page, name: string) {
+  return getHeading(page, name).evaluate(heading => heading.scrollIntoView());
+}
 
 export const states: ScreenState[] = [
   {
@@ -22,9 +27,7 @@ export const states: ScreenState[] = [
     async arrange(context) {
       await context.account.updateProfile({ licence_type: 'provisional' });
       await launchSettings(context);
-      await getHeading(context.page, 'Coaching').evaluate(heading =>
-        heading.scrollIntoView(),
-      );
+      await scrollToHeading(context.page, 'Coaching');
     },
   },
   {
@@ -35,9 +38,26 @@ export const states: ScreenState[] = [
       await expect(
         getButton(context.page, /^Manage subscription/),
       ).toBeVisible();
-      await getHeading(context.page, 'Subscription').evaluate(heading =>
-        heading.scrollIntoView(),
-      );
+      await scrollToHeading(context.page, 'Subscription');
+    },
+  },
+  {
+    name: 'offline-playing-voice',
+    async arrange(context) {
+      await launchSettings(context);
+      await context.simulator.updateSettings({ isOnline: false, timeScale: 0 });
+      await getButton(context.page, 'Play Willow').click();
+      await expect(getButton(context.page, 'Stop Willow')).toBeVisible();
+    },
+  },
+  {
+    name: 'toast',
+    async arrange(context) {
+      await launchSettings(context);
+      await getButton(context.page, 'Restore purchases').click();
+      await expect(
+        getVisibleText(context.page, 'no active subscription'),
+      ).toBeVisible();
     },
   },
   {
@@ -58,6 +78,14 @@ export const states: ScreenState[] = [
       await launchSettings(context);
       await getButton(context.page, 'Delete account').click();
       await expect(context.page.getByRole('dialog')).toBeVisible();
+    },
+  },
+  {
+    name: 'licences-libraries',
+    async arrange(context) {
+      await launchSettings(context);
+      await getButton(context.page, 'Licences').click();
+      await scrollToHeading(context.page, 'Open-source libraries');
     },
   },
   ...ABOUT_PAGES.map(({ name, title }): ScreenState => ({

@@ -110,7 +110,7 @@ describe('the Paywall', () => {
     ).toBeVisible();
   });
 
-  it('restores the store’s subscription', async () => {
+  it('restores a subscription from the store', async () => {
     const { platform } = await openPaywall();
     platform.billing.subscription = SUBSCRIPTION;
 
@@ -147,7 +147,7 @@ describe('the Paywall', () => {
     expect(await screen.findByText(/couldn’t check the roads/)).toBeVisible();
   });
 
-  it('does not take the roads at the map’s centre for the driver’s own', async () => {
+  it('does not take the roads at the map center for those near the driver', async () => {
     await openPaywallWithAvailability(() => [
       { level: 5, has_roads_nearby: true },
     ]);

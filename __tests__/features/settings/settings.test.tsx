@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { pressControl, renderApp } from '../../support/renderApp';
 
 async function openSettings(profile = {}) {
@@ -73,6 +74,33 @@ describe('Settings', () => {
     await pressControl('Sign out');
 
     expect(screen.getByText('Some changes haven’t been sent')).toBeVisible();
+  });
+
+  it('disables Cancel once the account deletion has been sent', async () => {
+    const { server } = await openSettings();
+    let sendResponse;
+    server.addRoute(
+      'DELETE /account',
+      () => new Promise(resolve => (sendResponse = resolve)),
+    );
+    await pressControl('Delete account');
+
+    await pressControl('Delete everything');
+
+    expect(screen.getByLabelText('Cancel')).toBeDisabled();
+    await act(async () => sendResponse());
+  });
+
+  it('links to the road data licence', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+    await openSettings();
+    await pressControl('Licences');
+
+    await pressControl('Read the licence');
+
+    expect(openUrl).toHaveBeenCalledWith(
+      'https://www.openstreetmap.org/copyright',
+    );
   });
 
   it('warns a subscriber that deleting the account does not cancel Premium', async () => {

@@ -5,6 +5,7 @@ import { Button } from '../../../shared/components/Button';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { ScreenIntro } from '../../../shared/components/ScreenIntro';
 import { spacing } from '../../../shared/constants/theme';
 import { useIsCompactHeight } from '../../../shared/hooks/useIsCompactHeight';
@@ -22,23 +23,34 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const isPremium = useIsPremium();
   const isCompact = useIsCompactHeight();
+  const title = t(isPremium ? 'billing.activeTitle' : 'billing.title');
+  const subtitle = t(isPremium ? 'billing.activeSubtitle' : 'billing.subtitle');
+  // On a compact screen the plans need the hero's room, so the title moves to the header.
+  const hasHero = isPremium || !isCompact;
+  const closeButton = (
+    <IconButton
+      icon="close"
+      label={t('common.close')}
+      onPress={navigation.goBack}
+    />
+  );
   return (
-    <Screen backdropTone="premium">
-      <View style={[styles.pitch, !isCompact && styles.spaciousPitch]}>
-        <View style={styles.hero}>
-          <IconBadge
-            icon="crown-outline"
-            tone="premium"
-            size={isCompact ? 44 : 76}
-          />
-          <ScreenIntro
-            align="center"
-            title={t(isPremium ? 'billing.activeTitle' : 'billing.title')}
-            subtitle={t(
-              isPremium ? 'billing.activeSubtitle' : 'billing.subtitle',
-            )}
-          />
-        </View>
+    <Screen
+      backdropTone="premium"
+      header={!hasHero && <ScreenHeader title={title} action={closeButton} />}
+      footer={
+        isPremium && (
+          <Button label={t('common.continue')} onPress={navigation.goBack} />
+        )
+      }
+    >
+      <View style={styles.overview}>
+        {hasHero && (
+          <View style={styles.hero}>
+            <IconBadge icon="crown-outline" tone="premium" size={76} />
+            <ScreenIntro align="center" title={title} subtitle={subtitle} />
+          </View>
+        )}
         <View style={styles.benefits}>
           <BenefitList
             benefits={BENEFITS.map(({ name, icon }) => ({
@@ -48,29 +60,20 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
           />
         </View>
       </View>
-      {isPremium ? (
-        <Button label={t('common.continue')} onPress={navigation.goBack} />
-      ) : (
-        <PurchaseOptions />
-      )}
-      <View style={styles.close}>
-        <IconButton
-          icon="close"
-          label={t('common.close')}
-          onPress={navigation.goBack}
-        />
-      </View>
+      {!isPremium && <PurchaseOptions />}
+      {hasHero && !isPremium && <View style={styles.close}>{closeButton}</View>}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  pitch: {
+  overview: {
     flexGrow: 1,
     justifyContent: 'center',
+    gap: spacing.md,
+    paddingBottom: spacing.sm,
   },
-  spaciousPitch: { gap: spacing.md },
   hero: { alignItems: 'center', gap: spacing.sm },
-  benefits: { alignSelf: 'center', width: '100%', maxWidth: 342 },
+  benefits: { alignSelf: 'center', maxWidth: '100%' },
   close: { position: 'absolute', top: spacing.sm, right: spacing.md },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Touchable } from '../../../shared/components/Touchable';
-import { spacing } from '../../../shared/constants/theme';
+import { maxFontScales, spacing } from '../../../shared/constants/theme';
 
 type Props = { preface: string };
 
@@ -15,14 +15,24 @@ export function LegalLinks({ preface }: Props) {
   const navigation = useNavigation();
   return (
     <View style={styles.row}>
-      <AppText variant="label" color="textSecondary" align="center">
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={maxFontScales.limited}
+        color="textSecondary"
+        align="center"
+      >
         {preface}
       </AppText>
       <View style={styles.links}>
         {LEGAL_DOCUMENTS.map((document, index) => (
           <Fragment key={document}>
             {index > 0 && (
-              <AppText aria-hidden variant="label" color="textSecondary">
+              <AppText
+                aria-hidden
+                variant="label"
+                maxFontSizeMultiplier={maxFontScales.limited}
+                color="textSecondary"
+              >
                 ·
               </AppText>
             )}
@@ -32,7 +42,11 @@ export function LegalLinks({ preface }: Props) {
               onPress={() => navigation.navigate('LegalDocument', { document })}
               style={styles.link}
             >
-              <AppText variant="label" color="accent">
+              <AppText
+                variant="label"
+                maxFontSizeMultiplier={maxFontScales.limited}
+                color="accent"
+              >
                 {t(`legal.${document}.link`)}
               </AppText>
             </Touchable>

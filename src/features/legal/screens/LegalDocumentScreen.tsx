@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../shared/components/Card';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { ScreenIntro } from '../../../shared/components/ScreenIntro';
@@ -14,15 +13,16 @@ export function LegalDocumentScreen({
   const { t } = useTranslation();
   const sections = t(`legal.${document}.sections`, { returnObjects: true });
   return (
-    <Screen header={<ScreenHeader onBack={navigation.goBack} />}>
+    <Screen
+      backdropTone="accent"
+      header={<ScreenHeader onBack={navigation.goBack} />}
+    >
       <ScreenIntro
         title={t(`legal.${document}.title`)}
         subtitle={t(`legal.${document}.summary`)}
       />
       {sections.map(section => (
-        <Card key={section.heading}>
-          <TextSection {...section} />
-        </Card>
+        <TextSection key={section.heading} {...section} />
       ))}
     </Screen>
   );

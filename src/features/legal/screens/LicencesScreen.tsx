@@ -1,48 +1,55 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../shared/components/AppText';
-import { Card } from '../../../shared/components/Card';
+import { Linking } from 'react-native';
+import { Chip } from '../../../shared/components/Chip';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
-import { SectionHeader } from '../../../shared/components/SectionHeader';
-import { spacing } from '../../../shared/constants/theme';
+import { ScreenIntro } from '../../../shared/components/ScreenIntro';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { showToast } from '../../../store/toastStore';
+import { SmallPrint } from '../components/SmallPrint';
 import { TextSection } from '../components/TextSection';
 import libraries from '../libraries.json';
 
+const ROAD_DATA_LICENCE_URL = 'https://www.openstreetmap.org/copyright';
+
 export function LicencesScreen({ navigation }: ScreenProps<'Licences'>) {
   const { t } = useTranslation();
-  const credits = t('legal.licences.credits', { returnObjects: true });
+  const text = t('legal.licences', { returnObjects: true });
+
+  function openRoadDataLicence() {
+    Linking.openURL(ROAD_DATA_LICENCE_URL).catch(() =>
+      showToast(text.roadData.linkFailed),
+    );
+  }
+
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={t('legal.licences.title')}
-          onBack={navigation.goBack}
-        />
-      }
+      backdropTone="accent"
+      header={<ScreenHeader onBack={navigation.goBack} />}
     >
-      {credits.map(credit => (
-        <Card key={credit.heading}>
-          <TextSection {...credit} />
-        </Card>
+      <ScreenIntro title={text.title} subtitle={text.summary} />
+      <TextSection heading={text.roadData.heading} body={text.roadData.body}>
+        <Chip
+          icon="open-in-new"
+          label={text.roadData.link}
+          onPress={openRoadDataLicence}
+        />
+      </TextSection>
+      {text.credits.map(credit => (
+        <TextSection key={credit.heading} {...credit} />
       ))}
-      <SectionHeader title={t('legal.licences.libraries')} />
-      <Card style={styles.libraries}>
+      <TextSection heading={text.libraries}>
         {libraries.map(({ name, licence, copyright }) => (
-          <View key={name} accessible>
-            <AppText variant="captionStrong">{name}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {[licence, copyright].filter(Boolean).join(' · ')}
-            </AppText>
-          </View>
+          <SmallPrint
+            key={name}
+            title={name}
+            text={[licence, copyright].filter(Boolean).join(' · ')}
+          />
         ))}
-      </Card>
-      <Card>
-        <TextSection {...t('legal.licences.mit', { returnObjects: true })} />
-      </Card>
+      </TextSection>
+      <TextSection heading={text.mit.heading}>
+        <SmallPrint text={text.mit.body} />
+      </TextSection>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ libraries: { gap: spacing.md } });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActionRow } from './ActionRow';
+import { ActionRow } from '../../../shared/components/ActionRow';
 import { SettingsCard } from './SettingsCard';
 
 export function AboutSettings() {
@@ -9,6 +9,7 @@ export function AboutSettings() {
   return (
     <SettingsCard hasRowPadding={false}>
       <ActionRow
+        hasChevron
         icon="shield-lock-outline"
         title={t('legal.privacy.title')}
         onPress={() =>
@@ -16,6 +17,7 @@ export function AboutSettings() {
         }
       />
       <ActionRow
+        hasChevron
         icon="file-document-outline"
         title={t('legal.terms.title')}
         onPress={() =>
@@ -23,6 +25,7 @@ export function AboutSettings() {
         }
       />
       <ActionRow
+        hasChevron
         icon="map-outline"
         title={t('legal.licences.title')}
         onPress={() => navigation.navigate('Licences')}

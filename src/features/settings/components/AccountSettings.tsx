@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePendingWrites } from '../../../shared/account/usePendingWrites';
 import { useProfile } from '../../../shared/account/useProfile';
+import { ActionRow } from '../../../shared/components/ActionRow';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { ListRow } from '../../../shared/components/ListRow';
+import { addLineBreakHints } from '../../../shared/utils/addLineBreakHints';
 import { useSessionManager } from '../../auth/api/SessionContext';
 import { useExportAccount } from '../hooks/useExportAccount';
-import { ActionRow } from './ActionRow';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { SettingsCard } from './SettingsCard';
 
@@ -24,7 +25,9 @@ export function AccountSettings() {
         <ListRow
           icon="account-outline"
           title={t('settings.account.signedIn')}
-          subtitle={email ?? t('settings.account.withApple')}
+          subtitle={
+            email ? addLineBreakHints(email) : t('settings.account.withApple')
+          }
         />
         <ActionRow
           icon="tray-arrow-down"

@@ -7,7 +7,7 @@ import { SettingsCard } from './SettingsCard';
 
 const LICENCE_TYPES = ['full', 'provisional'] as const;
 
-/** The licence is first, so that large text does not scroll it out of a learner’s view. */
+/** The licence is first, so that large text does not scroll it out of a learner's view. */
 export function RouteSettings() {
   const { t } = useTranslation();
   const profile = useProfile();

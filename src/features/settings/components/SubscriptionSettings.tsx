@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../../platform/PlatformContext';
+import { ActionRow } from '../../../shared/components/ActionRow';
 import { showToast } from '../../../store/toastStore';
 import { useIsPremium } from '../../billing/hooks/useIsPremium';
 import { useRestorePurchases } from '../../billing/hooks/useRestorePurchases';
-import { ActionRow } from './ActionRow';
 import { SettingsCard } from './SettingsCard';
 
 export function SubscriptionSettings() {
@@ -24,6 +24,7 @@ export function SubscriptionSettings() {
     <SettingsCard hasRowPadding={false}>
       {isPremium ? (
         <ActionRow
+          hasChevron
           icon="crown-outline"
           tone="premium"
           title={t('settings.subscription.manage')}
@@ -32,6 +33,7 @@ export function SubscriptionSettings() {
         />
       ) : (
         <ActionRow
+          hasChevron
           icon="crown-outline"
           tone="premium"
           title={t('billing.title')}
