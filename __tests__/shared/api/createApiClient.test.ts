@@ -2,6 +2,7 @@ import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import {
   createApiClient,
   REQUEST_TIMEOUT_MS,
+  UPLOAD_TIMEOUT_MS,
 } from '../../../src/shared/api/createApiClient';
 import { getErrorMessage } from '../../../src/shared/api/getErrorMessage';
 import { unwrapResponse } from '../../../src/shared/api/unwrapResponse';
@@ -39,6 +40,24 @@ describe('createApiClient', () => {
 
     expect(await error).toMatchObject({ code: 'timeout' });
   });
+
+  it.each([
+    [REQUEST_TIMEOUT_MS, false],
+    [UPLOAD_TIMEOUT_MS, true],
+  ])(
+    'after %d ms, a GPX upload has isAborted=%s',
+    async (elapsedMs, expected) => {
+      jest.useFakeTimers();
+      const fetch = jest.fn(stallUntilAborted);
+      createClient(fetch)
+        .client.POST('/route/import', { body: { file: '' } })
+        .catch(jest.fn());
+
+      await jest.advanceTimersByTimeAsync(elapsedMs);
+
+      expect(fetch.mock.lastCall[0].signal.aborted).toBe(expected);
+    },
+  );
 
   it('leaves no breadcrumb for a request that the app cancels', async () => {
     const controller = new AbortController();

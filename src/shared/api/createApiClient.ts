@@ -5,6 +5,8 @@ import { ApiError, errorBodySchema } from './ApiError';
 import type { paths } from './generated/schema';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
+/** Allows the largest GPX file, 5 MB, on a 1 Mbit/s uplink. */
+export const UPLOAD_TIMEOUT_MS = 60_000;
 
 export type ApiClient = Client<paths>;
 
@@ -27,13 +29,17 @@ async function readUnauthorizedReason(
   return body?.code === 'account_deleted' ? 'account_deleted' : 'expired';
 }
 
+function getTimeoutMs({ url }: Request): number {
+  return url.endsWith('/route/import') ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+}
+
 async function fetchWithTimeout(
   platform: ApiPlatform,
   request: Request,
 ): Promise<Response> {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
-  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  const timer = setTimeout(abortRequest, getTimeoutMs(request));
   request.signal.addEventListener('abort', abortRequest);
   try {
     return await platform.fetch(
