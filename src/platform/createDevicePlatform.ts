@@ -64,12 +64,7 @@ export function createDevicePlatform(): PlatformServices {
       AppRegistry,
       locationProvider,
     ),
-    billing: createStoreBilling(
-      NativeBilling,
-      os,
-      appVisibility,
-      crashReporter,
-    ),
+    billing: createStoreBilling(NativeBilling, os),
     clock,
     crashReporter,
     documentPicker: deviceDocumentPicker,

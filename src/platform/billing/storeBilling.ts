@@ -1,7 +1,4 @@
 import { Linking, type PlatformOSType } from 'react-native';
-import type { CrashReporter } from '../crashReporting/CrashReporter';
-import type { AppVisibility } from '../device/appVisibility';
-import { hasNativeErrorCode } from '../hasNativeErrorCode';
 import type { Spec, StorePurchase } from '../specs/NativeBilling';
 import type { Billing, PurchaseProof, PurchaseResult } from './Billing';
 import { PRODUCTS } from './products';
@@ -15,8 +12,6 @@ const MANAGEMENT_URLS = {
 export function createStoreBilling(
   nativeModule: Spec,
   os: PlatformOSType,
-  appVisibility: AppVisibility,
-  crashReporter: CrashReporter,
 ): Billing {
   const store = os === 'ios' ? 'app_store' : 'google_play';
   const purchasesByProof = new Map<string, StorePurchase>();
@@ -26,17 +21,18 @@ export function createStoreBilling(
     return { store, proof: storePurchase.proof };
   }
 
-  async function getActivePurchases(): Promise<StorePurchase[]> {
-    const purchases = await nativeModule.getPurchases();
-    return purchases.filter(({ state }) => state === 'purchased');
-  }
-
   async function getEntitlement(): Promise<PurchaseProof | null> {
-    const [activePurchase] = await getActivePurchases();
-    return activePurchase ? registerPurchase(activePurchase) : null;
+    const activePurchases = (await nativeModule.getPurchases()).filter(
+      ({ state }) => state === 'purchased',
+    );
+    // Google Play refunds a purchase that stays unacknowledged for three days.
+    const storePurchase =
+      activePurchases.find(({ isAcknowledged }) => !isAcknowledged) ??
+      activePurchases[0];
+    return storePurchase ? registerPurchase(storePurchase) : null;
   }
 
-  async function purchase(
+  async function purchasePackage(
     id: string,
     accountId: string,
   ): Promise<PurchaseResult> {
@@ -67,29 +63,7 @@ export function createStoreBilling(
         listener(registerPurchase(storePurchase));
       }
     });
-
-    // Google Play sends no event for a purchase that completed while the app was away.
-    async function reportUnacknowledgedPurchases(): Promise<void> {
-      try {
-        (await getActivePurchases())
-          .filter(({ isAcknowledged }) => !isAcknowledged)
-          .forEach(storePurchase => listener(registerPurchase(storePurchase)));
-      } catch (error) {
-        if (!hasNativeErrorCode(error, 'store_unavailable')) {
-          crashReporter.captureError(error);
-        }
-      }
-    }
-    const unsubscribeFromVisibility = appVisibility.subscribe(isVisible => {
-      if (isVisible && store === 'google_play') {
-        reportUnacknowledgedPurchases();
-      }
-    });
-
-    return () => {
-      subscription.remove();
-      unsubscribeFromVisibility();
-    };
+    return () => subscription.remove();
   }
 
   return {
@@ -106,7 +80,7 @@ export function createStoreBilling(
       }
       return packages;
     },
-    purchase,
+    purchase: purchasePackage,
     async restore() {
       await nativeModule.synchronizePurchases();
       return getEntitlement();
