@@ -1,11 +1,7 @@
 import { applyWriteToCompletions } from '../../../src/shared/writeQueue/applyWrite';
 import { buildDrive } from '../../support/accountFixtures';
 
-const PRACTICE_DRIVE = buildDrive({
-  exposure_level: 1,
-  planned_distance_m: 1000,
-  distance_m: 800,
-});
+const PRACTICE_DRIVE = buildDrive({ exposure_level: 1 });
 const COMPLETION = { level: 1, drive_id: PRACTICE_DRIVE.id };
 
 const saveDrive = (completions, fields = {}) =>
@@ -15,13 +11,12 @@ const saveDrive = (completions, fields = {}) =>
   });
 
 describe('applyWriteToCompletions', () => {
-  it('counts a practice drive that arrives with 80% driven', () => {
+  it('counts a completed practice drive', () => {
     expect(saveDrive([])).toEqual([COMPLETION]);
   });
 
   it.each([
-    ['under 80% driven', { distance_m: 799 }],
-    ['ended early', { completed: false }],
+    ['not completed', { completed: false }],
     ['not a practice drive', { exposure_level: null }],
   ])('does not count a drive that is %s', (_description, fields) => {
     expect(saveDrive([], fields)).toEqual([]);

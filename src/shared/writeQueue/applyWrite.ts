@@ -10,8 +10,6 @@ import type {
 } from '../api/types';
 import type { Write } from './Write';
 
-const MIN_COMPLETION_PERCENT = 80;
-
 export function applyWriteToProfile(profile: Profile, write: Write): Profile {
   return write.type === 'update_profile'
     ? { ...profile, ...write.changes }
@@ -50,12 +48,9 @@ export function applyWriteToDrives(drives: Drive[], write: Write): Drive[] {
   }
 }
 
-/** The server applies the same rule, and its answer replaces this one. */
+/** For a practice drive, `completed` includes the minimum distance driven. */
 function getExposureCompletion(drive: Drive): ExposureCompletion | null {
-  const hasCoveredRoute =
-    drive.planned_distance_m > 0 &&
-    drive.distance_m * 100 >= drive.planned_distance_m * MIN_COMPLETION_PERCENT;
-  return drive.exposure_level !== null && drive.completed && hasCoveredRoute
+  return drive.exposure_level !== null && drive.completed
     ? { level: drive.exposure_level, drive_id: drive.id }
     : null;
 }
