@@ -1,4 +1,5 @@
-/** Makes seeded random writes through a faulty network while the app keeps being killed. */
+/** Makes seeded random writes through a faulty network and restarts the app at random intervals. */
+import { createRandom } from '../../dev/driveHarness/random';
 import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { createFakeCrashReporter } from '../../dev/fakes/fakeDevice';
 import { createUnconnectedWebSocket } from '../../dev/fakes/fakeNetwork';
@@ -14,7 +15,7 @@ import type { Write } from '../../src/shared/writeQueue/Write';
 import { buildDrive, buildPlace } from './accountFixtures';
 
 type Fetch = (request: Request) => Promise<Response>;
-type Random = () => number;
+type GetRandom = () => number;
 
 interface Options {
   apiBaseUrl: string;
@@ -29,17 +30,11 @@ const FAULT_PROBABILITY = 0.3;
 const RESTART_PROBABILITY = 0.05;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-/** The Park–Miller generator. */
-function createRandom(seed: number): Random {
-  let state = seed;
-  return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
+function pickItem<Item>(items: readonly Item[], getRandom: GetRandom) {
+  return items[Math.floor(getRandom() * items.length)];
 }
 
-function pickItem<Item>(items: readonly Item[], random: Random) {
-  return items[Math.floor(random() * items.length)];
-}
-
-function createFaultyNetwork(fetch: Fetch, random: Random) {
+function createFaultyNetwork(fetch: Fetch, getRandom: GetRandom) {
   const faultCounts = { dropped: 0, lost_reply: 0, server_error: 0, late: 0 };
   const lateRequests: Request[] = [];
 
@@ -48,7 +43,8 @@ function createFaultyNetwork(fetch: Fetch, random: Random) {
   }
 
   async function fetchWithFaults(request: Request) {
-    const fault = random() < FAULT_PROBABILITY && pickItem(FAULTS, random);
+    const fault =
+      getRandom() < FAULT_PROBABILITY && pickItem(FAULTS, getRandom);
     if (!fault) {
       return fetch(request);
     }
@@ -72,15 +68,15 @@ function generateWrite(
   places: Map<string, SavedPlace>,
   drives: Map<string, Drive>,
   text: string,
-  random: Random,
+  getRandom: GetRandom,
 ): Write {
-  const oldPlace = pickItem([...places.values()], random);
-  const oldDrive = pickItem([...drives.values()], random);
+  const oldPlace = pickItem([...places.values()], getRandom);
+  const oldDrive = pickItem([...drives.values()], getRandom);
   const action = pickItem(
     ['create', 'create', 'edit', 'edit', 'delete'],
-    random,
+    getRandom,
   );
-  const isPlaceWrite = random() < 0.5;
+  const isPlaceWrite = getRandom() < 0.5;
   if (isPlaceWrite && oldPlace && action === 'delete') {
     places.delete(oldPlace.id);
     return { type: 'delete_place', id: oldPlace.id };
@@ -114,8 +110,11 @@ function getVisiblePlaces({ queryClient, queries, writeQueue }: Account) {
 /** Resolves once the queue is empty, to the rows that the server should hold. */
 export async function runWriteFaults(options: Options) {
   const { apiBaseUrl, credentials, seed, writeCount } = options;
-  const random = createRandom(seed);
-  const network = createFaultyNetwork(options.fetch, createRandom(seed + 1));
+  const getRandom = createRandom(seed).getUniform;
+  const network = createFaultyNetwork(
+    options.fetch,
+    createRandom(seed + 1).getUniform,
+  );
   const clock = createFakeClock();
   const platform = {
     apiBaseUrl,
@@ -140,9 +139,9 @@ export async function runWriteFaults(options: Options) {
     account.writeQueue.store.getState().pending.length;
 
   for (let index = 0; index < writeCount; index++) {
-    const write = generateWrite(places, drives, `Write ${index}`, random);
+    const write = generateWrite(places, drives, `Write ${index}`, getRandom);
     await account.writeQueue.enqueue(write);
-    if (random() < RESTART_PROBABILITY) {
+    if (getRandom() < RESTART_PROBABILITY) {
       // As in a kill, a request in flight still arrives, but nothing more is stored.
       await account.close('none');
       account = await launchApp();
@@ -150,7 +149,7 @@ export async function runWriteFaults(options: Options) {
       restarts.push({ visible, expected: [...places.values()] });
       await network.deliverLateRequests();
     }
-    const maxPendingCount = random() * 40;
+    const maxPendingCount = getRandom() * 40;
     while (getPendingCount() > maxPendingCount) {
       await runRetryTimers();
     }

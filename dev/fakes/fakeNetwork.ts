@@ -4,30 +4,22 @@ import { createEmitter } from './createEmitter';
 
 export type Transport = Pick<PlatformServices, 'fetch' | 'createWebSocket'>;
 
-export interface FakeNetwork extends NetworkMonitor, Transport {
+interface FakeNetwork extends NetworkMonitor, Transport {
   isOnline(): boolean;
   setOnline(isOnline: boolean): void;
 }
 
-/** A socket that never connects. Closing it notifies its listeners. */
+const ABNORMAL_CLOSE_CODE = 1006;
+
+/** A socket that never connects. Closing it calls `onclose` once. */
 export function createUnconnectedWebSocket(): WebSocket {
-  const closures = createEmitter<{ code: number }>();
+  let isClosed = false;
   const socket = {
-    readyState: 0,
     onclose: null as ((event: { code: number }) => void) | null,
-    addEventListener(type: string, listener: () => void) {
-      if (type === 'close') {
-        closures.subscribe(listener);
-      }
-    },
-    removeEventListener() {},
-    send() {},
     close() {
-      if (socket.readyState === 0) {
-        socket.readyState = 3;
-        const abnormalClosure = { code: 1006 };
-        socket.onclose?.(abnormalClosure);
-        closures.emit(abnormalClosure);
+      if (!isClosed) {
+        isClosed = true;
+        socket.onclose?.({ code: ABNORMAL_CLOSE_CODE });
       }
     },
   };

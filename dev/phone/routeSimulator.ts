@@ -1,47 +1,28 @@
 import type { Clock } from '../../src/platform/device/Clock';
-import type {
-  LocationFix,
-  LocationProvider,
-} from '../../src/platform/location/LocationProvider';
+import type { LocationProvider } from '../../src/platform/location/LocationProvider';
 import type { Point } from '../../src/shared/api/types';
 import { MPS_PER_MPH } from '../../src/shared/utils/units';
-import { createEmitter } from '../fakes/createEmitter';
 import { createSimulatedCar } from '../preview/simulator/simulatedCar';
+import { startSimulatedGps } from '../preview/simulator/simulatedGps';
 
-const FIX_INTERVAL_S = 1;
-const ACCURACY_M = 5;
-
-/** A parked car that, once given a speed, drives the route on the driving map. */
+/** Simulates a car that follows the route on the driving map once it has a speed. */
 export function createRouteSimulator(
   clock: Clock,
   deviceLocationProvider: LocationProvider,
 ) {
   const car = createSimulatedCar(null);
-  const fixes = createEmitter<LocationFix>();
   let requestedSpeedMps = 0;
-
-  function emitFix(): void {
-    clock.setTimeout(emitFix, FIX_INTERVAL_S * 1000);
-    const speedMps =
-      car.move(requestedSpeedMps * FIX_INTERVAL_S) / FIX_INTERVAL_S;
-    const point = car.getPoint();
-    if (point) {
-      fixes.emit({
-        point,
-        accuracyM: ACCURACY_M,
-        speedMps,
-        headingDeg: speedMps > 0 ? car.getHeadingDeg() : null,
-        timestampMs: clock.getTimeMs(),
-      });
-    }
-  }
-  emitFix();
+  const gps = startSimulatedGps(clock, {
+    car,
+    getSpeedMps: () => requestedSpeedMps,
+    hasSignal: () => true,
+  });
 
   const locationProvider: LocationProvider = {
     subscribe(listener) {
       // Its fixes are ignored, but iOS suspends a background app that has no real watcher.
       const unsubscribeFromDevice = deviceLocationProvider.subscribe(() => {});
-      const unsubscribe = fixes.subscribe(listener);
+      const unsubscribe = gps.subscribe(listener);
       return () => {
         unsubscribeFromDevice();
         unsubscribe();

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import createClient from 'openapi-fetch';
+import {
+  buildDrive,
+  buildPlace,
+} from '../../__tests__/support/accountFixtures';
 import { createDevServerClient } from '../../dev/fakes/devServerClient';
 import { MONTHLY_PACKAGE } from '../../dev/fakes/fakeBilling';
 import type { paths } from '../../src/shared/api/generated/schema';
@@ -14,7 +18,6 @@ import { API_BASE_URL } from './server';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const SEED_DRIVE_DURATION_S = 540;
-const ST_MARYS_HOSPITAL = { lat: 50.7109, lng: -1.3013 };
 
 export const devServer = createDevServerClient(API_BASE_URL);
 
@@ -77,43 +80,21 @@ export async function createAccount() {
       await unwrapResponse(api.POST('/billing/verify', { body }));
     },
     addPlace(fields: Partial<SavedPlace> = {}) {
-      const body = {
-        id: randomUUID(),
-        label: 'Work',
-        place_id: randomUUID(),
-        address: 'Parkhurst Road, Newport',
-        ...ST_MARYS_HOSPITAL,
-        ...fields,
-      };
+      const body = buildPlace({ place_id: randomUUID(), ...fields });
       return unwrapResponse(api.POST('/places', { body }));
     },
     /** A completed drive. Each is a day older than the one added before it. */
     addDrive(fields: Partial<Drive> = {}) {
       seededDriveCount += 1;
       const startTimeMs = Date.now() - seededDriveCount * DAY_MS;
-      const body = {
-        id: randomUUID(),
+      const body = buildDrive({
         started_at: new Date(startTimeMs).toISOString(),
         ended_at: new Date(
           startTimeMs + SEED_DRIVE_DURATION_S * 1000,
         ).toISOString(),
-        origin_lat: 50.6917,
-        origin_lng: -1.3138,
-        dest_lat: ST_MARYS_HOSPITAL.lat,
-        dest_lng: ST_MARYS_HOSPITAL.lng,
-        dest_label: 'St Mary’s Hospital',
-        distance_m: 3060,
-        planned_distance_m: 3060,
         duration_s: SEED_DRIVE_DURATION_S,
-        motorway_m: 0,
-        motorway_segment_count: 0,
-        reroutes: 0,
-        prompts_played: 6,
-        completed: true,
-        avoid_motorways: false,
-        avoid_traffic: false,
         ...fields,
-      };
+      });
       return unwrapResponse(api.POST('/drives', { body }));
     },
   };

@@ -15,7 +15,7 @@ export type StopCondition =
   | { audioStarts: AudioLogEntry['category'] }
   | { event: 'route_changed' | 'drive_ended' };
 
-/** The world around the app: the car, the clock and the phone's conditions. */
+/** Simulates the car, the clock and the device state. */
 export function createSimulator(
   fakes: FakePlatform,
   requests: TrackedFetch,
@@ -34,10 +34,11 @@ export function createSimulator(
     requests,
     () => settings.timeScale,
   );
-  const locationProvider = startSimulatedGps(fakes, {
+  const locationProvider = startSimulatedGps(clock, {
     car,
     getSpeedMps: () => (isMoving ? settings.speedMph * MPS_PER_MPH : 0),
-    hasSignal: () => settings.isGpsEnabled,
+    hasSignal: () =>
+      settings.isGpsEnabled && locationPermissions.status === 'granted',
   });
 
   function getState(): DeviceState {

@@ -6,7 +6,7 @@ import {
 import type { Point } from '../../../src/shared/api/types';
 import { translatePoint } from '../../../src/shared/utils/geo';
 
-/** A car that moves along a path. It knows nothing of time or of the app. */
+/** A car that moves along a path. It has no clock and no dependency on app state. */
 export function createSimulatedCar(initialPoint: Point | null) {
   let path = initialPoint && createRouteLine([initialPoint]);
   let pathDistanceM = 0;

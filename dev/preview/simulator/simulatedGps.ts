@@ -1,8 +1,9 @@
+import type { Clock } from '../../../src/platform/device/Clock';
 import type {
   LocationFix,
   LocationProvider,
 } from '../../../src/platform/location/LocationProvider';
-import type { FakePlatform } from '../../fakes/createFakePlatform';
+import { createEmitter } from '../../fakes/createEmitter';
 import type { SimulatedCar } from './simulatedCar';
 
 const FIX_INTERVAL_MS = 1000;
@@ -14,16 +15,17 @@ interface Options {
   hasSignal: () => boolean;
 }
 
-/** Moves `car` once a second and reports its position, which is all that the app sees of it. */
+/** Moves `car` once a second and reports each position as a fix. */
 export function startSimulatedGps(
-  { clock, locationProvider, locationPermissions }: FakePlatform,
+  clock: Clock,
   { car, getSpeedMps, hasSignal }: Options,
 ): LocationProvider {
+  const fixes = createEmitter<LocationFix>();
   let speedMps = 0;
 
   function reportFix(listener: (fix: LocationFix) => void) {
     const point = car.getPoint();
-    if (point && hasSignal() && locationPermissions.status === 'granted') {
+    if (point && hasSignal()) {
       listener({
         point,
         accuracyM: ACCURACY_M,
@@ -39,7 +41,7 @@ export function startSimulatedGps(
       scheduleFix();
       const intervalS = FIX_INTERVAL_MS / 1000;
       speedMps = car.move(getSpeedMps() * intervalS) / intervalS;
-      reportFix(locationProvider.emit);
+      reportFix(fixes.emit);
     }, FIX_INTERVAL_MS);
   }
   scheduleFix();
@@ -47,7 +49,7 @@ export function startSimulatedGps(
   return {
     subscribe(listener) {
       const cancelFirstFix = clock.setTimeout(() => reportFix(listener), 0);
-      const unsubscribe = locationProvider.subscribe(listener);
+      const unsubscribe = fixes.subscribe(listener);
       return () => {
         cancelFirstFix();
         unsubscribe();
