@@ -23,7 +23,7 @@ function createAccountRows({ profile, places = [], drives = [] }: AccountSeed) {
   };
 }
 
-export type AccountRows = ReturnType<typeof createAccountRows>;
+type AccountRows = ReturnType<typeof createAccountRows>;
 
 interface RouteContext {
   account: AccountRows;
@@ -153,7 +153,7 @@ export function createFakeServer() {
     },
   };
 
-  async function fetch(request: Request): Promise<Response> {
+  async function handleRequest(request: Request): Promise<Response> {
     const { pathname, searchParams: query } = new URL(request.url);
     const [id = ''] = pathname.match(/[0-9a-f-]{36}$/) ?? [];
     const route = `${request.method} ${id ? pathname.replace(id, '{id}') : pathname}`;
@@ -191,7 +191,7 @@ export function createFakeServer() {
     sockets,
     addAccount,
     issueCredentials,
-    fetch,
+    fetch: handleRequest,
     createWebSocket(url: string) {
       const socket = createFakeSocket(url);
       sockets.push(socket);

@@ -16,7 +16,7 @@ function FakeAppleButton({ onPress }: { onPress: () => void }) {
   );
 }
 
-export interface FakeAppleSignIn extends AppleSignIn {
+interface FakeAppleSignIn extends AppleSignIn {
   isCancelled: boolean;
 }
 

@@ -27,10 +27,10 @@ export function createFakeAudio(clock: Clock) {
 
   function createChannel(kind: Playback['kind']) {
     let settleCurrent: ((result: PlaybackResult) => void) | null = null;
-    const stop = () => settleCurrent?.('stopped');
+    const stopPlayback = () => settleCurrent?.('stopped');
 
-    function play(content: string, durationMs: number) {
-      stop();
+    function startPlayback(content: string, durationMs: number) {
+      stopPlayback();
       const playback: Playback = {
         kind,
         content,
@@ -56,7 +56,7 @@ export function createFakeAudio(clock: Clock) {
       });
     }
 
-    return { play, stop };
+    return { play: startPlayback, stop: stopPlayback };
   }
 
   const audioPlayer: AudioPlayer = createChannel('clip');
@@ -78,7 +78,7 @@ export function createFakeAudio(clock: Clock) {
 
 export type FakeAudio = ReturnType<typeof createFakeAudio>;
 
-export interface FakeAudioFocus extends AudioFocus {
+interface FakeAudioFocus extends AudioFocus {
   isHeld: boolean;
   requestCount: number;
   /** Starts or ends a phone call, during which requests are refused. */

@@ -32,7 +32,7 @@ const ANNUAL_PACKAGE: BillingPackage = {
   currencyCode: 'GBP',
 };
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   outcome: StoreOutcome;
   /** What `restore` and `getEntitlement` find. */
   subscription: PurchaseProof | null;

@@ -8,7 +8,7 @@ import type {
 } from '../../src/platform/location/LocationProvider';
 import { createEmitter } from './createEmitter';
 
-export interface FakeLocationProvider extends LocationProvider {
+interface FakeLocationProvider extends LocationProvider {
   emit(fix: LocationFix): void;
   getListenerCount(): number;
 }
@@ -17,7 +17,7 @@ export function createFakeLocationProvider(): FakeLocationProvider {
   return createEmitter<LocationFix>();
 }
 
-export interface FakeLocationPermissions extends LocationPermissions {
+interface FakeLocationPermissions extends LocationPermissions {
   status: LocationPermissionStatus;
   /** The answer to the system dialog, which appears only while `status` is undetermined. */
   dialogResult: LocationPermissionStatus;

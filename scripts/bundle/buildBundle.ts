@@ -8,7 +8,7 @@ const HERMESC_PATHS: Record<string, string> = {
   'linux-x64': 'linux64-bin/hermesc',
 };
 
-export interface Bundle {
+interface Bundle {
   /** Every module in the bundle, relative to the project's root. */
   sourcePaths: string[];
   /** Null on a machine that the Hermes compiler is not published for. */

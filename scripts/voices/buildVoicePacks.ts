@@ -86,7 +86,7 @@ function installClips(
   );
 }
 
-// Clips are built aside, so that a failure leaves the committed packs untouched.
+// Clips are built in a temporary directory, so that a failure leaves the committed packs untouched.
 const temporaryDirectory = fs.mkdtempSync(join(tmpdir(), 'voice-packs-'));
 try {
   const { values } = parseArgs({

@@ -2,7 +2,7 @@ import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { connectLiveUpdates } from '../../../src/shared/account/connectLiveUpdates';
 import { createFakeServer } from '../../support/fakeServer';
 
-function connect() {
+function openLiveUpdates() {
   const server = createFakeServer();
   const platform = createFakePlatform({
     ...server,
@@ -24,7 +24,7 @@ function connect() {
 
 describe('connectLiveUpdates', () => {
   it('sends the token in a message, not in the URL', () => {
-    const [socket] = connect().sockets;
+    const [socket] = openLiveUpdates().sockets;
 
     socket.accept();
 
@@ -33,7 +33,7 @@ describe('connectLiveUpdates', () => {
   });
 
   it('ignores a resource that this version does not know', () => {
-    const { sockets, onChange } = connect();
+    const { sockets, onChange } = openLiveUpdates();
 
     sockets[0].deliver({ type: 'changed', resource: 'vehicles' });
 
@@ -41,7 +41,7 @@ describe('connectLiveUpdates', () => {
   });
 
   it('reconnects after the socket drops', async () => {
-    const { sockets, clock } = connect();
+    const { sockets, clock } = openLiveUpdates();
 
     sockets[0].close();
     await clock.advance(1000);
@@ -50,7 +50,7 @@ describe('connectLiveUpdates', () => {
   });
 
   it('backs off while connections keep failing', async () => {
-    const { sockets, clock } = connect();
+    const { sockets, clock } = openLiveUpdates();
 
     for (let second = 0; second < 120; second++) {
       sockets.at(-1).close();
@@ -61,7 +61,7 @@ describe('connectLiveUpdates', () => {
   });
 
   it('reports a revoked token and stays closed', async () => {
-    const { sockets, clock, onUnauthorized } = connect();
+    const { sockets, clock, onUnauthorized } = openLiveUpdates();
 
     sockets[0].close(4401);
     await clock.advance(60_000);
@@ -71,7 +71,7 @@ describe('connectLiveUpdates', () => {
   });
 
   it('does not reconnect after disconnect', async () => {
-    const { liveUpdates, sockets, clock } = connect();
+    const { liveUpdates, sockets, clock } = openLiveUpdates();
 
     liveUpdates.disconnect();
     await clock.advance(60_000);

@@ -14,7 +14,7 @@ import {
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
-it('holds back a rejected write until the drive in progress ends', async () => {
+it('defers the dialog until the drive in progress ends', async () => {
   const server = createFakeServer();
   server.addRoute('POST /drives', () => createErrorResponse(410, 'deleted'));
   const platform = createFakePlatform(server);

@@ -20,7 +20,7 @@ describe('1,000 writes through network faults and restarts', () => {
     });
   }, TIMEOUT_MS);
 
-  it('meets every kind of fault many times', () => {
+  it('injects each kind of fault more than 30 times', () => {
     const counts = [
       ...Object.values(result.faultCounts),
       result.restarts.length,

@@ -18,16 +18,18 @@ export function createDeviceAudioPlayer(
 
   return {
     play: (audioFile, durationMs) =>
-      playback.run(durationMs + TIMEOUT_MARGIN_MS, finish => {
+      playback.run(durationMs + TIMEOUT_MARGIN_MS, finishPlayback => {
         let isSettled = false;
         const sound = new SoundClass(audioFile, directory, error => {
           if (error) {
-            finish('failed');
+            finishPlayback('failed');
           } else if (isSettled) {
             // `release` does nothing until the clip has loaded.
             sound.release();
           } else {
-            sound.play(isSuccess => finish(isSuccess ? 'finished' : 'failed'));
+            sound.play(isSuccess =>
+              finishPlayback(isSuccess ? 'finished' : 'failed'),
+            );
           }
         });
         return () => {

@@ -26,15 +26,17 @@ export function createDeviceSpeechSynthesizer(
     silentMode: 'obey',
   });
 
-  function speak(text: string): Promise<PlaybackResult> {
+  function speakText(text: string): Promise<PlaybackResult> {
     const timeoutMs = BASE_TIMEOUT_MS + text.length * TIMEOUT_PER_CHARACTER_MS;
-    return playback.run(timeoutMs, finish => {
-      const utteranceId = speech.speak(text).catch(() => finish('failed'));
+    return playback.run(timeoutMs, finishPlayback => {
+      const utteranceId = speech
+        .speak(text)
+        .catch(() => finishPlayback('failed'));
       // An event can belong to an earlier utterance, or arrive before the id does.
       const createListener =
         (result: PlaybackResult) => async (event: { id: string }) => {
           if (event.id === (await utteranceId)) {
-            finish(result);
+            finishPlayback(result);
           }
         };
       const subscriptions = [
@@ -51,5 +53,5 @@ export function createDeviceSpeechSynthesizer(
     });
   }
 
-  return { speak, stop: playback.stop };
+  return { speak: speakText, stop: playback.stop };
 }

@@ -2,41 +2,44 @@ import type { Clock } from '../device/Clock';
 import type { PlaybackResult } from './AudioPlayer';
 
 type StartPlayback = (
-  finish: (result: PlaybackResult) => void,
+  finishPlayback: (result: PlaybackResult) => void,
 ) => (result: PlaybackResult) => void;
 
 /**
  * Runs one playback at a time and settles each exactly once: on completion, on
  * `stop`, or after `timeoutMs`. `startPlayback` returns its cleanup function and
- * must not call `finish` synchronously.
+ * must not call `finishPlayback` synchronously.
  */
 export function createExclusivePlayback(clock: Clock) {
-  let finishCurrent: ((result: PlaybackResult) => void) | null = null;
+  let finishActivePlayback: ((result: PlaybackResult) => void) | null = null;
 
-  function stop(): void {
-    finishCurrent?.('stopped');
+  function stopPlayback(): void {
+    finishActivePlayback?.('stopped');
   }
 
-  function run(
+  function runPlayback(
     timeoutMs: number,
     startPlayback: StartPlayback,
   ): Promise<PlaybackResult> {
-    stop();
+    stopPlayback();
     return new Promise(resolve => {
-      function finish(result: PlaybackResult): void {
-        if (finishCurrent !== finish) {
+      function finishPlayback(result: PlaybackResult): void {
+        if (finishActivePlayback !== finishPlayback) {
           return;
         }
-        finishCurrent = null;
+        finishActivePlayback = null;
         cancelTimeout();
         cleanUp(result);
         resolve(result);
       }
-      const cleanUp = startPlayback(finish);
-      const cancelTimeout = clock.setTimeout(() => finish('failed'), timeoutMs);
-      finishCurrent = finish;
+      const cleanUp = startPlayback(finishPlayback);
+      const cancelTimeout = clock.setTimeout(
+        () => finishPlayback('failed'),
+        timeoutMs,
+      );
+      finishActivePlayback = finishPlayback;
     });
   }
 
-  return { run, stop };
+  return { run: runPlayback, stop: stopPlayback };
 }

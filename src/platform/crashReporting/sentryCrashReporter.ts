@@ -1,7 +1,7 @@
 import type * as Sentry from '@sentry/react-native';
 import type { Breadcrumb, CrashReporter } from './CrashReporter';
 
-export type SentrySdk = Pick<
+type SentrySdk = Pick<
   typeof Sentry,
   'init' | 'captureException' | 'addBreadcrumb'
 >;

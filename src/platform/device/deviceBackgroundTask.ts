@@ -15,21 +15,21 @@ export function createDeviceBackgroundTask(
   appRegistry: Pick<typeof AppRegistry, 'registerHeadlessTask'>,
   locationProvider: Pick<DeviceLocationProvider, 'setBackgroundEnabled'>,
 ): BackgroundTask {
-  let stopped: Promise<void> | null = null;
-  let resolveStopped = () => {};
+  let pendingTask: Promise<void> | null = null;
+  let resolveTask = () => {};
 
   if (driveService) {
     // A task that starts after `stop` finishes at once.
     appRegistry.registerHeadlessTask(
       HEADLESS_TASK_NAME,
-      () => () => stopped ?? Promise.resolve(),
+      () => () => pendingTask ?? Promise.resolve(),
     );
   }
 
   return {
     async start({ title, body }) {
-      stopped ??= new Promise(resolve => {
-        resolveStopped = resolve;
+      pendingTask ??= new Promise(resolve => {
+        resolveTask = resolve;
       });
       locationProvider.setBackgroundEnabled(true);
       await driveService?.startService(HEADLESS_TASK_NAME, title, body);
@@ -37,8 +37,8 @@ export function createDeviceBackgroundTask(
     stop() {
       locationProvider.setBackgroundEnabled(false);
       driveService?.stopService();
-      resolveStopped();
-      stopped = null;
+      resolveTask();
+      pendingTask = null;
     },
   };
 }

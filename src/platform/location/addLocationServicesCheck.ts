@@ -12,19 +12,19 @@ export function addLocationServicesCheck(
   permissions: LocationPermissions,
   locationServices: Spec,
 ): LocationPermissions {
-  async function applySwitch(
+  async function applyLocationSetting(
     status: LocationPermissionStatus,
   ): Promise<LocationPermissionStatus> {
-    const isSwitchedOff =
+    const isLocationDisabled =
       status === 'granted' && !(await locationServices.isEnabled());
-    return isSwitchedOff ? 'denied' : status;
+    return isLocationDisabled ? 'denied' : status;
   }
 
   return {
     ...permissions,
-    getStatus: async () => applySwitch(await permissions.getStatus()),
+    getStatus: async () => applyLocationSetting(await permissions.getStatus()),
     requestWhileInUse: async () =>
-      applySwitch(await permissions.requestWhileInUse()),
+      applyLocationSetting(await permissions.requestWhileInUse()),
     async openSettings() {
       if ((await permissions.getStatus()) === 'granted') {
         await locationServices.openSettings();

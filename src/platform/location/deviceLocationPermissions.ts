@@ -6,7 +6,7 @@ import type {
   LocationPermissionStatus,
 } from './LocationPermissions';
 
-export type PermissionsLibrary = Pick<
+type PermissionsLibrary = Pick<
   typeof Permissions,
   | 'check'
   | 'checkLocationAccuracy'

@@ -23,7 +23,7 @@ export function createFollowAnimator(
     applyPose(pose);
   }
 
-  function animateTo(target: CameraPose): void {
+  function animateToPose(target: CameraPose): void {
     cancelFrame?.();
     if (
       !displayedPose ||
@@ -48,11 +48,11 @@ export function createFollowAnimator(
     cancelFrame = clock.setTimeout(drawFrame, FRAME_INTERVAL_MS);
   }
 
-  /** The next `animateTo` jumps to its target. */
-  function reset(): void {
+  /** The next `animateToPose` jumps to its target. */
+  function resetAnimation(): void {
     cancelFrame?.();
     displayedPose = null;
   }
 
-  return { animateTo, reset };
+  return { animateToPose, resetAnimation };
 }

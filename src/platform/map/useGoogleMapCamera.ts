@@ -54,10 +54,10 @@ export function useGoogleMapCamera(
       return;
     }
     if (isReduceMotionEnabled) {
-      followAnimator.reset();
+      followAnimator.resetAnimation();
       mapRef.current?.setCamera(toGoogleCamera(pose));
     } else if (camera.mode === 'follow') {
-      followAnimator.animateTo(pose);
+      followAnimator.animateToPose(pose);
     } else {
       mapRef.current?.animateCamera(toGoogleCamera(pose), {
         duration: TRANSITION_DURATION_MS,
@@ -82,5 +82,5 @@ export function useGoogleMapCamera(
     }
   }, [isFollowing, camera, vehicle]);
 
-  useEffect(() => followAnimator.reset, [followAnimator, isFollowing]);
+  useEffect(() => followAnimator.resetAnimation, [followAnimator, isFollowing]);
 }

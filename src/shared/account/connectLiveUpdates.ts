@@ -23,8 +23,8 @@ interface Options {
   onUnauthorized(reason: UnauthorizedReason): void;
 }
 
-export interface LiveUpdates {
-  /** Replaces the socket now. One that died while the phone slept still looks open. */
+interface LiveUpdates {
+  /** Replaces the socket now. One that dropped while the app was suspended still reports open. */
   reconnect(): void;
   disconnect(): void;
 }
@@ -37,7 +37,7 @@ export function connectLiveUpdates({
   onChange,
   onUnauthorized,
 }: Options): LiveUpdates {
-  const url = `${platform.apiBaseUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/live-updates`;
+  const url = `${platform.apiBaseUrl.replace(/^http/, 'ws')}/live-updates`;
   let socket: WebSocket | undefined;
   let cancelRetry: CancelTimer | undefined;
   let failureCount = 0;
@@ -59,11 +59,11 @@ export function connectLiveUpdates({
       onUnauthorized('account_deleted');
     } else {
       const delayMs = getRetryDelayMs(++failureCount);
-      cancelRetry = platform.clock.setTimeout(reconnect, delayMs);
+      cancelRetry = platform.clock.setTimeout(openSocket, delayMs);
     }
   }
 
-  function disconnect() {
+  function closeSocket() {
     cancelRetry?.();
     if (socket) {
       socket.onopen = socket.onmessage = socket.onclose = null;
@@ -72,8 +72,8 @@ export function connectLiveUpdates({
     }
   }
 
-  function reconnect() {
-    disconnect();
+  function openSocket() {
+    closeSocket();
     socket = platform.createWebSocket(url);
     // The token goes in a message because URLs reach proxy logs.
     socket.onopen = () => socket?.send(JSON.stringify({ token }));
@@ -81,6 +81,6 @@ export function connectLiveUpdates({
     socket.onclose = event => handleClose(event.code);
   }
 
-  reconnect();
-  return { reconnect, disconnect };
+  openSocket();
+  return { reconnect: openSocket, disconnect: closeSocket };
 }

@@ -13,7 +13,7 @@ export function createInterruptionGate(): InterruptionGate {
   const deferrals = new Set<symbol>();
   const deferredCallbacks = new Set<() => void>();
 
-  function update() {
+  function applyDeferrals() {
     store.setState({ deferralCount: deferrals.size });
     if (deferrals.size === 0) {
       const callbacks = [...deferredCallbacks];
@@ -27,15 +27,15 @@ export function createInterruptionGate(): InterruptionGate {
     defer() {
       const deferral = Symbol();
       deferrals.add(deferral);
-      update();
+      applyDeferrals();
       return () => {
         deferrals.delete(deferral);
-        update();
+        applyDeferrals();
       };
     },
     runWhenAllowed(callback) {
       deferredCallbacks.add(callback);
-      update();
+      applyDeferrals();
     },
   };
 }

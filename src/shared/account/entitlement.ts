@@ -10,7 +10,7 @@ export const cachedEntitlementSchema = z.object({
   checkedAtMs: z.number(),
 });
 
-export type CachedEntitlement = z.infer<typeof cachedEntitlementSchema>;
+type CachedEntitlement = z.infer<typeof cachedEntitlementSchema>;
 
 export function createCachedEntitlement(
   entitlement: Entitlement,

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-export interface LoadStatus {
+interface LoadStatus {
   isLoading: boolean;
-  /** Set only when there is nothing to show: a failed refetch keeps the cached rows. */
+  /** Set only when there are no rows: a failed refetch keeps the cached rows. */
   error: Error | null;
   refetch: () => void;
 }
@@ -13,10 +13,10 @@ export function getLoadStatus(
   },
   rowCount: number,
 ): LoadStatus {
-  const hasNothingToShow = query.data === undefined && rowCount === 0;
+  const isEmpty = query.data === undefined && rowCount === 0;
   return {
-    isLoading: hasNothingToShow && query.isPending,
-    error: hasNothingToShow ? query.error : null,
+    isLoading: isEmpty && query.isPending,
+    error: isEmpty ? query.error : null,
     refetch: () => query.refetch(),
   };
 }

@@ -67,7 +67,7 @@ export function createResourceCache(
     }
   }
 
-  async function save(resource: Resource) {
+  async function saveResource(resource: Resource) {
     const data = queryClient.getQueryData(getResourceKey(resource));
     const result = schemas[resource].safeParse(data);
     if (result.success) {
@@ -79,7 +79,7 @@ export function createResourceCache(
     async restore() {
       await Promise.all(RESOURCES.map(restoreResource));
     },
-    save,
+    save: saveResource,
     start: () =>
       queryClient.getQueryCache().subscribe(event => {
         if (event.type !== 'updated' || event.action.type !== 'success') {
@@ -89,7 +89,7 @@ export function createResourceCache(
           name => event.query.queryHash === hashKey(getResourceKey(name)),
         );
         if (resource) {
-          save(resource);
+          saveResource(resource);
         }
       }),
   };

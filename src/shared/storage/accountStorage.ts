@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '../../platform/storage/KeyValueStorage';
 import { createSerialExecutor } from '../utils/createSerialExecutor';
 
-export interface AccountStorage extends KeyValueStorage {
+interface AccountStorage extends KeyValueStorage {
   /**
    * Removes the keys that match `shouldRemoveKey` and ignores later writes, so
    * that a late response cannot recreate them.

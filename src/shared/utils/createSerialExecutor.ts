@@ -1,6 +1,4 @@
-export type SerialExecutor = <Result>(
-  task: () => Promise<Result>,
-) => Promise<Result>;
+type SerialExecutor = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in call order. A rejection reaches only its own caller. */
 export function createSerialExecutor(): SerialExecutor {

@@ -1,6 +1,6 @@
 /**
- * Returns a version 4 UUID for a new row. Hermes has no `crypto`, so it comes
- * from `Math.random` and must not be used as a secret.
+ * Returns a version 4 UUID. Hermes has no `crypto`. Its `Math.random` is a Mersenne
+ * Twister with a 64-bit random seed, which is enough for an id but not for a secret.
  */
 export function generateUuid(): string {
   return 'xxxxxxxx-xxxx-4xxx-yxxx-xxxxxxxxxxxx'.replace(/[xy]/g, symbol => {

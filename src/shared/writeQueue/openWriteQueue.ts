@@ -33,7 +33,7 @@ export interface WriteQueue {
   stop(): void;
 }
 
-/** Sends writes one at a time, oldest first, until each is accepted or refused for good. */
+/** Sends writes one at a time, oldest first, until each is accepted or permanently rejected. */
 export async function openWriteQueue({
   storage,
   clock,
@@ -108,7 +108,7 @@ export async function openWriteQueue({
     }
   }
 
-  async function flush() {
+  async function flushQueue() {
     if (isSending) {
       return;
     }
@@ -123,7 +123,7 @@ export async function openWriteQueue({
     }
     isSending = false;
     if (!isStopped && store.getState().pending.length > 0) {
-      cancelRetry = clock.setTimeout(flush, getRetryDelayMs(++retryCount));
+      cancelRetry = clock.setTimeout(flushQueue, getRetryDelayMs(++retryCount));
     }
   }
 
@@ -135,9 +135,9 @@ export async function openWriteQueue({
         ...state,
         pending: [...state.pending, queuedWrite],
       }));
-      flush();
+      flushQueue();
     },
-    flush,
+    flush: flushQueue,
     dismissRejections: () =>
       runInOrder(() => {
         // Memory first, so that a storage failure cannot keep the notice open.

@@ -28,7 +28,7 @@ export type RejectedWrite = z.infer<typeof rejectedWriteSchema>;
 export interface WriteQueueState {
   /** Oldest first. */
   pending: QueuedWrite[];
-  /** Refused for good, and kept until the driver has been told. */
+  /** Permanently rejected, and kept until the driver dismisses the dialog. */
   rejected: RejectedWrite[];
 }
 
