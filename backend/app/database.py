@@ -3,13 +3,16 @@
 import select
 import time
 from typing import Any
+from uuid import UUID
 
 import psycopg
 from sqlalchemy import Engine, Result, event, make_url
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.pool import ConnectionPoolEntry
-from sqlmodel import Session, create_engine
+from sqlmodel import Session, SQLModel, create_engine
+
+from app.errors import NotFoundError
 
 POOL_SIZE = 7
 LOOKUP_POOL_SIZE = 5
@@ -77,6 +80,16 @@ def create_lookup_engine(url: str) -> Engine:
 
 def open_session(engine: Engine) -> Session:
     return Session(engine, expire_on_commit=False)
+
+
+def get_account_row[Row: SQLModel](
+    session: Session, model: type[Row], user_id: UUID, row_id: UUID
+) -> Row:
+    """Return the row of a table that is keyed on `(user_id, id)`, or raise `NotFoundError`."""
+    row = session.get(model, (user_id, row_id))
+    if row is None:
+        raise NotFoundError(f"No {model.__name__} has id {row_id}.")
+    return row
 
 
 def fetch_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:

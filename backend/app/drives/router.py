@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Query
 
 from app.auth.dependencies import PrincipalDep
+from app.database import get_account_row
 from app.drives import service
 from app.drives.models import Drive
 from app.drives.schemas import (
@@ -39,7 +40,7 @@ def upsert_drive(fields: DriveUpsert, write: AccountWriteDep) -> DrivePublic:
     write.reject_deleted_id(fields.id)
     if not write.claim_idempotency_key():
         return DrivePublic.model_validate(
-            service.get_drive(write.session, write.user_id, fields.id)
+            get_account_row(write.session, Drive, write.user_id, fields.id)
         )
     service.upsert_drive(write.session, write.user_id, fields)
     if service.record_completion(write.session, write.user_id, fields):
@@ -51,7 +52,7 @@ def upsert_drive(fields: DriveUpsert, write: AccountWriteDep) -> DrivePublic:
 
 @router.get("/drives/{id:uuid}")
 def get_drive(drive_id: DriveId, principal: PrincipalDep, session: SessionDep) -> DrivePublic:
-    return DrivePublic.model_validate(service.get_drive(session, principal.user_id, drive_id))
+    return DrivePublic.model_validate(get_account_row(session, Drive, principal.user_id, drive_id))
 
 
 @router.delete("/drives/{id:uuid}", status_code=204)

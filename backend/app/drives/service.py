@@ -9,7 +9,6 @@ from app.database import fetch_dicts
 from app.drives.cursor import MAX_SORT_KEY, SortKey, decode_cursor, encode_cursor
 from app.drives.models import Drive, ExposureCompletion
 from app.drives.schemas import DrivePage, DrivePublic, DriveUpsert, ExposureCompletionPublic
-from app.errors import NotFoundError
 
 MIN_COMPLETION_PERCENT = 80
 
@@ -48,13 +47,6 @@ def get_drive_page(session: Session, user_id: UUID, limit: int, cursor: str | No
     return DrivePage(
         items=drives, next_cursor=encode_cursor(drives[-1]) if len(rows) > limit else None
     )
-
-
-def get_drive(session: Session, user_id: UUID, drive_id: UUID) -> Drive:
-    drive = session.get(Drive, (user_id, drive_id))
-    if drive is None:
-        raise NotFoundError(f"No Drive has id {drive_id}.")
-    return drive
 
 
 def upsert_drive(session: Session, user_id: UUID, fields: DriveUpsert) -> None:

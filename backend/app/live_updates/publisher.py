@@ -24,15 +24,15 @@ class LiveUpdatePublisher:
         self._channel_name = get_channel_name(key_prefix)
 
     def publish_changes(self, user_id: UUID, *resources: Resource) -> None:
-        self._publish(ChangeEvent(user_id=user_id, resources=list(resources)))
+        self._publish_event(ChangeEvent(user_id=user_id, resources=list(resources)))
 
     def publish_revocation(self, user_id: UUID, session_id: UUID) -> None:
-        self._publish(RevocationEvent(user_id=user_id, session_id=session_id))
+        self._publish_event(RevocationEvent(user_id=user_id, session_id=session_id))
 
     def publish_deletion(self, user_id: UUID) -> None:
-        self._publish(DeletionEvent(user_id=user_id))
+        self._publish_event(DeletionEvent(user_id=user_id))
 
-    def _publish(self, event: AccountEvent) -> None:
+    def _publish_event(self, event: AccountEvent) -> None:
         try:
             self._redis.publish(self._channel_name, event.model_dump_json())
         except RedisError as error:

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path
 
 from app.auth.dependencies import PrincipalDep
+from app.database import get_account_row
 from app.live_updates.schemas import Resource
 from app.places import service
 from app.places.models import SavedPlace
@@ -37,7 +38,7 @@ def update_place(
     saved_place_id: SavedPlaceId, update: SavedPlaceUpdate, write: AccountWriteDep
 ) -> SavedPlacePublic:
     write.lock_account()
-    place = service.get_place(write.session, write.user_id, saved_place_id)
+    place = get_account_row(write.session, SavedPlace, write.user_id, saved_place_id)
     if write.claim_idempotency_key():
         place.label = update.label
         write.commit(Resource.PLACES)

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlmodel import Session, col, func, select
 
 from app.database import fetch_dicts
-from app.errors import ApiError, NotFoundError
+from app.errors import ApiError
 from app.places.models import SavedPlace
 from app.places.schemas import SavedPlaceCreate, SavedPlacePublic
 
@@ -23,13 +23,6 @@ def list_places(session: Session, user_id: UUID) -> list[SavedPlacePublic]:
     )
     rows = fetch_dicts(session.connection().execute(statement))
     return [SavedPlacePublic.model_validate(row) for row in rows]
-
-
-def get_place(session: Session, user_id: UUID, saved_place_id: UUID) -> SavedPlace:
-    place = session.get(SavedPlace, (user_id, saved_place_id))
-    if place is None:
-        raise NotFoundError(f"No SavedPlace has id {saved_place_id}.")
-    return place
 
 
 def create_place(session: Session, user_id: UUID, fields: SavedPlaceCreate) -> SavedPlace:

@@ -131,4 +131,12 @@ def test_request_beyond_concurrency_limit_is_refused(settings, account):
 
     with TestClient(app) as client:
         assert client.get("/nested").json() == 503
+
+
+def test_finished_request_is_not_counted_against_concurrency_limit(settings, account):
+    settings.max_concurrent_requests = 1
+
+    with TestClient(create_app(settings)) as client:
+        client.get("/profile", headers=account.headers)
+
         assert client.get("/profile", headers=account.headers).status_code == 200

@@ -39,15 +39,19 @@ def test_sign_in_creates_account_without_email(client, apple_account_headers):
 
 
 def test_same_subject_reaches_same_account(sign_in, apple_id):
-    first, second = (sign_in(apple_id.issue_credential(SUBJECT, NONCE)) for _ in range(2))
+    first_response, second_response = (
+        sign_in(apple_id.issue_credential(SUBJECT, NONCE)) for _ in range(2)
+    )
 
-    assert first.json()["account_id"] == second.json()["account_id"]
+    assert first_response.json()["account_id"] == second_response.json()["account_id"]
 
 
 def test_different_subjects_reach_different_accounts(sign_in, apple_id):
-    first, second = (sign_in(apple_id.issue_credential(subject, NONCE)) for subject in "ab")
+    first_response, second_response = (
+        sign_in(apple_id.issue_credential(subject, NONCE)) for subject in "ab"
+    )
 
-    assert first.json()["account_id"] != second.json()["account_id"]
+    assert first_response.json()["account_id"] != second_response.json()["account_id"]
 
 
 @pytest.mark.parametrize(

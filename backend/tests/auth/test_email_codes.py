@@ -142,13 +142,13 @@ def test_code_and_address_are_stored_hashed(session, request_code):
 
 
 def test_request_code_reply_is_same_for_existing_account(client, account):
-    existing, unknown = (
+    existing_response, unknown_response = (
         client.post("/auth/email/request", json={"email": email})
         for email in (account.profile.email, EMAIL)
     )
 
-    assert (existing.status_code, existing.content) == (unknown.status_code, unknown.content)
-    assert existing.status_code == 202
+    assert existing_response.status_code == unknown_response.status_code == 202
+    assert existing_response.content == unknown_response.content
 
 
 @pytest.mark.parametrize(

@@ -38,9 +38,10 @@ def verify_proof(client, account):
 
 @pytest.fixture
 def is_premium(client, account):
-    return lambda caller=account: client.get("/profile", headers=caller.headers).json()[
-        "is_premium"
-    ]
+    def is_premium(caller=account):
+        return client.get("/profile", headers=caller.headers).json()["is_premium"]
+
+    return is_premium
 
 
 @pytest.fixture
@@ -150,6 +151,13 @@ def test_store_outage_is_reported(verify_proof, app_store, proof):
     assert get_error(verify_proof(proof)) == (503, "store_unavailable")
 
 
+def test_verification_is_rate_limited(verify_proof, proof, settings):
+    settings.billing_rate_limit = "1/minute"
+    verify_proof(proof)
+
+    assert get_error(verify_proof(proof)) == (429, "rate_limited")
+
+
 def test_check_is_scheduled_at_expiry(session, verify_proof, app_store, purchase, proof):
     app_store.update_purchase(purchase, expires_at=get_current_time() + timedelta(hours=2))
 
@@ -169,22 +177,14 @@ def test_long_expired_purchase_is_not_checked_again(
     assert session.exec(select(Subscription)).one().next_check_at is None
 
 
-def test_recheck_removes_refunded_premium(
-    verify_proof, app_store, purchase, proof, run_recheck, is_premium
+@pytest.mark.parametrize(
+    "changes", [{"is_refunded": True}, {"expires_at": get_current_time()}], ids=["refund", "expiry"]
+)
+def test_recheck_removes_ended_premium(
+    verify_proof, app_store, purchase, proof, run_recheck, is_premium, changes
 ):
     verify_proof(proof)
-    app_store.update_purchase(purchase, is_refunded=True)
-
-    run_recheck()
-
-    assert is_premium() is False
-
-
-def test_recheck_removes_expired_premium(
-    verify_proof, app_store, purchase, proof, run_recheck, is_premium
-):
-    verify_proof(proof)
-    app_store.update_purchase(purchase, expires_at=get_current_time())
+    app_store.update_purchase(purchase, **changes)
 
     run_recheck()
 

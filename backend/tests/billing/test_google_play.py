@@ -56,11 +56,11 @@ def google_play(account):
 @pytest.fixture
 def google_url(google_play):
     @Request.application
-    def application(request):
+    def serve_request(request):
         body, status_code = google_play.handle_request(request)
         return Response(json.dumps(body), status_code, mimetype="application/json")
 
-    server = make_server("127.0.0.1", 0, application)
+    server = make_server("127.0.0.1", 0, serve_request)
     Thread(target=server.serve_forever, args=(0.01,), daemon=True).start()
     yield f"http://127.0.0.1:{server.port}"
     server.shutdown()

@@ -38,9 +38,14 @@ def test_every_layer_is_written(features):
 
 
 def test_road_has_its_class_name_and_ref(features):
-    expected = {"layer": "road", "road_class": "trunk", "name": "Brackenford Bypass", "ref": "A999"}
+    expected_properties = {
+        "layer": "road",
+        "road_class": "trunk",
+        "name": "Brackenford Bypass",
+        "ref": "A999",
+    }
 
-    assert expected in [feature["properties"] for feature in features]
+    assert expected_properties in [feature["properties"] for feature in features]
 
 
 def test_coastline_encloses_the_land(features):

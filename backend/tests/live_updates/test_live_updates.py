@@ -5,7 +5,7 @@ from fastapi import WebSocketDisconnect
 from fastapi.testclient import TestClient
 
 from app.auth.sessions import create_session_token
-from app.live_updates import router
+from app.live_updates import hub, router
 from app.live_updates.schemas import CloseCode
 from app.main import create_app
 from tests.api_helpers import build_drive, build_place
@@ -91,6 +91,13 @@ def test_sign_out_keeps_socket_of_other_device(client, account, session, setting
         client.post("/places", json=build_place(), headers=account.headers)
 
         assert websocket.receive_json()["resource"] == "places"
+
+
+def test_oldest_socket_is_closed_past_account_limit(client, account, monkeypatch):
+    monkeypatch.setattr(hub, "MAX_SUBSCRIBERS_PER_ACCOUNT", 1)
+
+    with open_socket(client, account.token) as oldest_socket, open_socket(client, account.token):
+        assert receive_close_code(oldest_socket) == CloseCode.TRY_AGAIN_LATER
 
 
 def test_invalid_token_closes_socket(client):
