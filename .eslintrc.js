@@ -15,6 +15,14 @@ const nativeOnlyLibraries = [
   'react-native-sound',
 ];
 
+const restrictedImports = [
+  ...nativeOnlyLibraries,
+  {
+    name: 'date-fns',
+    message: 'Metro does no tree shaking. Import from "date-fns/<function>".',
+  },
+];
+
 const importZones = [
   { target: ['./src', './App.tsx', './index.js'], from: './dev' },
   {
@@ -53,7 +61,7 @@ module.exports = {
       files: ['src/**', 'App.tsx'],
       excludedFiles: ['src/platform/**'],
       rules: {
-        'no-restricted-imports': ['error', { paths: nativeOnlyLibraries }],
+        'no-restricted-imports': ['error', { paths: restrictedImports }],
       },
     },
     {
@@ -65,7 +73,7 @@ module.exports = {
       rules: {
         'no-restricted-imports': [
           'error',
-          { paths: ['react', 'react-native', ...nativeOnlyLibraries] },
+          { paths: ['react', 'react-native', ...restrictedImports] },
         ],
         'no-restricted-globals': ['error', 'Date', 'setTimeout', 'fetch'],
       },

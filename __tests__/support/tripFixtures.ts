@@ -3,7 +3,8 @@ import { FakeMapView } from '../../dev/fakes/FakeMapView';
 import type { FakePlatform } from '../../dev/fakes/createFakePlatform';
 import type { MapViewProps } from '../../src/platform/map/MapView';
 import type { Route, Step, StressEvent } from '../../src/shared/api/types';
-import { encodePolyline, translatePoint } from '../../src/shared/utils/geo';
+import { translatePoint } from '../../dev/utils/translatePoint';
+import { encodePolyline } from '../../src/shared/utils/polyline';
 
 export const ORIGIN = { lat: 50.69, lng: -1.31 };
 const LEG_LENGTH_M = 2000;

@@ -4,7 +4,8 @@ import type {
   Step,
   StressEvent,
 } from '../../src/shared/api/types';
-import { encodePolyline, translatePoint } from '../../src/shared/utils/geo';
+import { translatePoint } from '../utils/translatePoint';
+import { encodePolyline } from '../../src/shared/utils/polyline';
 import { getItem } from '../../src/shared/utils/getItem';
 import { MPS_PER_MPH } from '../../src/shared/utils/units';
 

@@ -6,7 +6,7 @@ import {
 import { getCruisingSpeedMps } from '../../src/features/drive/simulation/cruisingSpeed';
 import type { LocationFix } from '../../src/platform/location/LocationProvider';
 import type { Point } from '../../src/shared/api/types';
-import { translatePoint } from '../../src/shared/utils/geo';
+import { translatePoint } from '../utils/translatePoint';
 import { createRandom, type Random } from './random';
 
 const ACCELERATION_MPS2 = 1.5;

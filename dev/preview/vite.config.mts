@@ -42,6 +42,7 @@ export default defineConfig(({ mode }) => {
         allow: [
           '.',
           '../fakes',
+          '../utils',
           '../../App.tsx',
           '../../src',
           '../../node_modules',

@@ -1,6 +1,6 @@
 import type { Page, Route as InterceptedRequest } from '@playwright/test';
 import type { Route } from '../../src/shared/api/types';
-import { translatePoint } from '../../src/shared/utils/geo';
+import { translatePoint } from '../../dev/utils/translatePoint';
 import { expect, type Fixtures } from '../support/fixtures';
 import { findManeuver, startDriveAndGetRoute } from '../support/plannedRoute';
 import type { ScreenState } from '../support/screenStates';

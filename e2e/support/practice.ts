@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Point } from '../../src/shared/api/types';
 import { unwrapResponse } from '../../src/shared/api/unwrapResponse';
-import { decodePolyline } from '../../src/shared/utils/geo';
+import { decodePolyline } from '../../src/shared/utils/polyline';
 import { devServer, type TestAccount } from './account';
 import { getButton, selectPrediction } from './trips';
 

@@ -1,7 +1,8 @@
 import { createFakeClock } from '../../../dev/fakes/fakeClock';
 import { createFakeLocationProvider } from '../../../dev/fakes/fakeLocation';
 import { createRouteSimulator } from '../../../dev/phone/routeSimulator';
-import { getDistanceM, translatePoint } from '../../../src/shared/utils/geo';
+import { translatePoint } from '../../../dev/utils/translatePoint';
+import { getDistanceM } from '../../../src/shared/utils/geo';
 
 const START = { lat: 50.7, lng: -1.3 };
 

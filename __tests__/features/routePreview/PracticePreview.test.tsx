@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ExposureProgressScreen } from '../../../src/features/exposure/screens/ExposureProgressScreen';
 import type { LocationPermissionStatus } from '../../../src/platform/location/LocationPermissions';
 import type { Profile } from '../../../src/shared/api/types';
-import { decodePolyline } from '../../../src/shared/utils/geo';
+import { decodePolyline } from '../../../src/shared/utils/polyline';
 import { buildDrive } from '../../support/accountFixtures';
 import { createErrorResponse } from '../../support/fakeServer';
 import { pressControl, renderApp } from '../../support/renderApp';

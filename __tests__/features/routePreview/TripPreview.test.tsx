@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { decodePolyline } from '../../../src/shared/utils/geo';
+import { decodePolyline } from '../../../src/shared/utils/polyline';
 import { createErrorResponse } from '../../support/fakeServer';
 import { enterText, pressControl } from '../../support/renderApp';
 import { renderTripPreview, waitForRoute } from '../../support/renderTrip';

@@ -1,5 +1,5 @@
 import { DEFAULT_START_TIME_MS } from '../../../dev/fakes/fakeClock';
-import { translatePoint } from '../../../src/shared/utils/geo';
+import { translatePoint } from '../../../dev/utils/translatePoint';
 
 /** Speed and heading default to -1, the library's value for unknown. */
 export function createPosition({ eastM = 0, elapsedS = 0, ...coords } = {}) {

@@ -1,10 +1,8 @@
+import { translatePoint } from '../../../dev/utils/translatePoint';
 import {
-  decodePolyline,
-  encodePolyline,
   getBearingDeg,
   getBearingDifferenceDeg,
   getDistanceM,
-  translatePoint,
 } from '../../../src/shared/utils/geo';
 
 const london = { lat: 51.5074, lng: -0.1278 };
@@ -28,15 +26,5 @@ describe('geo', () => {
 
   it('measures the difference between bearings across north', () => {
     expect(getBearingDifferenceDeg(350, 10)).toBe(20);
-  });
-
-  it('decodes a polyline at precision 6', () => {
-    expect(decodePolyline('_p~iF~ps|U')).toEqual([{ lat: 3.85, lng: -12.02 }]);
-  });
-
-  it('encodes a line without losing a sixth decimal place', () => {
-    const points = [london, { lat: 51.500001, lng: 0.000001 }];
-
-    expect(decodePolyline(encodePolyline(points))).toEqual(points);
   });
 });

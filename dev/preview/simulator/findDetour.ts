@@ -1,9 +1,7 @@
 import type { Point, Route } from '../../../src/shared/api/types';
-import {
-  decodePolyline,
-  getDistanceM,
-  translatePoint,
-} from '../../../src/shared/utils/geo';
+import { translatePoint } from '../../utils/translatePoint';
+import { getDistanceM } from '../../../src/shared/utils/geo';
+import { decodePolyline } from '../../../src/shared/utils/polyline';
 
 const TARGET_DISTANCE_M = 700;
 const TARGET_ANGLES_DEG = [-90, 90, -45, 45, -135, 135];

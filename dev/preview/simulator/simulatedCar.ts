@@ -4,7 +4,7 @@ import {
   getPointAtOffset,
 } from '../../../src/features/drive/engine/routeLine';
 import type { Point } from '../../../src/shared/api/types';
-import { translatePoint } from '../../../src/shared/utils/geo';
+import { translatePoint } from '../../utils/translatePoint';
 
 /** A car that moves along a path. It has no clock and no dependency on app state. */
 export function createSimulatedCar(initialPoint: Point | null) {

@@ -1,4 +1,4 @@
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import { z } from 'zod';
 import type { Entitlement, Profile } from '../api/types';
 import { FREE_VOICE_ID, type VoiceId } from '../voices';

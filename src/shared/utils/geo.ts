@@ -1,8 +1,6 @@
-import polyline from '@mapbox/polyline';
 import type { Point } from '../api/types';
 
 const EARTH_RADIUS_M = 6_371_008.8;
-const POLYLINE_PRECISION = 6;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
@@ -31,22 +29,6 @@ export function getBearingDifferenceDeg(first: number, second: number): number {
   return difference > 180 ? 360 - difference : difference;
 }
 
-/** Planar, so for a `distanceM` of a few kilometres at most. */
-export function translatePoint(
-  point: Point,
-  bearingDeg: number,
-  distanceM: number,
-): Point {
-  const bearing = bearingDeg * RADIANS_PER_DEGREE;
-  const degrees = distanceM / METRES_PER_DEGREE;
-  return {
-    lat: point.lat + degrees * Math.cos(bearing),
-    lng:
-      point.lng +
-      (degrees * Math.sin(bearing)) / Math.cos(point.lat * RADIANS_PER_DEGREE),
-  };
-}
-
 export function interpolatePoint(
   from: Point,
   to: Point,
@@ -56,17 +38,4 @@ export function interpolatePoint(
     lat: from.lat + (to.lat - from.lat) * fraction,
     lng: from.lng + (to.lng - from.lng) * fraction,
   };
-}
-
-export function decodePolyline(encoded: string): Point[] {
-  return polyline
-    .decode(encoded, POLYLINE_PRECISION)
-    .map(([lat, lng]) => ({ lat, lng }));
-}
-
-export function encodePolyline(points: readonly Point[]): string {
-  return polyline.encode(
-    points.map(({ lat, lng }) => [lat, lng]),
-    POLYLINE_PRECISION,
-  );
 }

@@ -1,5 +1,5 @@
 import { buildRoute } from '../../../../dev/driveHarness/buildRoute';
-import { decodePolyline } from '../../../../src/shared/utils/geo';
+import { decodePolyline } from '../../../../src/shared/utils/polyline';
 import {
   getPoint,
   listFixes,

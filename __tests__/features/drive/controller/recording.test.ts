@@ -1,7 +1,8 @@
 import { buildRoute } from '../../../../dev/driveHarness/buildRoute';
 import { buildPlan } from '../../../../dev/driveHarness/createTestController';
 import type { DrivePlan } from '../../../../src/features/drive/types';
-import { decodePolyline, getDistanceM } from '../../../../src/shared/utils/geo';
+import { getDistanceM } from '../../../../src/shared/utils/geo';
+import { decodePolyline } from '../../../../src/shared/utils/polyline';
 import {
   getPoint,
   listFixes,

@@ -1,6 +1,6 @@
 import { buildRoute } from '../../../../dev/driveHarness/buildRoute';
 import { buildPlan } from '../../../../dev/driveHarness/createTestController';
-import { decodePolyline } from '../../../../src/shared/utils/geo';
+import { decodePolyline } from '../../../../src/shared/utils/polyline';
 import {
   getPoint,
   listFixesBetween,

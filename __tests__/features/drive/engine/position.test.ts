@@ -1,7 +1,7 @@
 import { buildRoute } from '../../../../dev/driveHarness/buildRoute';
 import { EngineRunner } from '../../../../dev/driveHarness/EngineRunner';
 import { createRandom } from '../../../../dev/driveHarness/random';
-import { translatePoint } from '../../../../src/shared/utils/geo';
+import { translatePoint } from '../../../../dev/utils/translatePoint';
 import {
   continueWith,
   driveRoute,

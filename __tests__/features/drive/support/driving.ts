@@ -14,7 +14,7 @@ import { indexRoute } from '../../../../src/features/drive/engine/indexedRoute';
 import type { DrivePlan } from '../../../../src/features/drive/types';
 import type { LocationFix } from '../../../../src/platform/location/LocationProvider';
 import type { Point, Route } from '../../../../src/shared/api/types';
-import { translatePoint } from '../../../../src/shared/utils/geo';
+import { translatePoint } from '../../../../dev/utils/translatePoint';
 import { MPS_PER_MPH } from '../../../../src/shared/utils/units';
 import { PROMPT_CLIPS } from '../../../../src/shared/voices';
 

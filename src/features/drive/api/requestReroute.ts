@@ -1,7 +1,7 @@
 import type { ApiClient } from '../../../shared/api/createApiClient';
 import type { Point, Route } from '../../../shared/api/types';
 import { unwrapResponse } from '../../../shared/api/unwrapResponse';
-import { encodePolyline } from '../../../shared/utils/geo';
+import { encodePolyline } from '../../../shared/utils/polyline';
 import type { RerouteRequest } from '../engine/types';
 import type { DrivePlan } from '../types';
 

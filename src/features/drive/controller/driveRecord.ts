@@ -1,5 +1,5 @@
 import type { Drive, Point } from '../../../shared/api/types';
-import { decodePolyline } from '../../../shared/utils/geo';
+import { decodePolyline } from '../../../shared/utils/polyline';
 import { generateUuid } from '../../../shared/utils/generateUuid';
 import { getItem } from '../../../shared/utils/getItem';
 import { createRouteLine, getPointsAfterOffset } from '../engine/routeLine';

@@ -1,6 +1,6 @@
 import type { Route, Step, StressEvent } from '../../../shared/api/types';
 import { clamp } from '../../../shared/utils/clamp';
-import { decodePolyline } from '../../../shared/utils/geo';
+import { decodePolyline } from '../../../shared/utils/polyline';
 import { getItem } from '../../../shared/utils/getItem';
 import {
   createRouteLine,

@@ -13,7 +13,7 @@ import {
   touchTargets,
 } from '../../../shared/constants/theme';
 import { createRouteMarkers } from '../../../shared/utils/createRouteMarkers';
-import { decodePolyline } from '../../../shared/utils/geo';
+import { decodePolyline } from '../../../shared/utils/polyline';
 
 type Props = {
   route: Route | undefined;

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useAccount } from '../../../shared/account/AccountContext';
