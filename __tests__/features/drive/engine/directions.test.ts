@@ -209,6 +209,14 @@ describe('directions', () => {
     expect(runner.state.approach.maneuverIndex).toBe(1);
   });
 
+  it('does not give the next direction to a driver who goes straight past the turn', () => {
+    const runner = new EngineRunner(leftTurnRoute).feedFixes(
+      listStraightFixes(getPoint(0), 0, 3, 345),
+    );
+
+    expect(runner.state.approach.maneuverIndex).toBe(1);
+  });
+
   it('speaks every direction when muted', () => {
     const listDirections = (isMuted: boolean) =>
       driveRoute(leftTurnRoute, {}, { isMuted })

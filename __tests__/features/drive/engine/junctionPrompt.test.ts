@@ -55,6 +55,18 @@ describe('the junction prompt', () => {
     expect(kinds).toEqual(['junction', 'final']);
   });
 
+  it('plays on a short step as soon as the heading shows that the last turn is made', () => {
+    const route = buildRoute([
+      { lengthM: 502 },
+      { direction: 'left', lengthM: 118 },
+      { direction: 'right', lengthM: 300 },
+    ]);
+
+    const runner = driveRoute(route, { speedMps: 5 });
+
+    expect(runner.listUtterances('junction')).toHaveLength(2);
+  });
+
   it('gives way to the advance direction on a short step before a roundabout', () => {
     const runner = driveThrough(
       { direction: 'left', lengthM: 280 },

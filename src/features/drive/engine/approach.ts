@@ -1,14 +1,17 @@
+import { getBearingDifferenceDeg } from '../../../shared/utils/geo';
 import { getItem } from '../../../shared/utils/getItem';
 import type { PromptVariant } from '../../../shared/voices';
 import type { IndexedRoute, Maneuver } from './indexedRoute';
-import { isMoving } from './motion';
+import { getReliableHeadingDeg, isMoving } from './motion';
 import { dequeuePrompts, queuePrompt } from './promptQueue';
-import { findIndexAtOffset } from './routeLine';
-import { getLookaheadSpeedMps } from './selectors';
+import { findIndexAtOffset, getHeadingAtOffset } from './routeLine';
+import { getLookaheadSpeedMps, getNextManeuver } from './selectors';
 import type { Approach, DriveState } from './types';
 
 /** A vehicle waiting at a give-way line can be matched slightly beyond the junction. */
 export const PASSED_MARGIN_M = 10;
+const MAX_EXIT_HEADING_ERROR_DEG = 30;
+const MIN_TURN_ANGLE_DEG = 45;
 const MANEUVER_DONE_DELAY_MS = 5000;
 const MANEUVER_DONE_INTERVAL_MS = 180_000;
 const COMPLEX_ARM_COUNT = 5;
@@ -26,6 +29,31 @@ function hasPassed(
   }
   const gapM = following.startOffsetM - endOffsetM;
   return progressM >= endOffsetM + Math.min(PASSED_MARGIN_M, gapM / 2);
+}
+
+/** A vehicle that heads along the new road has made the turn, even within PASSED_MARGIN_M of it. */
+function hasTurned(state: DriveState): boolean {
+  const { route, tracking, motion } = state;
+  const { step, endOffsetM } = getNextManeuver(state);
+  const headingDeg = motion && getReliableHeadingDeg(motion);
+  if (
+    headingDeg === null ||
+    step.maneuver === 'arrive' ||
+    tracking.isDiverging ||
+    tracking.progressM < endOffsetM
+  ) {
+    return false;
+  }
+  const getHeadingErrorDeg = (offsetM: number) =>
+    getBearingDifferenceDeg(
+      headingDeg,
+      getHeadingAtOffset(route.line, offsetM),
+    );
+  return (
+    getHeadingErrorDeg(endOffsetM - PASSED_MARGIN_M) >= MIN_TURN_ANGLE_DEG &&
+    getHeadingErrorDeg(endOffsetM + PASSED_MARGIN_M) <=
+      MAX_EXIT_HEADING_ERROR_DEG
+  );
 }
 
 function findNextManeuverIndex(route: IndexedRoute, progressM: number): number {
@@ -112,11 +140,16 @@ function queueManeuverDone(state: DriveState, passedIndex: number): DriveState {
 /** Moves on to the next manoeuvre once the vehicle is clear of the current one. */
 export function advanceApproach(state: DriveState): DriveState {
   const { route, tracking, approach, coaching, totals, timeMs } = state;
-  if (!hasPassed(route, approach.maneuverIndex, tracking.progressM)) {
+  const maneuverIndex = Math.max(
+    findNextManeuverIndex(route, tracking.progressM),
+    approach.maneuverIndex + Number(hasTurned(state)),
+  );
+  if (maneuverIndex === approach.maneuverIndex) {
     return state;
   }
   const next = {
     ...createApproach(route, tracking.progressM, timeMs),
+    maneuverIndex,
     needsFreshDirection: approach.needsFreshDirection,
   };
   return queueManeuverDone(
@@ -125,6 +158,6 @@ export function advanceApproach(state: DriveState): DriveState {
       approach: next,
       coaching: { ...coaching, lastManeuverDistanceM: totals.distanceM },
     },
-    next.maneuverIndex - 1,
+    maneuverIndex - 1,
   );
 }
