@@ -1,9 +1,9 @@
-import type { Page, Route as InterceptedRequest } from '@playwright/test';
+import type { Route as InterceptedRequest } from '@playwright/test';
 import type { Route } from '../../src/shared/api/types';
 import { translatePoint } from '../../dev/utils/translatePoint';
-import { expect, type Fixtures } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import { findManeuver, startDriveAndGetRoute } from '../support/plannedRoute';
-import type { ScreenState } from '../support/screenStates';
+import type { ScreenState, StateContext } from '../support/screenStates';
 import {
   BEYOND_BYPASS,
   BEYOND_MOTORWAY,
@@ -16,8 +16,6 @@ import {
   startFastestDrive,
 } from '../support/trips';
 
-type Context = Fixtures & { page: Page };
-
 const NOON_HOUR = 12;
 const NIGHT_HOUR = 23;
 
@@ -27,7 +25,7 @@ function getTimeMsAtHour(hour: number): number {
 }
 
 async function startIslandDrive(
-  { account, app, page }: Context,
+  { account, app, page }: StateContext,
   hour = NIGHT_HOUR,
 ) {
   await app.open({ account, speedMph: 24, timeMs: getTimeMsAtHour(hour) });
@@ -35,7 +33,7 @@ async function startIslandDrive(
 }
 
 async function startMotorwayNetworkDrive(
-  { account, app, page }: Context,
+  { account, app, page }: StateContext,
   placeName: string,
 ) {
   await app.open({
@@ -59,7 +57,7 @@ async function replaceRoadNames(request: InterceptedRequest) {
 }
 
 /** Jumps most of the way, then drives the rest so that the engine accepts the new position. */
-async function skipTo({ simulator }: Context, routeDistanceM: number) {
+async function skipTo({ simulator }: StateContext, routeDistanceM: number) {
   await simulator.driveFor(2000);
   await simulator.jumpAhead(routeDistanceM - 300);
   await simulator.driveUntil({ routeDistanceM });
@@ -88,6 +86,7 @@ const driveStates: ScreenState[] = [
     async arrange(context) {
       await context.page.route('**/route', replaceRoadNames);
       await startMotorwayNetworkDrive(context, BEYOND_MOTORWAY);
+      await context.simulator.updateSettings({ speedMph: 18 });
       await context.simulator.driveUntil({ routeDistanceM: 100 });
     },
   },
@@ -122,7 +121,7 @@ const driveStates: ScreenState[] = [
   {
     name: 'joining-route',
     async arrange({ account, app, page }) {
-      const point = translatePoint(await getMotorwayNetworkStart(), 225, 120);
+      const point = translatePoint(await getMotorwayNetworkStart(), 345, 480);
       await app.open({ account, point, timeMs: getTimeMsAtHour(NOON_HOUR) });
       await startFastestDrive(page, BEYOND_BYPASS);
       await expect(

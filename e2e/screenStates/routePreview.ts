@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test';
-import { expect, type Fixtures } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import {
   createIslandGpxTrack,
   getLevelButton,
@@ -7,7 +6,7 @@ import {
   openDistantPracticePreview,
   openExposure,
 } from '../support/practice';
-import type { ScreenState } from '../support/screenStates';
+import type { ScreenState, StateContext } from '../support/screenStates';
 import {
   BEYOND_MOTORWAY,
   getButton,
@@ -21,15 +20,13 @@ import {
   waitForRoute,
 } from '../support/trips';
 
-type Context = Fixtures & { page: Page };
-
-async function previewIslandTrip({ account, app, page }: Context) {
+async function previewIslandTrip({ account, app, page }: StateContext) {
   await app.open({ account });
   await openRoutePreview(page, ISLAND_HOSPITAL);
 }
 
 async function previewMotorwayTrip(
-  { account, app, page }: Context,
+  { account, app, page }: StateContext,
   placeName: string,
 ) {
   await app.open({ account, point: await getMotorwayNetworkStart() });

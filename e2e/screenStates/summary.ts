@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
 import type { Drive } from '../../src/shared/api/types';
-import { expect, type Fixtures } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import { openDistantPracticePreview } from '../support/practice';
-import type { ScreenState } from '../support/screenStates';
+import type { ScreenState, StateContext } from '../support/screenStates';
 import {
   getButton,
   getVisibleText,
@@ -13,7 +12,7 @@ import {
 } from '../support/trips';
 
 async function openRecentDrive(
-  { account, app, page }: Fixtures & { page: Page },
+  { account, app, page }: StateContext,
   fields: Partial<Drive>,
 ) {
   const drive = await account.addDrive(fields);

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { Step } from '../../../shared/api/types';
+import { AppText } from '../../../shared/components/AppText';
 import { spacing } from '../../../shared/constants/theme';
 import { formatRoadLabel } from '../text/instructionText';
 import { DriveText } from './DriveText';
@@ -22,13 +23,15 @@ export function RoadLabel({ step, canWrap = false }: Props) {
       {!!step.road_ref && (
         <RoadBadge roadRef={step.road_ref} roadClass={step.road_class} />
       )}
-      <DriveText
-        color="textSecondary"
-        numberOfLines={canWrap ? undefined : 1}
-        style={styles.label}
-      >
-        {label}
-      </DriveText>
+      {canWrap ? (
+        <AppText color="textSecondary" style={styles.label}>
+          {label}
+        </AppText>
+      ) : (
+        <DriveText color="textSecondary" numberOfLines={1} style={styles.label}>
+          {label}
+        </DriveText>
+      )}
     </View>
   );
 }

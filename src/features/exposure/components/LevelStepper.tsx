@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
-import { colors, radii, spacing } from '../../../shared/constants/theme';
+import {
+  colors,
+  maxFontScales,
+  radii,
+  spacing,
+} from '../../../shared/constants/theme';
 import type { LevelProgress } from '../levelProgress';
 
 type Props = { levels: readonly LevelProgress[] };
@@ -37,7 +42,7 @@ export function LevelStepper({ levels }: Props) {
               ) : (
                 <AppText
                   variant="bodyStrong"
-                  maxFontSizeMultiplier={1.4}
+                  maxFontSizeMultiplier={maxFontScales.limited}
                   color={isUnlocked ? 'accent' : 'textSecondary'}
                 >
                   {level}

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ActionRow } from '../../../shared/components/ActionRow';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
-import { Icon } from '../../../shared/components/Icon';
-import { ListRow } from '../../../shared/components/ListRow';
 import { OfflineBanner } from '../../../shared/components/OfflineBanner';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
@@ -82,7 +81,7 @@ export function ExposureProgressScreen({
         </Card>
         {nextLevel?.isUnlocked && (
           <Card hasPadding={false}>
-            <ListRow
+            <ActionRow
               icon="lock-open-variant-outline"
               tone="success"
               title={t('exposure.progress.levelUnlocked', { level: level + 1 })}
@@ -94,7 +93,6 @@ export function ExposureProgressScreen({
                   name: nextLevel.definition.name,
                 },
               )}
-              trailing={<Icon name="chevron-right" color="textSecondary" />}
               onPress={() => navigation.popTo('Exposure')}
             />
           </Card>

@@ -5,7 +5,12 @@ import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Touchable } from '../../../shared/components/Touchable';
-import { colors, radii, spacing } from '../../../shared/constants/theme';
+import {
+  colors,
+  maxFontScales,
+  radii,
+  spacing,
+} from '../../../shared/constants/theme';
 
 const BAR_HEIGHT = 52;
 
@@ -26,7 +31,7 @@ export function HomeSearchBar() {
           variant="heading"
           color="textSecondary"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={maxFontScales.limited}
           style={styles.label}
         >
           {t('home.search')}

@@ -3,6 +3,7 @@ import type { Route } from '../../../shared/api/types';
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { Touchable } from '../../../shared/components/Touchable';
+import { maxFontScales } from '../../../shared/constants/theme';
 import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import {
   formatDuration,
@@ -26,7 +27,7 @@ export function RouteCard({ label, route, selection }: Props) {
   const isLargeText = useIsLargeText();
   const isWide = !selection && !isLargeText;
   const hasInlineDetails =
-    !!selection && !isLargeText && width >= MIN_REGULAR_WIDTH;
+    isLargeText || (!isWide && width >= MIN_REGULAR_WIDTH);
   const isSelected = selection?.isSelected ?? true;
   const duration = formatDuration(route.duration_s);
   const details = [
@@ -43,14 +44,18 @@ export function RouteCard({ label, route, selection }: Props) {
       <View>
         {' '}
         <AppText
+          maxFontSizeMultiplier={maxFontScales.limited}
           variant="label"
           color={isSelected ? 'accent' : 'textSecondary'}
         >
           {label}
         </AppText>
-        <AppText variant="title">{duration}</AppText>
+        <AppText maxFontSizeMultiplier={maxFontScales.limited} variant="title">
+          {duration}
+        </AppText>
       </View>
       <AppText
+        maxFontSizeMultiplier={maxFontScales.limited}
         variant="caption"
         color="textSecondary"
         align={isWide ? 'right' : 'left'}

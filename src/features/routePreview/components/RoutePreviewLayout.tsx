@@ -8,7 +8,7 @@ import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
 import { MapScreen } from '../../../shared/components/MapScreen';
 import { MapSheet } from '../../../shared/components/MapSheet';
-import { spacing } from '../../../shared/constants/theme';
+import { maxFontScales, spacing } from '../../../shared/constants/theme';
 import { useLayoutHeight } from '../../../shared/hooks/useLayoutHeight';
 import type { DrivePlan } from '../../drive/types';
 import { ExpectedRatingButton } from './ExpectedRatingButton';
@@ -24,8 +24,6 @@ type Props = Omit<DrivePlan, 'route' | 'calmRatingBefore'> & {
   mapAction?: ReactNode;
   children: ReactNode;
 };
-
-const MAX_TITLE_SCALE = 1.4;
 
 /** What every kind of preview shares: the map, the step list, the rating and Start. */
 export function RoutePreviewLayout({
@@ -84,7 +82,7 @@ export function RoutePreviewLayout({
               <AppText
                 role="heading"
                 variant="title"
-                maxFontSizeMultiplier={MAX_TITLE_SCALE}
+                maxFontSizeMultiplier={maxFontScales.limited}
                 style={styles.fill}
               >
                 {t('routePreview.steps.title')}
@@ -112,7 +110,7 @@ export function RoutePreviewLayout({
                 role="heading"
                 variant="title"
                 numberOfLines={2}
-                maxFontSizeMultiplier={MAX_TITLE_SCALE}
+                maxFontSizeMultiplier={maxFontScales.limited}
               >
                 {destination.label}
               </AppText>

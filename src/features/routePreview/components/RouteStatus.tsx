@@ -4,7 +4,11 @@ import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import type { IconName } from '../../../shared/components/Icon';
 import { IconBadge } from '../../../shared/components/IconBadge';
-import { colors, spacing } from '../../../shared/constants/theme';
+import {
+  colors,
+  maxFontScales,
+  spacing,
+} from '../../../shared/constants/theme';
 import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 
 type Props = {
@@ -30,7 +34,7 @@ export function RouteStatus({ message, icon, action }: Props) {
         )}
         <AppText
           align="center"
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={maxFontScales.limited}
           color={icon ? 'text' : 'textSecondary'}
         >
           {message}

@@ -23,8 +23,6 @@ import {
 type Props = { route: Route; onSelect: (point: Point) => void };
 
 const ICON_SIZE = 34;
-/** Keeps the distance no larger than the road name above it. */
-const MAX_DETAIL_SCALE = 1.4;
 
 function StepRow({ step, onPress }: { step: Step; onPress: () => void }) {
   const isLargeText = useIsLargeText();
@@ -32,11 +30,7 @@ function StepRow({ step, onPress }: { step: Step; onPress: () => void }) {
   const distance =
     step.maneuver === 'arrive' ? null : formatStepDistance(step.distance_m);
   const distanceText = (
-    <AppText
-      variant="caption"
-      color="textSecondary"
-      maxFontSizeMultiplier={MAX_DETAIL_SCALE}
-    >
+    <AppText variant="caption" color="textSecondary">
       {distance}
     </AppText>
   );

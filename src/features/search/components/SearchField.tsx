@@ -5,6 +5,7 @@ import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
 import {
   colors,
+  maxFontScales,
   radii,
   spacing,
   typography,
@@ -51,7 +52,7 @@ export function SearchField({ label, value, onChangeText, onBack }: Props) {
           enterKeyHint="search"
           keyboardAppearance="dark"
           maxLength={MAX_QUERY_LENGTH}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={maxFontScales.limited}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           style={styles.input}

@@ -4,7 +4,7 @@ import { usePlatform } from '../../../../platform/PlatformContext';
 import type { Drive } from '../../../../shared/api/types';
 import { AppText } from '../../../../shared/components/AppText';
 import { IconBadge } from '../../../../shared/components/IconBadge';
-import { spacing } from '../../../../shared/constants/theme';
+import { maxFontScales, spacing } from '../../../../shared/constants/theme';
 import { useIsCompactHeight } from '../../../../shared/hooks/useIsCompactHeight';
 import {
   formatDay,
@@ -13,9 +13,6 @@ import {
 } from '../../../../shared/utils/format';
 
 type Props = { drive: Drive; isFromHistory: boolean };
-
-/** Any larger, and a long name would fill a small screen. */
-const MAX_FONT_SIZE_MULTIPLIER = 1.4;
 
 function getTitleKey({ completed, exposure_level }: Drive) {
   if (!completed) {
@@ -56,7 +53,7 @@ export function SummaryHeading({ drive, isFromHistory }: Props) {
         role="heading"
         variant={isFromHistory ? 'title' : 'largeTitle'}
         align="center"
-        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+        maxFontSizeMultiplier={maxFontScales.limited}
         style={!isFromHistory && styles.title}
       >
         {isFromHistory ? drive.dest_label : t(getTitleKey(drive))}
@@ -64,7 +61,7 @@ export function SummaryHeading({ drive, isFromHistory }: Props) {
       <AppText
         color="textSecondary"
         align="center"
-        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+        maxFontSizeMultiplier={maxFontScales.limited}
       >
         {subtitleParts.filter(Boolean).join(' · ')}
       </AppText>
