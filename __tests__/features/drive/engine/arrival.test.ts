@@ -59,6 +59,18 @@ describe('arrival', () => {
     expect(runner.state.hasArrived).toBe(true);
   });
 
+  it('happens after 15 s parked 9 m beyond the last junction, although the fixes lag', () => {
+    const route = buildRoute([
+      { lengthM: 1000 },
+      { direction: 'straight', lengthM: 9 },
+    ]);
+    const runner = driveToOffset(route, 1001, { speedMps: 2 });
+
+    continueWith(runner, listStraightFixes(getPoint(1002), 0, 0, 16));
+
+    expect(runner.state.hasArrived).toBe(true);
+  });
+
   it('does not happen during a wait at a junction 20 m before the destination', () => {
     const route = buildRoute([
       { lengthM: 1000 },

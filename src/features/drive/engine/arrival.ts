@@ -13,6 +13,8 @@ const PARKED_RADIUS_M = 35;
 const PARKED_DURATION_MS = 15_000;
 /** Before the last step, a short stop is more likely to be a wait at the last junction. */
 const EARLY_PARKED_DURATION_MS = 60_000;
+/** The progress of a vehicle at the end of the line can lag by this much, and stays so once it stops. */
+const POSITION_TOLERANCE_M = 8;
 
 function isNearDestination(state: DriveState, radiusM: number): boolean {
   return (
@@ -44,14 +46,16 @@ function isAfterLastManeuver({
 function hasReachedDestination(state: DriveState): boolean {
   const stationarySinceMs = state.motion?.stationarySinceMs ?? state.timeMs;
   const isOnLastStep = isAfterLastManeuver(state);
+  const remainingM = getRemainingDistanceM(state);
+  const mayBeWaitingAtJunction =
+    !isOnLastStep && remainingM > POSITION_TOLERANCE_M;
   const isParked =
     state.timeMs - stationarySinceMs >=
-    (isOnLastStep ? PARKED_DURATION_MS : EARLY_PARKED_DURATION_MS);
+    (mayBeWaitingAtJunction ? EARLY_PARKED_DURATION_MS : PARKED_DURATION_MS);
   // Off the line, the progress is frozen and says nothing about where the vehicle is.
   if (state.tracking.isDiverging) {
     return isParked && isInParkingArea(state);
   }
-  const remainingM = getRemainingDistanceM(state);
   return isParked
     ? remainingM <= PARKED_RADIUS_M || isNearDestination(state, PARKED_RADIUS_M)
     : isOnLastStep && remainingM <= ARRIVAL_DISTANCE_M;
