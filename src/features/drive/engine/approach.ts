@@ -132,7 +132,8 @@ function queueManeuverDone(state: DriveState, passedIndex: number): DriveState {
   const isTooSoon =
     lastManeuverDoneAtMs !== null &&
     dueAtMs - lastManeuverDoneAtMs < MANEUVER_DONE_INTERVAL_MS;
-  return variant && !isTooSoon && isMoving(state.motion)
+  const isDriven = isMoving(state.motion) && !state.tracking.unconfirmedExit;
+  return variant && !isTooSoon && isDriven
     ? queuePrompt(state, 'manoeuvre_done', variant, dueAtMs)
     : dequeuePrompts(state, 'manoeuvre_done');
 }

@@ -62,7 +62,7 @@ function hasReachedDestination(state: DriveState): boolean {
 }
 
 export function detectArrival(state: DriveState): DriveState {
-  if (!hasReachedDestination(state)) {
+  if (state.tracking.unconfirmedExit || !hasReachedDestination(state)) {
     return state;
   }
   const arrived: DriveState = {

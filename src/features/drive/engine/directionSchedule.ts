@@ -1,4 +1,6 @@
+import type { Step } from '../../../shared/api/types';
 import { PASSED_MARGIN_M } from './approach';
+import { EXIT_CONFIRMATION_DISTANCE_M, isHighSpeedExit } from './highSpeedExit';
 import { isMoving } from './motion';
 import {
   estimateOffsetM,
@@ -16,8 +18,9 @@ import {
   isJunction,
   isJunctionPromptTriggered,
   PROMPT_CLEARANCE_S,
+  requiresBraking,
 } from './timing';
-import type { Direction, DriveState } from './types';
+import type { Direction, DriveState, UnconfirmedExit } from './types';
 
 const THEN_INTERVAL_S = 10;
 /** With less time than this, the final direction would cut an advance direction off. */
@@ -57,24 +60,33 @@ function getDistanceToAdvanceM(state: DriveState): number {
   return getManeuverDistanceM(state) - Math.max(...getAdvanceDistancesM(state));
 }
 
-function scheduleFinal(state: DriveState): ScheduledDirection {
+function findThenStep(state: DriveState): Step | null {
   const speedMps = getLookaheadSpeedMps(state);
   const { step, endOffsetM } = getNextManeuver(state);
   const following = state.route.maneuvers[state.approach.maneuverIndex + 1];
-  const isFollowingClose =
-    following !== undefined &&
-    following.startOffsetM - endOffsetM < THEN_INTERVAL_S * speedMps;
+  if (!following) {
+    return null;
+  }
+  // The junction's advance direction would come while the exit is unconfirmed.
+  const maxGapM =
+    isHighSpeedExit(step, speedMps) && isJunction(following.step)
+      ? EXIT_CONFIRMATION_DISTANCE_M
+      : THEN_INTERVAL_S * speedMps;
+  return following.startOffsetM - endOffsetM < maxGapM ? following.step : null;
+}
+
+function scheduleFinal(state: DriveState): ScheduledDirection {
   return {
     direction: {
       kind: 'final',
-      step,
+      step: getNextManeuver(state).step,
       previousStep: getPreviousManeuver(state).step,
       distanceM: getManeuverDistanceM(state),
-      thenStep: isFollowingClose ? following.step : null,
+      thenStep: findThenStep(state),
     },
     dueInS: isFinalDueByAcceleration(state)
       ? 0
-      : getTimeToFinalS(state, speedMps),
+      : getTimeToFinalS(state, getLookaheadSpeedMps(state)),
   };
 }
 
@@ -178,6 +190,17 @@ function scheduleFresh(state: DriveState): ScheduledDirection | null {
   };
 }
 
+/** Braking confirms an exit, but a driver does not brake for a fork or a merge. */
+function canFinalAwaitConfirmation(
+  state: DriveState,
+  exit: UnconfirmedExit,
+): boolean {
+  const { step, startOffsetM } = getNextManeuver(state);
+  const isJoinedByThen =
+    startOffsetM - exit.offsetM < THEN_INTERVAL_S * exit.speedMps;
+  return requiresBraking(step) || (step.maneuver === 'merge' && isJoinedByThen);
+}
+
 /** Most urgent first. */
 export function listScheduledDirections(
   state: DriveState,
@@ -189,10 +212,15 @@ export function listScheduledDirections(
       ? [{ direction: { kind: 'join_route', step }, dueInS: 0 }]
       : [];
   }
-  if (
-    approach.isFinalSpoken ||
-    getManeuverDistanceM(state) < -PASSED_MARGIN_M
-  ) {
+  const isFinalPast =
+    approach.isFinalSpoken || getManeuverDistanceM(state) < -PASSED_MARGIN_M;
+  if (tracking.unconfirmedExit) {
+    return isFinalPast ||
+      canFinalAwaitConfirmation(state, tracking.unconfirmedExit)
+      ? []
+      : [scheduleFinal(state)];
+  }
+  if (isFinalPast) {
     return [scheduleRoundaboutExit(state)];
   }
   return approach.needsFreshDirection

@@ -4,7 +4,6 @@ import { getTimeToDirectionS } from './directions';
 import { findItemAfterOffset } from './indexedRoute';
 import { getManeuverSide } from './maneuverSide';
 import { isMoving } from './motion';
-import { hasLeftMainLine } from './motorwayExit';
 import { dequeuePrompts, findQueuedPrompt } from './promptQueue';
 import {
   estimateOffsetM,
@@ -135,13 +134,6 @@ function getJunctionVariant(step: Step): PromptVariant {
     : (getManeuverSide(step) ?? 'ahead');
 }
 
-function findManeuverDonePrompt(state: DriveState): Prompt | null {
-  const prompt = findQueuedPrompt(state, 'manoeuvre_done');
-  return prompt?.variant === 'motorway_exit' && !hasLeftMainLine(state)
-    ? null
-    : prompt;
-}
-
 function findTriggeredPrompt(
   state: DriveState,
   category: Category,
@@ -159,7 +151,7 @@ function findTriggeredPrompt(
         ? findQueuedPrompt(state, category)
         : null;
     case 'manoeuvre_done':
-      return isQuietMoment(state) ? findManeuverDonePrompt(state) : null;
+      return isQuietMoment(state) ? findQueuedPrompt(state, category) : null;
     case 'junction':
       return isFollowingRoute(state) && isJunctionPromptTriggered(state)
         ? { category, variant: getJunctionVariant(getNextManeuver(state).step) }

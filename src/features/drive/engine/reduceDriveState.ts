@@ -2,6 +2,7 @@ import type { LocationFix } from '../../../platform/location/LocationProvider';
 import { advanceApproach, restartApproach } from './approach';
 import { detectArrival } from './arrival';
 import { detectGpsLoss, recordSignal } from './gpsSignal';
+import { trackExit } from './highSpeedExit';
 import { filterFix } from './motion';
 import {
   expireAudio,
@@ -48,7 +49,8 @@ function applyMotion(
   if (next.tracking.hasJoined && !state.tracking.hasJoined) {
     next = restartApproach(next);
   }
-  return updateCruiseInterval(advanceApproach(reactToDeviation(next, motion)));
+  next = advanceApproach(reactToDeviation(next, motion));
+  return updateCruiseInterval(trackExit(state, next));
 }
 
 function applyFix(state: DriveState, fix: LocationFix): DriveState {

@@ -26,6 +26,7 @@ export function createTracking(progressM: number): Tracking {
     isJumpPending: false,
     isDiverging: false,
     offRouteFixCount: 0,
+    unconfirmedExit: null,
     pose: null,
   };
 }

@@ -60,6 +60,12 @@ export interface Motion {
   derived: { anchor: LocationFix; speedMps: number; headingDeg: number | null };
 }
 
+/** An exit that the vehicle has passed at `speedMps`, and may have missed. */
+export interface UnconfirmedExit {
+  offsetM: number;
+  speedMps: number;
+}
+
 export interface Tracking {
   /** The vehicle's offset along the route at the last fix. */
   progressM: number;
@@ -71,6 +77,7 @@ export interface Tracking {
   /** The last fix suggests a wrong turn that is not yet confirmed. */
   isDiverging: boolean;
   offRouteFixCount: number;
+  unconfirmedExit: UnconfirmedExit | null;
   pose: VehiclePose | null;
 }
 
