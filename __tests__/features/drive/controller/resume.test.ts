@@ -143,6 +143,21 @@ describe('the checkpoint', () => {
     expect(await drive.account.storage.getAllKeys()).toEqual([]);
   });
 
+  it('is written in full after a first write that failed', async () => {
+    const killed = setUpController();
+    jest
+      .spyOn(killed.account.storage, 'setItem')
+      .mockRejectedValueOnce(new Error('The disk is full.'));
+    killed.controller.startDrive(buildPlan(leftTurnRoute));
+    await killed.feed(listFixesBetween(leftTurnRoute, 0, 300));
+
+    const app = await relaunch(killed);
+
+    expect(app.getView().resumableDrive).toEqual({
+      destinationLabel: 'Library',
+    });
+  });
+
   it('does not stop the drive when it cannot be written', async () => {
     const drive = setUpController();
     drive.account.storage.setItem = () =>

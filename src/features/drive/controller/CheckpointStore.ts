@@ -3,6 +3,7 @@ import {
   createStoredValue,
   type StoredValue,
 } from '../../../shared/storage/storedValue';
+import { createSerialExecutor } from '../../../shared/utils/createSerialExecutor';
 import {
   progressCheckpointSchema,
   routeCheckpointSchema,
@@ -15,8 +16,9 @@ const VERSION = 1;
 export class CheckpointStore {
   private readonly route: StoredValue<Checkpoint['route']>;
   private readonly progress: StoredValue<Checkpoint['progress']>;
+  private readonly runSerially = createSerialExecutor();
   private writtenRoute: Checkpoint['route'] | null = null;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private latestDriveId: string | null = null;
 
   constructor(
     storage: KeyValueStorage,
@@ -37,7 +39,7 @@ export class CheckpointStore {
   }
 
   read(): Promise<Checkpoint | null> {
-    return this.enqueue(async () => {
+    return this.enqueueOperation(async () => {
       const route = await this.route.read();
       const progress = await this.progress.read();
       if (!route || progress?.driveId !== route.driveId) {
@@ -58,36 +60,34 @@ export class CheckpointStore {
 
   /** The route is large, so it is written only when its reference has changed. */
   write({ route, progress }: Checkpoint): void {
-    const isNewRoute = route !== this.writtenRoute;
-    this.writtenRoute = route;
-    this.enqueue(async () => {
-      if (isNewRoute) {
+    this.latestDriveId = route.driveId;
+    this.enqueueOperation(async () => {
+      if (route !== this.writtenRoute) {
         await this.route.write(route);
+        this.writtenRoute = route;
       }
       await this.progress.write(progress);
     });
   }
 
-  /** Does nothing if a later drive has taken the place of `driveId`. */
+  /** Does nothing if a later drive has replaced `driveId`. */
   remove(driveId: string): void {
-    if (this.writtenRoute && this.writtenRoute.driveId !== driveId) {
+    if (this.latestDriveId !== null && this.latestDriveId !== driveId) {
       return;
     }
-    this.writtenRoute = null;
-    this.enqueue(async () => {
+    this.enqueueOperation(async () => {
+      this.writtenRoute = null;
       await this.progress.remove();
       await this.route.remove();
     });
   }
 
-  private enqueue<Result>(
+  private enqueueOperation<Result>(
     operation: () => Promise<Result>,
   ): Promise<Result | null> {
-    const result = this.lastOperation.then(operation).catch(error => {
+    return this.runSerially(operation).catch(error => {
       this.reportError(error);
       return null;
     });
-    this.lastOperation = result;
-    return result;
   }
 }
