@@ -1,6 +1,11 @@
 import { buildRoute } from '../../../../dev/driveHarness/buildRoute';
 import { buildPlan } from '../../../../dev/driveHarness/createTestController';
-import { setUpController } from '../support/driving';
+import {
+  getPoint,
+  listStraightFixes,
+  MPH_30,
+  setUpController,
+} from '../support/driving';
 
 const route = buildRoute([
   { lengthM: 1500, limitMph: 30 },
@@ -37,11 +42,24 @@ describe('a route simulation', () => {
     expect(await app.account.storage.getAllKeys()).toEqual([]);
   });
 
-  it('uses neither the device location nor the background task', () => {
+  it('does not use the background task', () => {
+    expect(startSimulation().backgroundTask.isRunning).toBe(false);
+  });
+
+  it('releases the device location at the arrival', async () => {
     const app = startSimulation();
 
+    await app.clock.advance(330_000);
+
     expect(app.locationProvider.getListenerCount()).toBe(0);
-    expect(app.backgroundTask.isRunning).toBe(false);
+  });
+
+  it('releases the device location when it is ended', () => {
+    const app = startSimulation();
+
+    app.controller.endDrive();
+
+    expect(app.locationProvider.getListenerCount()).toBe(0);
   });
 
   it('never engages the touch lock', async () => {
@@ -113,5 +131,37 @@ describe('a route simulation', () => {
       vehicle,
       guidanceStatus: 'on_route',
     });
+  });
+});
+
+describe('a route simulation on a device that moves', () => {
+  async function moveDevice(speedMps: number, fixCount: number) {
+    const app = startSimulation();
+    await app.feed(listStraightFixes(getPoint(0), 0, speedMps, fixCount));
+    await app.clock.advance(10_000);
+    return app;
+  }
+
+  it.each([
+    ['ends after three fixes at 30 mph', MPH_30, 3, 'ended'],
+    ['continues after two fixes at 30 mph', MPH_30, 2, 'active'],
+    ['continues at walking speed', 2, 10, 'active'],
+  ])('%s', async (_, speedMps, fixCount, expectedStatus) => {
+    const app = await moveDevice(speedMps, fixCount);
+
+    expect(app.getView().status).toBe(expectedStatus);
+  });
+
+  it('says why it has ended', async () => {
+    const app = await moveDevice(MPH_30, 3);
+
+    expect(app.audioLog.at(-1)).toMatchObject({
+      content: expect.stringContaining('the rehearsal has stopped'),
+      result: 'finished',
+    });
+  });
+
+  it('releases the audio focus after saying so', async () => {
+    expect((await moveDevice(MPH_30, 3)).audioFocus.isHeld).toBe(false);
   });
 });

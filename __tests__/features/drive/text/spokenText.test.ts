@@ -180,6 +180,7 @@ describe('every direction', () => {
     { kind: 'arrived' },
     { kind: 'notice', notice: 'gps_lost' },
     { kind: 'notice', notice: 'reroute_failed' },
+    { kind: 'notice', notice: 'simulation_stopped' },
     ...steps.flatMap((step): Direction[] => [
       { kind: 'join_route', step },
       { kind: 'follow', step, distanceM: 3000 },

@@ -58,6 +58,14 @@ export class AudioOutput {
     }
   }
 
+  /** For an item that outlives its session. */
+  async playAndReleaseFocus(item: AudioItem): Promise<void> {
+    await this.play(item);
+    if (!this.playback) {
+      this.releaseFocus();
+    }
+  }
+
   stop(): void {
     if (this.playback) {
       this.playback.stopDevice?.();

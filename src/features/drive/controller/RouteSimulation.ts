@@ -1,3 +1,6 @@
+import { i18n } from '../../../i18n';
+import type { Unsubscribe } from '../../../shared/types/subscription';
+import { showToast } from '../../../store/toastStore';
 import { indexRoute, type IndexedRoute } from '../engine/indexedRoute';
 import { findIndexAtOffset } from '../engine/routeLine';
 import { EMPTY_TOTALS } from '../engine/totals';
@@ -7,6 +10,7 @@ import {
   findSkipOffsetM,
   listApproachOffsetsM,
 } from '../simulation/stressEventApproaches';
+import { subscribeToDriving } from '../simulation/subscribeToDriving';
 import type { DrivePlan } from '../types';
 import type { SimulationView } from './DriveView';
 import { GuidanceSession } from './GuidanceSession';
@@ -20,6 +24,7 @@ const DEPARTURE_DELAY_MS = 7000;
 export class RouteSimulation implements Run {
   private readonly route: IndexedRoute;
   private readonly approachOffsetsM: readonly number[];
+  private readonly unsubscribeFromDriving: Unsubscribe;
   private vehicle: SimulatedLocationProvider;
   private session: GuidanceSession;
   private view: SimulationView | null = null;
@@ -36,6 +41,10 @@ export class RouteSimulation implements Run {
       { departureDelayMs: DEPARTURE_DELAY_MS },
     );
     this.session = this.startSession(false);
+    this.unsubscribeFromDriving = subscribeToDriving(
+      context.platform.locationProvider,
+      () => this.endWithNotice(),
+    );
   }
 
   skipToStressEvent(target: 'previous' | 'next'): void {
@@ -67,12 +76,23 @@ export class RouteSimulation implements Run {
   }
 
   end(): void {
-    this.session.close();
+    this.suspend();
     this.context.onEnded();
   }
 
   suspend(): void {
+    this.unsubscribeFromDriving();
     this.session.close();
+  }
+
+  /** A driver who has set off could take simulated directions for real ones. */
+  private endWithNotice(): void {
+    this.end();
+    showToast(i18n.t('directions.spoken.notice.simulation_stopped'));
+    this.context.audioOutput.playAndReleaseFocus({
+      type: 'direction',
+      direction: { kind: 'notice', notice: 'simulation_stopped' },
+    });
   }
 
   private startSession(isMuted: boolean, progressM?: number): GuidanceSession {
@@ -92,7 +112,10 @@ export class RouteSimulation implements Run {
             : { progressM, totals: EMPTY_TOTALS },
       },
       onChange: state => this.presentState(state),
-      onArrival: onEnded,
+      onArrival: () => {
+        this.unsubscribeFromDriving();
+        onEnded();
+      },
     });
     session.start();
     this.presentState(session.state);

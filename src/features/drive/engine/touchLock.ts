@@ -1,7 +1,7 @@
 import { MPS_PER_MPH } from '../../../shared/utils/units';
 import type { DriveState } from './types';
 
-const ENGAGE_SPEED_MPS = 10 * MPS_PER_MPH;
+export const TOUCH_LOCK_SPEED_MPS = 10 * MPS_PER_MPH;
 const RELEASE_SPEED_MPS = 5 * MPS_PER_MPH;
 const RELEASE_DELAY_MS = 3000;
 
@@ -13,7 +13,7 @@ export function reduceTouchLock(
   timeMs: number,
 ): TouchLock {
   if (speedMps === null || speedMps >= RELEASE_SPEED_MPS) {
-    const isFast = speedMps !== null && speedMps > ENGAGE_SPEED_MPS;
+    const isFast = speedMps !== null && speedMps > TOUCH_LOCK_SPEED_MPS;
     return { isEngaged: lock.isEngaged || isFast, slowSinceMs: null };
   }
   const slowSinceMs = lock.slowSinceMs ?? timeMs;

@@ -7,7 +7,7 @@ import type { IndexedRoute } from './indexedRoute';
 export type PromptFrequency = 'low' | 'normal' | 'high';
 
 /** Why directions have stopped. */
-export type Notice = 'gps_lost' | 'reroute_failed';
+export type Notice = 'gps_lost' | 'reroute_failed' | 'simulation_stopped';
 
 /** Synthesised speech. The controller turns it into words. */
 export type Direction =
