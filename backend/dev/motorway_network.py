@@ -124,8 +124,8 @@ def write_motorway_network(output_path: Path) -> None:
         builder.add_node(_get_label_position(position), {"place": place_type, "name": name})
     for name, key, value, position in NAMED_PLACES:
         builder.add_node(position, {key: value, "name": name})
-    for tags, centre, width_m, height_m in AREAS:
-        builder.add_area(build_irregular_polygon(centre, width_m, height_m), tags)
+    for tags, center, width_m, height_m in AREAS:
+        builder.add_area(build_irregular_polygon(center, width_m, height_m), tags)
     builder.write_file(output_path, generator=f"Steadyway {NETWORK_NAME}")
 
 
@@ -144,12 +144,12 @@ def _add_road(
 
 
 def _add_roundabouts(builder: NetworkBuilder) -> None:
-    for centre in (NORTH_GATE, EAST_GATE, SOUTH_GATE, WEST_GATE, BRACKENFORD, CRESTHAVEN, DUNMERE):
+    for center in (NORTH_GATE, EAST_GATE, SOUTH_GATE, WEST_GATE, BRACKENFORD, CRESTHAVEN, DUNMERE):
         builder.add_roundabout(
-            centre, 20, {"highway": "secondary", "lanes": "1", "maxspeed": "30 mph"}
+            center, 20, {"highway": "secondary", "lanes": "1", "maxspeed": "30 mph"}
         )
-    for centre in (BYPASS_WEST, BYPASS_EAST):
-        builder.add_roundabout(centre, 38, {"highway": "trunk", "lanes": "2", "maxspeed": "40 mph"})
+    for center in (BYPASS_WEST, BYPASS_EAST):
+        builder.add_roundabout(center, 38, {"highway": "trunk", "lanes": "2", "maxspeed": "40 mph"})
 
 
 def _add_alderwick(builder: NetworkBuilder) -> None:
@@ -174,13 +174,13 @@ def _add_alderwick(builder: NetworkBuilder) -> None:
     ):
         add_estate(builder, Estate(south_west, stems, limit_mph, "Alderwick", sector), main_roads)
 
-    _add_road(builder, "A997", "North Road", 40, NORTH_GATE, (330, 2100), JUNCTION_1.centre)
+    _add_road(builder, "A997", "North Road", 40, NORTH_GATE, (330, 2100), JUNCTION_1.center)
     _add_road(builder, "A999", "Mill Road", 40, EAST_GATE, (1900, 600), BYPASS_WEST)
     _add_road(builder, "A999", "Link Road", 50, NORTH_GATE, (1000, 1680), BYPASS_WEST)
 
 
 def _add_bypass(builder: NetworkBuilder) -> None:
-    centre_line = build_curve(BYPASS_WEST, (3400, 1750), (5200, 1300), BYPASS_EAST)
+    center_line = build_curve(BYPASS_WEST, (3400, 1750), (5200, 1300), BYPASS_EAST)
     tags = {
         "highway": "trunk",
         "ref": "A999",
@@ -191,7 +191,7 @@ def _add_bypass(builder: NetworkBuilder) -> None:
         "maxspeed:type": "GB:nsl_dual",
     }
     approach_vertex_count = 8
-    for direction in (centre_line, centre_line[::-1]):
+    for direction in (center_line, center_line[::-1]):
         carriageway = offset_to_left(direction, 8)
         builder.add_road(carriageway[: 1 - approach_vertex_count], tags)
         builder.add_road(
@@ -200,14 +200,14 @@ def _add_bypass(builder: NetworkBuilder) -> None:
 
 
 def _add_eastern_towns(builder: NetworkBuilder) -> None:
-    _add_road(builder, "A996", "Moor Road", 50, BYPASS_EAST, (6880, 2200), JUNCTION_2.centre)
+    _add_road(builder, "A996", "Moor Road", 50, BYPASS_EAST, (6880, 2200), JUNCTION_2.center)
     north = _add_road(builder, "A996", "Station Road", 30, BRACKENFORD, (7010, 700), BYPASS_EAST)
     east = _add_road(builder, "A998", "High Street", 30, BRACKENFORD, (7500, -20), (8100, -150))
     stems = ("Abbey", "Priory", "Manor", "Glebe", "Tithe")
     add_estate(builder, Estate((7190, 180), stems, 30, "Brackenford", "ZZ2 1"), (north, east))
 
     north = _add_road(
-        builder, "A995", "Cliff Road", 40, CRESTHAVEN, (26520, 1200), JUNCTION_3.centre
+        builder, "A995", "Cliff Road", 40, CRESTHAVEN, (26520, 1200), JUNCTION_3.center
     )
     east = _add_road(builder, "B9993", "High Street", 30, CRESTHAVEN, (27000, -220), (27600, -150))
     stems = ("Anchor", "Beacon", "Harbour", "Compass", "Mariner")

@@ -32,23 +32,23 @@ FIRST_WAY_ID = 4_000_000_000
 
 @dataclass
 class Roundabout:
-    centre: Position
+    center: Position
     radius_m: float
     tags: Tags
     arm_positions: list[Position] = field(default_factory=list)
 
     def contains_position(self, position: Position) -> bool:
-        return math.dist(self.centre, position) < self.radius_m
+        return math.dist(self.center, position) < self.radius_m
 
     def build_ring(self) -> list[Position]:
         """Return a closed clockwise ring through every arm."""
-        circle = shapely.Point(self.centre).buffer(self.radius_m, RING_VERTEX_COUNT // 4)
+        circle = shapely.Point(self.center).buffer(self.radius_m, RING_VERTEX_COUNT // 4)
         ring = self.arm_positions + [
             vertex
             for vertex in get_positions(circle)[:-1]
             if all(math.dist(vertex, arm) > MIN_RING_VERTEX_GAP_M for arm in self.arm_positions)
         ]
-        east, north = self.centre
+        east, north = self.center
         ring.sort(key=lambda vertex: math.atan2(vertex[0] - east, vertex[1] - north))
         return [*ring, ring[0]]
 
@@ -68,9 +68,9 @@ class NetworkBuilder:
     def add_area(self, polygon: Polygon, tags: Tags) -> None:
         self._ways.append((get_positions(shapely.orient_polygons(polygon)), tags))
 
-    def add_roundabout(self, centre: Position, radius_m: float, tags: Tags) -> None:
+    def add_roundabout(self, center: Position, radius_m: float, tags: Tags) -> None:
         """Call before `add_road` for the roads that end at it."""
-        self._roundabouts.append(Roundabout(centre, radius_m, {**tags, "junction": "roundabout"}))
+        self._roundabouts.append(Roundabout(center, radius_m, {**tags, "junction": "roundabout"}))
 
     def add_road(self, positions: Sequence[Position], tags: Tags) -> list[Position]:
         """Add a road and return its vertices. An end inside a roundabout is cut at the ring."""
@@ -78,7 +78,7 @@ class NetworkBuilder:
         for roundabout in self._roundabouts:
             for end_index in (0, -1):
                 if roundabout.contains_position(vertices[end_index]):
-                    disc = shapely.Point(roundabout.centre).buffer(roundabout.radius_m)
+                    disc = shapely.Point(roundabout.center).buffer(roundabout.radius_m)
                     vertices = get_positions(LineString(vertices).difference(disc))
                     roundabout.arm_positions.append(vertices[end_index])
         self._ways.append((vertices, tags))
@@ -149,12 +149,12 @@ def find_nearest_index(positions: Sequence[Position], target: Position) -> int:
     return min(range(len(positions)), key=lambda index: math.dist(positions[index], target))
 
 
-def build_irregular_polygon(centre: Position, width_m: float, height_m: float) -> Polygon:
+def build_irregular_polygon(center: Position, width_m: float, height_m: float) -> Polygon:
     """Return an ellipse with a wavy edge, whose shape depends only on the arguments."""
     angles = np.linspace(0, math.tau, 240, endpoint=False)
-    phase = sum(centre)
+    phase = sum(center)
     radii = 0.5 + sum(0.1 / k * np.sin(k * (angles + phase) + k**2) for k in (3, 5, 8, 13, 21))
     return Polygon(
         np.column_stack([np.cos(angles) * radii * width_m, np.sin(angles) * radii * height_m])
-        + centre
+        + center
     )

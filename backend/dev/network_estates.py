@@ -84,14 +84,14 @@ def _add_houses(
     address_tags: dict[str, str],
 ) -> None:
     for first_number, setback_m in ((1, HOUSE_SETBACK_M), (2, -HOUSE_SETBACK_M)):
-        centres = [
-            centre
-            for vertex, centre in zip(street, offset_to_left(street, setback_m), strict=True)
+        centers = [
+            center
+            for vertex, center in zip(street, offset_to_left(street, setback_m), strict=True)
             if all(math.dist(vertex, junction) > JUNCTION_CLEARANCE_M for junction in junctions)
         ]
-        for index, centre in enumerate(centres):
+        for index, center in enumerate(centers):
             builder.add_area(
-                shapely.box(*shapely.Point(centre).buffer(HOUSE_HALF_WIDTH_M).bounds),
+                shapely.box(*shapely.Point(center).buffer(HOUSE_HALF_WIDTH_M).bounds),
                 {"building": "house", "addr:housenumber": str(first_number + 2 * index)}
                 | address_tags,
             )

@@ -16,7 +16,7 @@ from dev.network_builder import (
 @dataclass(frozen=True)
 class MotorwayJunction:
     number: int
-    centre: Position
+    center: Position
     destination: str
     destination_ref: str
 
@@ -29,16 +29,16 @@ WEST_TERMINUS = (-2600, 3600)
 EAST_TERMINUS = (29000, 2200)
 SERVICES_NAME = "Larkfield Services"
 
-CENTRE_LINE = build_curve(
+CENTER_LINE = build_curve(
     WEST_TERMINUS,
     (-1200, 3000),
-    JUNCTION_1.centre,
+    JUNCTION_1.center,
     (3600, 3300),
-    JUNCTION_2.centre,
+    JUNCTION_2.center,
     (11000, 3500),
     (16000, 4300),
     (21000, 3400),
-    JUNCTION_3.centre,
+    JUNCTION_3.center,
     EAST_TERMINUS,
 )
 CARRIAGEWAY_OFFSET_M = 10
@@ -48,8 +48,8 @@ SLIP_VERTEX_COUNT = 18
 EXIT_APPROACH_VERTEX_COUNT = 10
 SERVICES_VERTEX_COUNT = 4
 
-SERVICES_INDEX = find_nearest_index(CENTRE_LINE, (16000, 4300))
-SERVICES_POSITION = offset_to_left(CENTRE_LINE, 125)[SERVICES_INDEX]
+SERVICES_INDEX = find_nearest_index(CENTER_LINE, (16000, 4300))
+SERVICES_POSITION = offset_to_left(CENTER_LINE, 125)[SERVICES_INDEX]
 
 MOTORWAY_TAGS = {
     "highway": "motorway",
@@ -66,10 +66,10 @@ def add_motorway(builder: NetworkBuilder) -> None:
     for terminus in (WEST_TERMINUS, EAST_TERMINUS):
         builder.add_roundabout(terminus, 40, ring_tags)
     for junction in JUNCTIONS:
-        builder.add_roundabout(junction.centre, RING_RADIUS_M, ring_tags | {"layer": "1"})
+        builder.add_roundabout(junction.center, RING_RADIUS_M, ring_tags | {"layer": "1"})
 
-    eastbound = offset_to_left(CENTRE_LINE, CARRIAGEWAY_OFFSET_M)
-    westbound = offset_to_left(CENTRE_LINE[::-1], CARRIAGEWAY_OFFSET_M)
+    eastbound = offset_to_left(CENTER_LINE, CARRIAGEWAY_OFFSET_M)
+    westbound = offset_to_left(CENTER_LINE[::-1], CARRIAGEWAY_OFFSET_M)
     _add_carriageway(builder, eastbound, "The East;Cresthaven")
     _add_carriageway(builder, westbound, "The West;Westhaven")
     _add_services(builder, eastbound)
@@ -81,7 +81,7 @@ def _add_carriageway(
     approach_start_indexes = set()
     split_indexes = {0, len(carriageway) - 1}
     for junction in JUNCTIONS:
-        index = find_nearest_index(carriageway, junction.centre)
+        index = find_nearest_index(carriageway, junction.center)
         exit_index = index - SLIP_VERTEX_COUNT
         approach_start_indexes.add(exit_index - EXIT_APPROACH_VERTEX_COUNT)
         split_indexes |= {exit_index, index + SLIP_VERTEX_COUNT}

@@ -10,7 +10,7 @@ from app.map_matching.observations import (
     list_observations,
 )
 from app.map_matching.transitions import BEAM_WIDTH_M, State, TransitionSearch
-from app.road_data.geometry import FloatArray
+from app.road_data.arrays import FloatArray
 from app.road_data.graph import RoadGraph
 from app.road_data.spatial_index import RoadPosition, find_road_positions
 from app.routing.path import RoadPath
@@ -89,7 +89,7 @@ def _prune_states(reached: list[State], skipped: list[State]) -> list[State]:
 
 
 def _build_path(graph: RoadGraph, state: State) -> RoadPath:
-    segments = list(state.trail.iterate_segments())[::-1]
+    segments = list(state.driven.iterate_segments())[::-1]
     start_m, end_m = state.start_offset_m, state.offset_m
     if len(segments) == 1:
         start_m = min(start_m, end_m)

@@ -5,7 +5,8 @@ from typing import NamedTuple
 
 import numpy as np
 
-from app.road_data.geometry import FloatArray, compute_distances_m, convert_to_cartesian_m
+from app.road_data.arrays import FloatArray
+from app.road_data.geometry import compute_distances_m, convert_to_cartesian_m
 
 MAX_LINE_LENGTH_M = 500_000
 # A longer line is thinned further, so that the work stays bounded.

@@ -37,17 +37,17 @@ PRIVATE_ROAD_MULTIPLIER = 1.5
 MAX_EXPANSION_COUNT = 200_000
 
 
-class Trail(NamedTuple):
+class SegmentList(NamedTuple):
     """A linked list of the segments driven, last first."""
 
     segment: int
-    previous: "Trail | None"
+    previous: "SegmentList | None"
 
     def iterate_segments(self) -> Iterator[int]:
-        trail: Trail | None = self
-        while trail is not None:
-            yield trail.segment
-            trail = trail.previous
+        node: SegmentList | None = self
+        while node is not None:
+            yield node.segment
+            node = node.previous
 
     def ends_with(self, segments: list[int]) -> bool:
         return list(islice(self.iterate_segments(), len(segments))) == segments[::-1]
@@ -55,9 +55,9 @@ class Trail(NamedTuple):
 
 class State(NamedTuple):
     cost_m: float
-    trail: Trail
-    offset_m: float  # Along `trail.segment`.
-    start_offset_m: float  # Along the trail's first segment.
+    driven: SegmentList
+    offset_m: float  # Along `driven.segment`.
+    start_offset_m: float  # Along the first segment of `driven`.
     unmatched_m: float  # The length of line whose observations were skipped.
 
 
@@ -86,7 +86,7 @@ class TransitionSearch:
         return [
             State(
                 cost_m + self._error_weight * candidate.distance_m,
-                Trail(candidate.segment, None),
+                SegmentList(candidate.segment, None),
                 candidate.offset_m,
                 candidate.offset_m,
                 unmatched_m,
@@ -104,21 +104,23 @@ class TransitionSearch:
         radius_m = candidates[-1].distance_m
         lng_scale = math.cos(math.radians(observation.lat))
         reached: dict[int, State] = {}
-        queue: list[tuple[float, int, float, Trail, State]] = []
+        queue: list[tuple[float, int, float, SegmentList, State]] = []
         sequence_numbers = count()
         max_cost_m = min(state.cost_m for state in states) + MAX_DETOUR_M
         max_cost_m += MAX_DETOUR_FACTOR * observation.gap_m
 
-        def drive_segment(state: State, trail: Trail, offset_m: float, cost_m: float) -> None:
+        def drive_segment(
+            state: State, driven: SegmentList, offset_m: float, cost_m: float
+        ) -> None:
             nonlocal max_cost_m
-            road = self._get_road(trail.segment)
-            if candidate := pending.get(trail.segment):
+            road = self._get_road(driven.segment)
+            if candidate := pending.get(driven.segment):
                 advance_m = candidate.offset_m - offset_m
                 total_m = cost_m + self._error_weight * candidate.distance_m
                 total_m += road.multiplier * max(advance_m, -BACKWARD_MULTIPLIER * advance_m)
-                if trail.segment not in reached or total_m < reached[trail.segment].cost_m:
-                    reached[trail.segment] = State(
-                        total_m, trail, candidate.offset_m, state.start_offset_m, state.unmatched_m
+                if driven.segment not in reached or total_m < reached[driven.segment].cost_m:
+                    reached[driven.segment] = State(
+                        total_m, driven, candidate.offset_m, state.start_offset_m, state.unmatched_m
                     )
                     max_cost_m = min(max_cost_m, total_m + BEAM_WIDTH_M)
             cost_m += road.multiplier * (road.length_m - offset_m)
@@ -126,20 +128,20 @@ class TransitionSearch:
                 road.end_lat - observation.lat, (road.end_lng - observation.lng) * lng_scale
             )
             estimate_m = cost_m + max(remaining_m - radius_m, 0)
-            heapq.heappush(queue, (estimate_m, next(sequence_numbers), cost_m, trail, state))
+            heapq.heappush(queue, (estimate_m, next(sequence_numbers), cost_m, driven, state))
 
         for state in states:
-            drive_segment(state, state.trail, state.offset_m, state.cost_m)
+            drive_segment(state, state.driven, state.offset_m, state.cost_m)
         expanded: set[int] = set()
         while queue and queue[0][0] <= max_cost_m:
-            _, _, cost_m, trail, state = heapq.heappop(queue)
-            if trail.segment in expanded:
+            _, _, cost_m, driven, state = heapq.heappop(queue)
+            if driven.segment in expanded:
                 continue
-            expanded.add(trail.segment)
-            for segment, turn_cost_m in self._get_road(trail.segment).successors:
+            expanded.add(driven.segment)
+            for segment, turn_cost_m in self._get_road(driven.segment).successors:
                 approaches = self._forbidden_approaches.get(segment)
-                if not (approaches and any(map(trail.ends_with, approaches))):
-                    drive_segment(state, Trail(segment, trail), 0, cost_m + turn_cost_m)
+                if not (approaches and any(map(driven.ends_with, approaches))):
+                    drive_segment(state, SegmentList(segment, driven), 0, cost_m + turn_cost_m)
         self._expansion_count += len(expanded)
         if self._expansion_count > MAX_EXPANSION_COUNT:
             raise LineTooLongError(f"Matching searched more than {MAX_EXPANSION_COUNT} segments.")

@@ -8,15 +8,15 @@ from scipy.sparse.csgraph import connected_components
 
 from app.geo import Point
 from app.practice.levels import ExposureLevel
-from app.practice.preferences import PREFERENCES
 from app.practice.road_rules import (
     find_permitted_segments,
     find_permitted_turns,
     find_required_segments,
 )
-from app.practice.search_graph import SearchGraph, build_search_graph
+from app.practice.search_graph import SearchGraph
+from app.practice.search_graph_builder import build_search_graph
+from app.road_data.arrays import IndexArray, sort_distinct
 from app.road_data.codes import NodeFlag, RoadRank, SegmentFlag
-from app.road_data.geometry import IndexArray
 from app.road_data.graph import RoadGraph
 from app.road_data.spatial_index import (
     RoadPosition,
@@ -27,6 +27,8 @@ from app.road_data.spatial_index import (
 
 # Further out, a loop keeps to through roads, which also bounds the search in a large city.
 RESIDENTIAL_RADIUS_M = 4_000
+# Most origins are beside a usable street, and a small search is much quicker.
+START_SEARCH_RADII_M = (50, 150, 400)
 # A start this far from a junction has an unambiguous first and last road.
 START_MARGIN_M = 10
 NO_STOPPING_FLAGS = SegmentFlag.ROUNDABOUT | SegmentFlag.LINK | SegmentFlag.DUAL_CARRIAGEWAY
@@ -34,20 +36,23 @@ NO_STOPPING_FLAGS = SegmentFlag.ROUNDABOUT | SegmentFlag.LINK | SegmentFlag.DUAL
 
 @dataclass(frozen=True)
 class LoopArea:
-    search_graph: SearchGraph
+    segments: IndexArray  # Sorted.
     # The start is one point of one edge. A loop may leave and return in either direction.
     start_offset_m_by_segment: dict[int, float]
 
 
 def find_loop_area(
-    graph: RoadGraph, level: ExposureLevel, origin: Point, max_start_distance_m: float
+    graph: RoadGraph,
+    level: ExposureLevel,
+    origin: Point,
+    radius_m: float,
+    max_start_distance_m: float,
 ) -> LoopArea | None:
     """Return the roads within a round trip of the start, or None if they cannot meet `level`."""
-    segments = _list_permitted_segments(graph, level, origin)
+    segments = _list_permitted_segments(graph, level, origin, radius_m)
     if not _has_required_roads(graph, level, segments):
         return None
-    turn_filter = partial(find_permitted_turns, graph, level)
-    search_graph = build_search_graph(graph, segments, turn_filter)
+    search_graph = build_level_graph(graph, level, segments)
     start = _find_start(search_graph, level, origin, max_start_distance_m)
     if start is None:
         return None
@@ -55,11 +60,16 @@ def find_loop_area(
     segments = _list_round_trip_segments(search_graph, level, list(start_offset_m_by_segment))
     if not _has_required_roads(graph, level, segments):
         return None
-    return LoopArea(build_search_graph(graph, segments, turn_filter), start_offset_m_by_segment)
+    return LoopArea(segments, start_offset_m_by_segment)
 
 
-def _list_permitted_segments(graph: RoadGraph, level: ExposureLevel, origin: Point) -> IndexArray:
-    radius_m = PREFERENCES[level.level].search_radius_m
+def build_level_graph(graph: RoadGraph, level: ExposureLevel, segments: IndexArray) -> SearchGraph:
+    return build_search_graph(graph, segments, partial(find_permitted_turns, graph, level))
+
+
+def _list_permitted_segments(
+    graph: RoadGraph, level: ExposureLevel, origin: Point, radius_m: float
+) -> IndexArray:
     segments = find_nearby_segments(graph, origin.lat, origin.lng, radius_m)
     segments = segments[find_permitted_segments(graph, level, segments)]
     if radius_m > RESIDENTIAL_RADIUS_M:
@@ -101,13 +111,13 @@ def _find_start(
         return None
     can_depart = np.isfinite(search_graph.search_to(core_vertices, unit_weights).costs)
     can_arrive = np.isfinite(search_graph.search_from(core_vertices, unit_weights).costs)
-    usable_edges = np.intersect1d(
-        graph.segments.edge[segments[can_depart]], graph.segments.edge[segments[can_arrive]]
-    )
-    for position in find_road_positions(graph, origin.lat, origin.lng, max_distance_m):
-        is_usable = graph.segments.edge[position.segment] in usable_edges
-        if is_usable and not graph.segments.flags[position.segment] & NO_STOPPING_FLAGS:
-            return _move_from_junctions(graph, position)
+    departure_edges = set(graph.segments.edge[segments[can_depart]].tolist())
+    usable_edges = departure_edges.intersection(graph.segments.edge[segments[can_arrive]].tolist())
+    for radius_m in (*START_SEARCH_RADII_M, max_distance_m):
+        for position in find_road_positions(graph, origin.lat, origin.lng, radius_m):
+            is_usable = graph.segments.edge.item(position.segment) in usable_edges
+            if is_usable and not graph.segments.flags.item(position.segment) & NO_STOPPING_FLAGS:
+                return _move_from_junctions(graph, position)
     return None
 
 
@@ -122,7 +132,7 @@ def _list_round_trip_segments(
         search_graph.search_from(roots, durations_s).costs
         + search_graph.search_to(roots, durations_s).costs
     )
-    return np.unique(search_graph.vertex_segments[round_trips_s <= level.max_duration_s])
+    return sort_distinct(search_graph.vertex_segments[round_trips_s <= level.max_duration_s])
 
 
 def _move_from_junctions(graph: RoadGraph, position: RoadPosition) -> RoadPosition:

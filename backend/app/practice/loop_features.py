@@ -9,8 +9,9 @@ from app.practice.levels import ExposureLevel, RequiredRoad
 from app.practice.preferences import compute_arc_weights_s, find_maneuvers
 from app.practice.road_rules import find_required_segments
 from app.practice.search_graph import SearchGraph
+from app.road_data.arrays import FloatArray
 from app.road_data.codes import DirectionCode, ManeuverCode
-from app.road_data.geometry import FloatArray, compute_displacements_m
+from app.road_data.geometry import compute_displacements_m
 
 ROUNDABOUT_MANEUVERS = (ManeuverCode.ROUNDABOUT, ManeuverCode.MINI_ROUNDABOUT)
 

@@ -5,7 +5,7 @@ import numpy as np
 from app.practice.loop_features import Feature
 from app.practice.preferences import find_maneuvers
 from app.practice.repetition import compute_repeated_share, find_repeated_positions
-from app.road_data.geometry import FloatArray
+from app.road_data.arrays import FloatArray
 from app.routing.path import RoadPath
 
 ROUNDNESS_WEIGHT = 2.0
@@ -16,8 +16,8 @@ SPUR_WEIGHT = 0.5
 MIN_PLATEAU_SHARE = 0.08
 CROSSING_COST = 0.2
 # Manoeuvres closer together than this make a zigzag.
-MIN_UNHURRIED_APPROACH_M = 100
-HURRIED_MANEUVER_COST = 0.1
+MIN_MANEUVER_SPACING_M = 100
+CLOSE_MANEUVER_COST = 0.1
 # A junction prompt needs this much road after the manoeuvre before it.
 MIN_COACHED_APPROACH_M = 250
 MIN_COACHED_JUNCTION_COUNT = 2
@@ -44,12 +44,12 @@ def estimate_costs(
 def compute_layout_cost(path: RoadPath) -> float:
     """Score what depends on the order of the roads, and so cannot be summed along a tree."""
     approaches_m = _list_approaches_m(path)
-    hurried_count = int(np.count_nonzero(approaches_m < MIN_UNHURRIED_APPROACH_M))
+    close_maneuver_count = int(np.count_nonzero(approaches_m < MIN_MANEUVER_SPACING_M))
     coached_count = int(np.count_nonzero(approaches_m >= MIN_COACHED_APPROACH_M))
     return (
         REPETITION_WEIGHT * compute_repeated_share(path)
         + CROSSING_COST * _count_crossings(path)
-        + HURRIED_MANEUVER_COST * hurried_count
+        + CLOSE_MANEUVER_COST * close_maneuver_count
         + UNCOACHED_JUNCTION_COST * max(MIN_COACHED_JUNCTION_COUNT - coached_count, 0)
     )
 
@@ -63,4 +63,4 @@ def _list_approaches_m(path: RoadPath) -> FloatArray:
 def _count_crossings(path: RoadPath) -> int:
     """Count the times that the path arrives by a new road at a junction that it has passed."""
     nodes = path.graph.segments.to_node[path.segments[:-1]][~find_repeated_positions(path)[:-1]]
-    return len(nodes) - len(np.unique(nodes))
+    return len(nodes) - len(set(nodes.tolist()))

@@ -11,13 +11,13 @@ import numpy as np
 
 from app.geo import Point
 from app.practice.levels import ExposureLevel
-from app.practice.loop_area import find_loop_area
+from app.practice.loop_area import build_level_graph, find_loop_area
 from app.practice.loop_features import Feature, compute_arc_features, compute_shortfalls
 from app.practice.loop_scoring import compute_layout_cost, estimate_costs
 from app.practice.loop_selection import Candidate, select_loop
-from app.practice.preferences import compute_road_multipliers
+from app.practice.preferences import PREFERENCES, compute_road_multipliers
 from app.practice.search_graph import NO_ARC, SearchGraph, Tree
-from app.road_data.geometry import FloatArray, IndexArray
+from app.road_data.arrays import FloatArray, IndexArray
 from app.road_data.graph import RoadGraph
 from app.routing.path import RoadPath
 from app.routing.snapping import COVERAGE_RADIUS_M
@@ -54,10 +54,11 @@ def find_loop(
 
     It differs from the last of `previous_lines` and, where the streets allow, from all of them.
     """
-    area = find_loop_area(graph, level, origin, MAX_START_DISTANCE_M)
+    radius_m = PREFERENCES[level.level].search_radius_m
+    area = find_loop_area(graph, level, origin, radius_m, MAX_START_DISTANCE_M)
     if area is None:
         return None
-    search_graph = area.search_graph
+    search_graph = build_level_graph(graph, level, area.segments)
     search = LoopSearch(
         search_graph,
         level,

@@ -8,7 +8,8 @@ import numpy as np
 
 from app.practice.levels import ExposureLevel
 from app.practice.validation import list_violations
-from app.road_data.geometry import FloatArray, compute_distances_m
+from app.road_data.arrays import FloatArray
+from app.road_data.geometry import compute_distances_m
 from app.routing.line import trace_line
 from app.routing.path import RoadPath
 from app.routing.polyline import PRECISION

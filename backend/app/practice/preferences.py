@@ -7,8 +7,8 @@ import numpy as np
 from app.practice.levels import ExposureLevel
 from app.practice.road_rules import find_required_segments
 from app.practice.search_graph import SearchGraph
+from app.road_data.arrays import BoolArray, FloatArray, IndexArray
 from app.road_data.codes import ManeuverCode, RoadRank
-from app.road_data.geometry import BoolArray, FloatArray, IndexArray
 from app.road_data.graph import RoadGraph
 
 
@@ -48,7 +48,9 @@ REQUIRED_ROAD_MULTIPLIER = 0.7
 
 def find_maneuvers(graph: RoadGraph, turns: IndexArray) -> BoolArray:
     """Return which turns are announced. A roundabout's exit is announced with its entry."""
-    return ~np.isin(graph.turns.maneuver[turns], (ManeuverCode.NONE, ManeuverCode.ROUNDABOUT_EXIT))
+    maneuvers = graph.turns.maneuver[turns]
+    is_announced: BoolArray = maneuvers != ManeuverCode.NONE
+    return is_announced & (maneuvers != ManeuverCode.ROUNDABOUT_EXIT)
 
 
 def compute_road_multipliers(

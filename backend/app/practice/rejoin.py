@@ -5,9 +5,11 @@ import numpy as np
 from app.practice.levels import ExposureLevel
 from app.practice.preferences import compute_arc_weights_s
 from app.practice.road_rules import find_permitted_segments, find_permitted_turns
-from app.practice.search_graph import SearchGraph, Tree, build_search_graph
+from app.practice.search_graph import SearchGraph, Tree
+from app.practice.search_graph_builder import build_search_graph
+from app.road_data.arrays import BoolArray, FloatArray, IndexArray
 from app.road_data.codes import RoadRank, StressFlag
-from app.road_data.geometry import BoolArray, FloatArray, IndexArray, compute_distances_m
+from app.road_data.geometry import compute_distances_m
 from app.road_data.spatial_index import RoadPosition, find_nearby_segments, get_offsets_m
 from app.road_data.weights import Dataset, compute_segment_weights_s, compute_turn_weights_s
 from app.routing.path import RoadPath

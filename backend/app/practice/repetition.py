@@ -6,7 +6,7 @@ from scipy.sparse.csgraph import connected_components
 
 from app.practice.levels import ExposureLevel
 from app.practice.road_rules import find_permitted_segments
-from app.road_data.geometry import BoolArray
+from app.road_data.arrays import BoolArray
 from app.road_data.spatial_index import find_nearby_segments
 from app.routing.path import RoadPath
 

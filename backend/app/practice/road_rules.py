@@ -3,8 +3,8 @@
 import numpy as np
 
 from app.practice.levels import ExposureLevel, RequiredRoad
+from app.road_data.arrays import BoolArray, IndexArray
 from app.road_data.codes import NodeFlag, RoadRank, SegmentFlag, StressFlag
-from app.road_data.geometry import BoolArray, IndexArray
 from app.road_data.graph import RoadGraph
 
 EXCLUDED_SEGMENT_FLAGS = (
@@ -61,7 +61,7 @@ def find_required_segments(
 ) -> BoolArray:
     """Return which segments count towards `level.required_road_m`."""
     ranks, flags = graph.segments.rank[segments], graph.segments.flags[segments]
-    # An assumed 60 mph is a cautious guess, and on a minor road too weak to keep a promise by.
+    # An assumed 60 mph is an upper estimate, so on a minor road only a mapped limit counts.
     limits_mph = np.where(
         ranks >= RoadRank.SECONDARY,
         estimate_limits_mph(graph, segments),

@@ -28,7 +28,7 @@ from app.practice.schemas import (
     RepeatRouteRequest,
 )
 from app.practice.validation import list_violations
-from app.road_data.geometry import FloatArray
+from app.road_data.arrays import FloatArray
 from app.road_data.graph import RoadGraph
 from app.routing.errors import NoRouteError
 from app.routing.licence import may_use_motorways

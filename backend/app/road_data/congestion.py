@@ -5,9 +5,10 @@ from collections.abc import Mapping, Sequence
 import numpy as np
 from scipy.spatial import KDTree
 
+from app.road_data.arrays import FloatArray
 from app.road_data.codes import NodeFlag, RoadRank, SegmentFlag
 from app.road_data.count_points import CountPoint
-from app.road_data.geometry import FloatArray, convert_to_cartesian_m
+from app.road_data.geometry import convert_to_cartesian_m
 from app.road_data.topology import Topology
 
 # Peak delay as a fraction of the off-peak duration, indexed by RoadRank.

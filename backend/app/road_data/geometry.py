@@ -4,12 +4,10 @@ import math
 from bisect import bisect_left
 
 import numpy as np
-from numpy.typing import NDArray
+
+from app.road_data.arrays import FloatArray
 
 type Coordinate = tuple[float, float]
-type FloatArray = NDArray[np.float64]
-type IndexArray = NDArray[np.integer]
-type BoolArray = NDArray[np.bool_]
 
 EARTH_RADIUS_M = 6_371_009.0
 METERS_PER_DEGREE = math.radians(EARTH_RADIUS_M)
@@ -74,13 +72,3 @@ def interpolate_coordinate(
     fraction = min(max((target_m - start_m) / (end_m - start_m), 0), 1) if end_m > start_m else 0
     (lat, lng), (end_lat, end_lng) = coordinates[index - 1 : index + 1].tolist()
     return lat + (end_lat - lat) * fraction, lng + (end_lng - lng) * fraction
-
-
-def expand_counts(counts: IndexArray) -> tuple[IndexArray, IndexArray]:
-    """Return each item's group and its rank within the group: [2, 1] gives [0, 0, 1], [0, 1, 0]."""
-    groups = np.arange(len(counts)).repeat(counts)
-    return groups, np.arange(len(groups)) - (counts.cumsum() - counts)[groups]
-
-
-def convert_counts_to_offsets(counts: IndexArray) -> NDArray[np.int64]:
-    return np.concatenate(([0], np.cumsum(counts, dtype=np.int64)))

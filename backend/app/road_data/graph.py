@@ -12,14 +12,9 @@ from typing import Any, Self, get_type_hints
 import numpy as np
 from numpy.typing import NDArray
 
+from app.road_data.arrays import BoolArray, FloatArray, IndexArray, expand_counts
 from app.road_data.codes import NO_TEXT, RoadRank, SegmentFlag
-from app.road_data.geometry import (
-    BoolArray,
-    FloatArray,
-    IndexArray,
-    expand_counts,
-    interpolate_coordinate,
-)
+from app.road_data.geometry import interpolate_coordinate
 
 
 @dataclass(frozen=True)

@@ -6,16 +6,16 @@ import numpy as np
 from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 
-from app.road_data import surroundings
+from app.road_data import proximity
+from app.road_data.arrays import BoolArray, IndexArray, convert_counts_to_offsets, look_up_values
 from app.road_data.codes import NO_SEGMENT, NO_TEXT, NodeFlag, SegmentFlag
 from app.road_data.congestion import count_flagged_points, estimate_congestion_factors
 from app.road_data.count_points import CountPoint
-from app.road_data.geometry import BoolArray, IndexArray, convert_counts_to_offsets
 from app.road_data.graph import Components, Edges, Nodes, RoadGraph, Segments, TextTable, Turns
 from app.road_data.osm_reader import OsmRoads
 from app.road_data.restrictions import apply_restrictions
 from app.road_data.spatial_index import build_grid
-from app.road_data.topology import Topology, build_topology, look_up_values
+from app.road_data.topology import Topology, build_topology
 from app.road_data.turn_builder import build_turns
 
 # The off-peak delays of OSRM's car profile.
@@ -52,10 +52,10 @@ def build_road_graph(roads: OsmRoads, count_points: Sequence[CountPoint] = ()) -
 
 
 def _add_derived_flags(topology: Topology) -> None:
-    is_dual_carriageway = surroundings.find_dual_carriageway_edges(topology)
+    is_dual_carriageway = proximity.find_dual_carriageway_edges(topology)
     conditions = {
         SegmentFlag.DUAL_CARRIAGEWAY: is_dual_carriageway,
-        SegmentFlag.BUILT_UP: surroundings.find_built_up_edges(topology),
+        SegmentFlag.BUILT_UP: proximity.find_built_up_edges(topology),
         SegmentFlag.FORD: count_flagged_points(topology, NodeFlag.FORD) > 0,
         SegmentFlag.PRIVATE: _find_gated_edges(topology),
     }
@@ -113,7 +113,7 @@ def _build_segments(
 def _build_nodes(topology: Topology, roads: OsmRoads, from_nodes: IndexArray) -> Nodes:
     arm_counts = np.bincount(topology.edge_nodes.ravel())
     flags = look_up_values(roads.node_flags, topology.node_osm_ids)
-    flags[surroundings.find_signalled_nodes(topology)] |= int(NodeFlag.SIGNAL)
+    flags[proximity.find_signalled_nodes(topology)] |= int(NodeFlag.SIGNAL)
     segment_counts = np.bincount(from_nodes, minlength=len(arm_counts))
     return Nodes(
         segment_offsets=convert_counts_to_offsets(segment_counts),

@@ -5,7 +5,7 @@ from app.road_data.junctions import MAX_MERGE_ANGLE_DEG, MIN_TURN_ANGLE_DEG, Arm
 
 type Maneuver = tuple[ManeuverCode, DirectionCode]
 
-SILENT: Maneuver = (ManeuverCode.NONE, DirectionCode.STRAIGHT)
+NO_MANEUVER: Maneuver = (ManeuverCode.NONE, DirectionCode.STRAIGHT)
 MAX_STRAIGHT_ANGLE_DEG = 20
 MAX_SLIGHT_ANGLE_DEG = 45
 MIN_SHARP_ANGLE_DEG = 135
@@ -24,7 +24,7 @@ def classify_maneuver(junction: Junction, source: Arm, target: Arm) -> Maneuver:
     if junction.is_mini_roundabout and len(junction.arms) > 1:
         return ManeuverCode.MINI_ROUNDABOUT, direction
     if source.is_ring:
-        return SILENT if target.is_ring else (ManeuverCode.ROUNDABOUT_EXIT, DirectionCode.LEFT)
+        return NO_MANEUVER if target.is_ring else (ManeuverCode.ROUNDABOUT_EXIT, DirectionCode.LEFT)
     if junction.has_ring:
         return ManeuverCode.ROUNDABOUT, direction
     if junction.is_reversal(source, target):
@@ -72,7 +72,7 @@ def _classify_slip_road(junction: Junction, source: Arm, target: Arm) -> Maneuve
 def _classify_turn(junction: Junction, source: Arm, target: Arm) -> Maneuver:
     others = junction.list_other_arms(source, target)
     if not others or (source in junction.split_arms and target in junction.split_arms):
-        return SILENT
+        return NO_MANEUVER
     angle_deg = source.compute_angle_deg(target)
     direction = classify_direction(angle_deg)
     is_through = source in junction.priority_arms and target in junction.priority_arms
@@ -84,23 +84,25 @@ def _classify_turn(junction: Junction, source: Arm, target: Arm) -> Maneuver:
     is_on_street = min(source.rank, target.rank) > RoadRank.SERVICE
     streets = [arm for arm in others if arm.rank > RoadRank.SERVICE or not is_on_street]
     if not streets:
-        return SILENT
-    rivals = [arm for arm in streets if _is_rival(source, target, arm, is_through)]
+        return NO_MANEUVER
+    ambiguous_arms = [
+        arm for arm in streets if _is_ambiguous_branch(source, target, arm, is_through)
+    ]
     if is_ahead:
-        if rivals:
-            return ManeuverCode.FORK, _get_side(source, target, rivals)
+        if ambiguous_arms:
+            return ManeuverCode.FORK, _get_side(source, target, ambiguous_arms)
         if not junction.is_major or is_through:
-            return SILENT
+            return NO_MANEUVER
         if source.importance < target.importance:
             return ManeuverCode.TURN, direction
         # Carrying straight on leaves the main road where that bends away.
         main_road = [arm for arm in streets if arm in junction.priority_arms and arm.has_outbound]
         if main_road and source.importance > target.importance:
             return ManeuverCode.FORK, _get_side(source, target, main_road)
-        return SILENT
+        return NO_MANEUVER
     is_dominant = is_through and all(arm.importance < target.importance for arm in streets)
-    if is_dominant and not rivals and abs(angle_deg) <= MAX_MERGE_ANGLE_DEG:
-        return SILENT
+    if is_dominant and not ambiguous_arms and abs(angle_deg) <= MAX_MERGE_ANGLE_DEG:
+        return NO_MANEUVER
     is_end_of_road = all(
         abs(source.compute_angle_deg(arm)) > MAX_SLIGHT_ANGLE_DEG for arm in (target, *others)
     ) and any(source.compute_angle_deg(arm) * angle_deg < 0 for arm in streets)
@@ -109,7 +111,7 @@ def _classify_turn(junction: Junction, source: Arm, target: Arm) -> Maneuver:
     return ManeuverCode.TURN, direction
 
 
-def _is_rival(source: Arm, target: Arm, branch: Arm, is_through: bool) -> bool:
+def _is_ambiguous_branch(source: Arm, target: Arm, branch: Arm, is_through: bool) -> bool:
     """Whether a driver who is told nothing could take `branch` for the road ahead."""
     branch_angle_deg = abs(source.compute_angle_deg(branch))
     if not branch.has_outbound or branch_angle_deg > MAX_MERGE_ANGLE_DEG:

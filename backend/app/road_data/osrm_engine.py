@@ -7,7 +7,7 @@ from typing import NamedTuple
 import numpy as np
 import osrm
 
-from app.road_data.geometry import IndexArray
+from app.road_data.arrays import IndexArray
 from app.road_data.graph import RoadGraph
 from app.road_data.osrm_input import convert_to_segments
 

@@ -12,8 +12,8 @@ import numpy as np
 import osmium
 from osmium.osm import mutable
 
+from app.road_data.arrays import IndexArray
 from app.road_data.codes import NO_SEGMENT, NodeFlag, RoadRank, SegmentFlag
-from app.road_data.geometry import IndexArray
 from app.road_data.graph import RoadGraph
 from app.road_data.weights import Dataset, compute_segment_weights_s, compute_turn_weights_s
 

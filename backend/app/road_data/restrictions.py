@@ -4,8 +4,8 @@ from collections.abc import Iterable, Iterator, Sequence
 
 import numpy as np
 
+from app.road_data.arrays import IndexArray, convert_counts_to_offsets, expand_counts
 from app.road_data.codes import NO_TEXT, RoadRank, SegmentFlag, StressFlag
-from app.road_data.geometry import IndexArray, convert_counts_to_offsets, expand_counts
 from app.road_data.graph import ForbiddenSequences, Segments, Turns
 from app.road_data.osm_reader import Restriction
 from app.road_data.topology import Topology

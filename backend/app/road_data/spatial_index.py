@@ -7,13 +7,9 @@ from typing import NamedTuple
 
 import numpy as np
 
+from app.road_data.arrays import IndexArray, expand_counts, sort_distinct
 from app.road_data.codes import NO_SEGMENT
-from app.road_data.geometry import (
-    METERS_PER_DEGREE,
-    IndexArray,
-    compute_distances_m,
-    expand_counts,
-)
+from app.road_data.geometry import METERS_PER_DEGREE, compute_distances_m
 from app.road_data.graph import Edges, Grid, RoadGraph
 
 # The distance in metres, the piece's first point, the fraction along it, and its bearing.
@@ -50,8 +46,9 @@ def build_grid(edges: Edges) -> Grid:
 def find_nearby_segments(graph: RoadGraph, lat: float, lng: float, radius_m: float) -> IndexArray:
     """Return, sorted, the segments that enter the square of half-width `radius_m` or pass near."""
     points = np.concatenate(_list_nearby_pieces(graph.grid, lat, lng, radius_m))
-    edges = np.unique(graph.edges.point_offsets.searchsorted(points, side="right") - 1)
-    segments = graph.edges.segments[edges].ravel()
+    points.sort()  # Sorted keys make the search below several times quicker.
+    edges = sort_distinct(graph.edges.point_offsets.searchsorted(points, side="right") - 1)
+    segments = graph.edges.segments.take(edges, axis=0).ravel()
     return np.sort(segments[segments != NO_SEGMENT])
 
 

@@ -75,13 +75,13 @@ def list_directions(tags: Tags) -> list[Direction]:
     """Return the directions, relative to the way's node order, in which a car may drive."""
     keys = [*(f"oneway:{mode}" for mode in CAR_MODES), "oneway"]
     oneway = next((tags[key] for key in keys if key in tags), None)
-    is_implied = _is_roundabout(tags) or tags["highway"] == "motorway"
+    is_implied = is_roundabout(tags) or tags["highway"] == "motorway"
     directions: list[Direction] = ["forward", "backward"]
     if oneway == "-1":
         directions = ["backward"]
     elif oneway in ("yes", "true", "1") or (is_implied and oneway != "no"):
         directions = ["forward"]
-    return [direction for direction in directions if _get_access(tags, direction) != "no"]
+    return [direction for direction in directions if _classify_access(tags, direction) != "no"]
 
 
 def parse_segment_flags(tags: Tags, direction: Direction, is_one_way: bool) -> int:
@@ -89,12 +89,13 @@ def parse_segment_flags(tags: Tags, direction: Direction, is_one_way: bool) -> i
     conditions = {
         SegmentFlag.LINK: tags["highway"].endswith("_link"),
         SegmentFlag.ONE_WAY: is_one_way,
-        SegmentFlag.ROUNDABOUT: is_one_way and _is_roundabout(tags),
+        SegmentFlag.ROUNDABOUT: is_one_way and is_roundabout(tags),
         SegmentFlag.SINGLE_TRACK: not is_one_way and _is_narrow(tags),
         SegmentFlag.DUAL_CARRIAGEWAY: is_one_way and has_dual_tag,
         SegmentFlag.LIT: tags.get("lit", "no") not in ("no", "disused"),
         SegmentFlag.UNPAVED: tags.get("surface") in UNPAVED_SURFACES,
-        SegmentFlag.PRIVATE: _get_access(tags, direction) == "private" or _has_timed_closure(tags),
+        SegmentFlag.PRIVATE: _classify_access(tags, direction) == "private"
+        or _has_timed_closure(tags),
         SegmentFlag.FORD: tags.get("ford", "no") != "no",
         SegmentFlag.DRIVEWAY: tags.get("service") in DRIVEWAY_SERVICES,
     }
@@ -102,7 +103,7 @@ def parse_segment_flags(tags: Tags, direction: Direction, is_one_way: bool) -> i
 
 
 def parse_node_flags(tags: Tags) -> int:
-    highway, barrier, access = tags.get("highway"), tags.get("barrier"), _get_access(tags)
+    highway, barrier, access = tags.get("highway"), tags.get("barrier"), _classify_access(tags)
     is_for_pedestrians = tags.get("traffic_signals") in ("crossing", "pedestrian_crossing")
     conditions = {
         NodeFlag.SIGNAL: highway == "traffic_signals" and not is_for_pedestrians,
@@ -152,15 +153,25 @@ def parse_signed_ref(tags: Tags) -> str:
     return next((ref for ref in refs if UK_REF_PATTERN.fullmatch(ref)), "")
 
 
-def _get_access(tags: Tags, direction: Direction | None = None) -> str | None:
-    """Return "yes", "private" or "no" from the most specific access tag, or None if untagged."""
+def is_roundabout(tags: Tags) -> bool:
+    return tags.get("junction") in ("roundabout", "circular")
+
+
+def get_access_values(tags: Tags, direction: Direction | None = None) -> set[str]:
+    """Return the values of the most specific access tag that applies to a car."""
     for mode in (*CAR_MODES, "access"):
         if value := tags.get(f"{mode}:{direction}") or tags.get(mode):
-            values = {part.strip() for part in value.split(";")}
-            if values & PUBLIC_ACCESS:
-                return "yes"
-            return "private" if values & PRIVATE_ACCESS else "no"
-    return None
+            return {part.strip() for part in value.split(";")}
+    return set()
+
+
+def _classify_access(tags: Tags, direction: Direction | None = None) -> str | None:
+    """Return "yes", "private" or "no", or None if untagged."""
+    if not (values := get_access_values(tags, direction)):
+        return None
+    if values & PUBLIC_ACCESS:
+        return "yes"
+    return "private" if values & PRIVATE_ACCESS else "no"
 
 
 def _has_timed_closure(tags: Tags) -> bool:
@@ -170,7 +181,7 @@ def _has_timed_closure(tags: Tags) -> bool:
 
 
 def _is_blocking_barrier(tags: Tags) -> bool:
-    barrier, access = tags["barrier"], _get_access(tags)
+    barrier, access = tags["barrier"], _classify_access(tags)
     if _is_too_small(tags):
         return True
     if access is not None:
@@ -181,10 +192,6 @@ def _is_blocking_barrier(tags: Tags) -> bool:
     if barrier in GATES:
         return tags.get("locked") == "yes"
     return barrier not in OPEN_BARRIERS
-
-
-def _is_roundabout(tags: Tags) -> bool:
-    return tags.get("junction") in ("roundabout", "circular")
 
 
 def _is_narrow(tags: Tags) -> bool:

@@ -5,16 +5,19 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from app.road_data.codes import NodeFlag
-from app.road_data.errors import RoadDataImportError
-from app.road_data.geometry import (
+from app.road_data.arrays import (
     BoolArray,
     FloatArray,
     IndexArray,
-    compute_bearings_deg,
-    compute_distances_m,
     convert_counts_to_offsets,
     expand_counts,
+    look_up_values,
+)
+from app.road_data.codes import NodeFlag
+from app.road_data.errors import RoadDataImportError
+from app.road_data.geometry import (
+    compute_bearings_deg,
+    compute_distances_m,
     interpolate_coordinates,
 )
 from app.road_data.osm_reader import OsmRoads, WayDirection
@@ -101,16 +104,6 @@ def build_topology(roads: OsmRoads) -> Topology:
         point_osm_ids=np.where(before == after, osm_ids[before], 0),
         point_flags=np.where(before == after, flags[before], 0),
     )
-
-
-def look_up_values(values_by_id: Mapping[int, int], osm_ids: IndexArray) -> IndexArray:
-    """Return the value for each id, or 0."""
-    if not values_by_id:
-        return np.zeros(len(osm_ids), dtype=np.int32)
-    keys, values = np.array(sorted(values_by_id.items())).T
-    indexes = np.minimum(keys.searchsorted(osm_ids), len(keys) - 1)
-    found_values: IndexArray = np.where(keys[indexes] == osm_ids, values[indexes], 0)
-    return found_values.astype(np.int32)
 
 
 def _merge_points(roads: OsmRoads) -> tuple[IndexArray, FloatArray, IndexArray]:

@@ -6,8 +6,8 @@ from itertools import islice
 
 import numpy as np
 
+from app.road_data.arrays import BoolArray, FloatArray, IndexArray, convert_counts_to_offsets
 from app.road_data.codes import NO_SEGMENT, ManeuverCode, NodeFlag
-from app.road_data.geometry import BoolArray, FloatArray, IndexArray, convert_counts_to_offsets
 from app.road_data.graph import Nodes, Segments, Turns
 from app.road_data.junctions import Arm, Junction
 from app.road_data.maneuvers import classify_maneuver, count_roundabout_exits

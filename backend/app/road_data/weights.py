@@ -4,8 +4,8 @@ from typing import NamedTuple
 
 import numpy as np
 
+from app.road_data.arrays import FloatArray, IndexArray
 from app.road_data.codes import ManeuverCode, RoadRank, SegmentFlag, StressFlag
-from app.road_data.geometry import FloatArray, IndexArray
 from app.road_data.graph import RoadGraph
 
 

@@ -1,7 +1,7 @@
 """Measures, at import, how freely routes in this road data can detour.
 
 Where hard junctions are dense, the same weights cost far more time than where they are sparse. The
-mean extra time is a promise to drivers, so each import finds the tolerance that keeps it.
+mean extra time has a fixed limit, so each import finds the tolerance that meets it.
 """
 
 from bisect import bisect_left
@@ -9,7 +9,8 @@ from collections.abc import Iterator
 
 import numpy as np
 
-from app.road_data.geometry import FloatArray, compute_distances_m
+from app.road_data.arrays import FloatArray
+from app.road_data.geometry import compute_distances_m
 from app.road_data.graph import RoadGraph
 from app.road_data.spatial_index import RoadPosition
 from app.road_data.store import RoadData
@@ -18,7 +19,7 @@ from app.routing.detours import limit_extra_time
 from app.routing.path import RoadPath
 from app.routing.path_search import PathSearch
 
-# The promise is 15% over a conventional router. The margin covers sampling error, and the little
+# The limit is 15% over a conventional router. The margin covers sampling error, and the little
 # time that the fastest dataset itself spends on avoiding U-turns and car parks.
 MAX_MEAN_EXTRA_TIME_RATIO = 0.12
 TOLERANCES = [percent / 100 for percent in range(30, 101, 5)]

@@ -7,9 +7,8 @@ from itertools import pairwise, starmap
 import numpy as np
 
 from app.geo import Point
+from app.road_data.arrays import FloatArray, IndexArray
 from app.road_data.geometry import (
-    FloatArray,
-    IndexArray,
     compute_bearing_deg,
     interpolate_coordinate,
     interpolate_coordinates,

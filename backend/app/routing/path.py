@@ -5,8 +5,8 @@ from functools import cached_property
 
 import numpy as np
 
+from app.road_data.arrays import BoolArray, FloatArray, IndexArray
 from app.road_data.codes import RoadRank, SegmentFlag
-from app.road_data.geometry import BoolArray, FloatArray, IndexArray
 from app.road_data.graph import RoadGraph
 
 

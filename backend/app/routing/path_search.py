@@ -6,8 +6,9 @@ from dataclasses import dataclass
 
 import numpy as np
 
+from app.road_data.arrays import IndexArray
 from app.road_data.codes import NO_SEGMENT
-from app.road_data.geometry import IndexArray, compute_bearing_deg, interpolate_coordinate
+from app.road_data.geometry import compute_bearing_deg, interpolate_coordinate
 from app.road_data.graph import RoadGraph
 from app.road_data.osrm_engine import Waypoint
 from app.road_data.spatial_index import RoadPosition, get_offsets_m

@@ -3,7 +3,7 @@
 import numpy as np
 from pypolyline import cutil
 
-from app.road_data.geometry import FloatArray
+from app.road_data.arrays import FloatArray
 
 PRECISION = 6
 

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from itertools import pairwise
 
 from app.geo import Point
-from app.road_data.geometry import BoolArray, IndexArray
+from app.road_data.arrays import BoolArray, IndexArray
 from app.routing.line import Line, trace_line
 from app.routing.path import RoadPath
 from app.routing.polyline import encode_polyline

@@ -19,27 +19,27 @@ LINE = ((-100, 0), (0, 0), (0, 300), (-500, 300), (-500, 50))
 HOME_LINE = ((4300, 400), (4300, 800))
 
 
-def create_ladder(**near_tags):
+def create_grid(**near_tags):
     """Beyond Planned, the streets Near and Far also join Bottom to Top."""
     network = Network()
-    rungs_m = {"West": -500, "Planned": 0, "Near": 200, "Far": 600}
+    cross_streets_m = {"West": -500, "Planned": 0, "Near": 200, "Far": 600}
     for name, north_m in {"Bottom": 0, "Top": 300}.items():
-        positions = [(east_m, north_m) for east_m in sorted([*rungs_m.values(), 100])]
+        positions = [(east_m, north_m) for east_m in sorted([*cross_streets_m.values(), 100])]
         network.add_way("residential", *positions, name=name)
-    for name, east_m in rungs_m.items():
+    for name, east_m in cross_streets_m.items():
         tags = near_tags if name == "Near" else {}
         network.add_way("residential", (east_m, 0), (east_m, 300), name=name, **tags)
     return network.add_way("residential", (100, 0), (100, -60), name="Close")
 
 
 @pytest.fixture(scope="module")
-def ladder(import_network):
-    return import_network(create_ladder())
+def grid(import_network):
+    return import_network(create_grid())
 
 
 @pytest.fixture(scope="module")
-def fast_ladder(import_network):
-    return import_network(create_ladder(maxspeed="40 mph"))
+def fast_grid(import_network):
+    return import_network(create_grid(maxspeed="40 mph"))
 
 
 def rejoin_line(road_data, position, heading_deg, speed_mps=5, level=LEVELS[1], line=LINE):
@@ -48,62 +48,62 @@ def rejoin_line(road_data, position, heading_deg, speed_mps=5, level=LEVELS[1], 
 
 
 @pytest.mark.parametrize("level", [LEVELS[1], None], ids=["practice", "imported"])
-def test_missed_turn_rejoins_ahead_without_a_u_turn(ladder, level):
-    path = rejoin_line(ladder, (30, 0), EAST, level=level)
+def test_missed_turn_rejoins_ahead_without_a_u_turn(grid, level):
+    path = rejoin_line(grid, (30, 0), EAST, level=level)
 
     assert list_path_names(path) == ["Bottom", "Near", "Top", "West"]
 
 
-def test_path_runs_to_the_end_of_the_line(ladder):
-    path = rejoin_line(ladder, (30, 0), EAST)
+def test_path_runs_to_the_end_of_the_line(grid):
+    path = rejoin_line(grid, (30, 0), EAST)
 
     assert path.distances_m[-1] == pytest.approx(170 + 300 + 700 + 250, abs=2)
 
 
-def test_turn_under_eight_seconds_away_is_skipped(ladder):
-    assert list_path_names(rejoin_line(ladder, (160, 0), EAST, speed_mps=12))[1] == "Far"
+def test_turn_under_eight_seconds_away_is_skipped(grid):
+    assert list_path_names(rejoin_line(grid, (160, 0), EAST, speed_mps=12))[1] == "Far"
 
 
-def test_parked_car_may_set_off_either_way(ladder):
-    path = rejoin_line(ladder, (30, 0), None, speed_mps=None)
+def test_parked_car_may_set_off_either_way(grid):
+    path = rejoin_line(grid, (30, 0), None, speed_mps=None)
 
     assert list_path_names(path) == ["Bottom", "Planned", "Top", "West"]
 
 
-def test_detour_avoids_a_road_above_the_level(fast_ladder):
-    assert list_path_names(rejoin_line(fast_ladder, (30, 0), EAST))[1] == "Far"
+def test_detour_avoids_a_road_above_the_level(fast_grid):
+    assert list_path_names(rejoin_line(fast_grid, (30, 0), EAST))[1] == "Far"
 
 
-def test_detour_uses_that_road_at_a_level_that_permits_it(fast_ladder):
-    assert list_path_names(rejoin_line(fast_ladder, (30, 0), EAST, level=LEVELS[2]))[1] == "Near"
+def test_detour_uses_that_road_at_a_level_that_permits_it(fast_grid):
+    assert list_path_names(rejoin_line(fast_grid, (30, 0), EAST, level=LEVELS[2]))[1] == "Near"
 
 
-def test_driver_on_an_excluded_road_is_guided_off_it(fast_ladder):
-    assert list_path_names(rejoin_line(fast_ladder, (200, 100), NORTH)) == ["Near", "Top", "West"]
+def test_driver_on_an_excluded_road_is_guided_off_it(fast_grid):
+    assert list_path_names(rejoin_line(fast_grid, (200, 100), NORTH)) == ["Near", "Top", "West"]
 
 
-def test_driver_in_a_close_turns_round_at_its_end(ladder):
-    path = rejoin_line(ladder, (100, -40), SOUTH)
+def test_driver_in_a_close_turns_round_at_its_end(grid):
+    path = rejoin_line(grid, (100, -40), SOUTH)
 
     assert list_path_names(path) == ["Close", "Bottom", "Planned", "Top", "West"]
 
 
-def test_short_cut_to_the_end_of_a_loop_is_not_taken(ladder):
+def test_short_cut_to_the_end_of_a_loop_is_not_taken(grid):
     loop = ((-300, 0), (600, 0), (600, 300), (-500, 300), (-500, 0), (-400, 0))
 
-    path = rejoin_line(ladder, (0, 60), NORTH, line=loop)
+    path = rejoin_line(grid, (0, 60), NORTH, line=loop)
 
     assert "Far" in list_path_names(path)
 
 
-def test_driver_who_passed_the_end_is_brought_round_to_it(ladder):
-    path = rejoin_line(ladder, (-100, 0), EAST, line=((-400, 0), (-300, 0)))
+def test_driver_who_passed_the_end_is_brought_round_to_it(grid):
+    path = rejoin_line(grid, (-100, 0), EAST, line=((-400, 0), (-300, 0)))
 
     assert list_path_names(path) == ["Bottom", "Planned", "Top", "West", "Bottom"]
 
 
-def test_driver_short_of_the_end_drives_straight_to_it(ladder):
-    path = rejoin_line(ladder, (-450, 0), EAST, line=((-400, 0), (-300, 0)))
+def test_driver_short_of_the_end_drives_straight_to_it(grid):
+    path = rejoin_line(grid, (-450, 0), EAST, line=((-400, 0), (-300, 0)))
 
     assert path.distances_m[-1] == pytest.approx(150, abs=2)
 

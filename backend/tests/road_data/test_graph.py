@@ -8,6 +8,7 @@ from app.road_data.geometry import compute_distances_m
 from app.road_data.graph_builder import build_road_graph
 from app.road_data.osm_reader import read_extracts
 from app.road_data.spatial_index import find_road_positions
+from dev.network_builder import FIRST_NODE_ID
 from tests.road_networks import (
     Network,
     create_crossroads,
@@ -93,12 +94,11 @@ def test_spatial_index_finds_every_edge_that_a_full_scan_does(island_road_data):
 def test_way_is_split_where_a_clipped_extract_lacks_a_node(tmp_path):
     network = Network().add_way("primary", (0, 0), (100, 0), (200, 0), (300, 0), (400, 0))
     clipped_path = tmp_path / "clipped.osm.pbf"
+    complete_path = network.write_extract(tmp_path / "complete.osm.pbf")
+    node_filter = osmium.filter.IdFilter(FIRST_NODE_ID + index for index in (0, 1, 3, 4))
+    node_filter.enable_for(osmium.osm.NODE)
     with osmium.SimpleWriter(clipped_path) as writer:
-        for index, entity in enumerate(
-            osmium.FileProcessor(network.write_extract(tmp_path / "a.pbf"))
-        ):
-            if index != 2:
-                writer.add(entity)
+        osmium.apply(complete_path, node_filter, writer)
 
     graph = build_road_graph(read_extracts([clipped_path]))
 

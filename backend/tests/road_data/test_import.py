@@ -142,10 +142,11 @@ def test_concurrent_import_is_refused(import_engine, store, extract_path, direct
         import_road_data(import_engine, [extract_path], directory)
 
 
-def test_import_is_current_only_for_the_same_files(
-    store, extract_path, renamed_extract_path, directory
-):
+def test_import_is_current_for_the_same_files(store, extract_path, directory):
     assert is_import_current([extract_path], directory)
+
+
+def test_import_is_not_current_for_other_files(store, renamed_extract_path, directory):
     assert not is_import_current([renamed_extract_path], directory)
 
 

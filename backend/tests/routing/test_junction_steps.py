@@ -2,17 +2,11 @@ import pytest
 
 from tests.road_networks import (
     Network,
-    create_crossroads,
     create_dual_carriageway,
     list_maneuvers,
     list_road_names,
     plan_trip,
 )
-
-
-@pytest.fixture(scope="module")
-def crossroads(import_network):
-    return import_network(create_crossroads())
 
 
 def test_t_junction_with_one_name_is_announced(import_network):

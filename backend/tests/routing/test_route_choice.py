@@ -12,7 +12,7 @@ from tests.road_networks import (
     plan_trip,
 )
 
-CALMEST = {"route_preference": "low_stress"}
+LOW_STRESS = {"route_preference": "low_stress"}
 
 
 def add_lane_with_bypass(network, start_m, lane_length_m, bypass_offset_m):
@@ -25,36 +25,36 @@ def add_lane_with_bypass(network, start_m, lane_length_m, bypass_offset_m):
     return network.add_way("unclassified", (end_m, 0), (end_m + 200, 0))
 
 
-def test_calmest_takes_a_ten_minute_b_road_over_a_six_minute_lane(import_network):
+def test_low_stress_route_takes_a_ten_minute_b_road_over_a_six_minute_lane(import_network):
     road_data = import_network(add_lane_with_bypass(Network(), 0, 2500, 1950))
 
     fastest = plan_trip(road_data, (-5, 0), (2505, 0))
-    calmest = plan_trip(road_data, (-5, 0), (2505, 0), **CALMEST)
+    low_stress = plan_trip(road_data, (-5, 0), (2505, 0), **LOW_STRESS)
 
     assert (round(fastest.duration_s / 60), list_event_types(fastest)) == (6, ["single_track_road"])
-    assert (round(calmest.duration_s / 60), list_road_names(calmest)[1]) == (10, "Wide Road")
+    assert (round(low_stress.duration_s / 60), list_road_names(low_stress)[1]) == (10, "Wide Road")
 
 
-def test_calmest_keeps_the_lane_when_the_detour_exceeds_the_limit(import_network):
+def test_low_stress_route_keeps_the_lane_when_the_detour_exceeds_the_limit(import_network):
     road_data = import_network(add_lane_with_bypass(Network(), 0, 2500, 2600))
 
-    calmest = plan_trip(road_data, (-100, 0), (2600, 0), **CALMEST)
+    low_stress = plan_trip(road_data, (-100, 0), (2600, 0), **LOW_STRESS)
 
-    assert list_event_types(calmest) == ["single_track_road"]
+    assert list_event_types(low_stress) == ["single_track_road"]
 
 
-def test_calmest_takes_one_of_two_detours_when_both_exceed_the_limit(import_network):
+def test_low_stress_route_takes_one_of_two_detours_when_both_exceed_the_limit(import_network):
     network = add_lane_with_bypass(Network(), 0, 1000, 1300)
     road_data = import_network(add_lane_with_bypass(network, 1400, 1000, 1400))
 
     fastest = plan_trip(road_data, (-100, 0), (2500, 0))
-    calmest = plan_trip(road_data, (-100, 0), (2500, 0), **CALMEST)
+    low_stress = plan_trip(road_data, (-100, 0), (2500, 0), **LOW_STRESS)
 
-    assert (len(fastest.stress_events), len(calmest.stress_events)) == (2, 1)
-    assert calmest.duration_s - fastest.duration_s <= 300
+    assert (len(fastest.stress_events), len(low_stress.stress_events)) == (2, 1)
+    assert low_stress.duration_s - fastest.duration_s <= 300
 
 
-def test_calmest_turns_right_at_signals_instead_of_across_traffic(import_network):
+def test_low_stress_route_turns_right_at_signals_instead_of_across_traffic(import_network):
     network = Network().add_way("primary", (-400, 0), (0, 0), (900, 0))
     network.add_way("tertiary", (0, -600), (0, -300), (0, 0), name="Direct Road")
     network.add_way("tertiary", (0, -300), (-200, -280), (-400, 0), name="Signal Road")
@@ -63,10 +63,10 @@ def test_calmest_turns_right_at_signals_instead_of_across_traffic(import_network
     road_data = import_network(network)
 
     fastest = plan_trip(road_data, (0, -500), (800, 0))
-    calmest = plan_trip(road_data, (0, -500), (800, 0), **CALMEST)
+    low_stress = plan_trip(road_data, (0, -500), (800, 0), **LOW_STRESS)
 
     assert list_event_types(fastest) == ["right_turn_across_traffic"]
-    assert list_event_types(calmest) == []
+    assert list_event_types(low_stress) == []
 
 
 @pytest.mark.parametrize(
@@ -137,9 +137,10 @@ def test_destination_by_an_isolated_car_park_snaps_to_a_connected_road(import_ne
     assert route.steps[-1].road_name == "Main Road"
 
 
-def test_coverage_ends_500_m_from_the_nearest_road(import_network):
-    road_data = import_network(create_crossroads())
+def test_destination_490_m_from_a_road_is_covered(crossroads):
+    assert plan_trip(crossroads, (-400, 0), (990, 0)).distance_m == pytest.approx(900, abs=2)
 
-    assert plan_trip(road_data, (-400, 0), (990, 0)).distance_m == pytest.approx(900, abs=2)
+
+def test_destination_510_m_from_a_road_is_outside_coverage(crossroads):
     with pytest.raises(OutsideCoverageError):
-        plan_trip(road_data, (-400, 0), (1010, 0))
+        plan_trip(crossroads, (-400, 0), (1010, 0))

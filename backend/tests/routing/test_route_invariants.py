@@ -24,7 +24,7 @@ def trips(island_road_data):
 
 @pytest.fixture(scope="module")
 def route_pairs(island_road_data, trips):
-    """Pairs of (fastest, calmest)."""
+    """Pairs of (fastest, low_stress)."""
     return [
         [plan_trip(island_road_data, *trip, route_preference=p) for p in ("fastest", "low_stress")]
         for trip in trips
@@ -59,23 +59,23 @@ def test_steps_lie_on_the_polyline_in_order(routes):
         )
 
 
-def test_calmest_is_within_half_as_long_again_or_five_minutes(route_pairs):
-    for fastest, calmest in route_pairs:
-        assert calmest.duration_s - fastest.duration_s <= max(fastest.duration_s / 2, 300)
+def test_low_stress_route_is_within_half_as_long_again_or_five_minutes(route_pairs):
+    for fastest, low_stress in route_pairs:
+        assert low_stress.duration_s - fastest.duration_s <= max(fastest.duration_s / 2, 300)
 
 
 def test_calibration_holds_on_other_trips(route_pairs):
-    ratios = [calmest.duration_s / fastest.duration_s - 1 for fastest, calmest in route_pairs]
+    ratios = [low_stress.duration_s / fastest.duration_s - 1 for fastest, low_stress in route_pairs]
 
     assert np.mean(ratios) <= MAX_MEAN_EXTRA_TIME_RATIO + 0.03
 
 
-def test_calmest_has_under_half_the_stress_events(route_pairs):
+def test_low_stress_route_has_under_half_the_stress_events(route_pairs):
     event_counts = [[len(route.stress_events) for route in pair] for pair in route_pairs]
 
-    fastest_count, calmest_count = np.sum(event_counts, axis=0)
+    fastest_count, low_stress_count = np.sum(event_counts, axis=0)
 
-    assert calmest_count < fastest_count / 2
+    assert low_stress_count < fastest_count / 2
 
 
 def test_reroutes_make_only_legal_turns(island_road_data, trips):

@@ -14,11 +14,6 @@ SOUTH, WEST, NORTH, EAST = (0, -300), (-300, 0), (0, 300), (300, 0)
 
 
 @pytest.fixture(scope="module")
-def crossroads(import_network):
-    return import_network(create_crossroads())
-
-
-@pytest.fixture(scope="module")
 def dual_crossroads(import_network):
     network = create_dual_carriageway()
     network.add_way("tertiary", (0, -400), (0, -10), (0, 10), (0, 400), name="Side Road")

@@ -5,16 +5,9 @@ from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 from scipy.spatial import KDTree
 
+from app.road_data.arrays import BoolArray, FloatArray, IndexArray, expand_counts
 from app.road_data.codes import NO_TEXT, NodeFlag, RoadRank, SegmentFlag
-from app.road_data.geometry import (
-    BoolArray,
-    FloatArray,
-    IndexArray,
-    compute_bearings_deg,
-    convert_to_cartesian_m,
-    expand_counts,
-    normalize_angle_deg,
-)
+from app.road_data.geometry import compute_bearings_deg, convert_to_cartesian_m, normalize_angle_deg
 from app.road_data.topology import Topology
 
 SIGNAL_RADIUS_M = 30
