@@ -1,6 +1,5 @@
 """Reads the line of a GPX 1.0 or 1.1 file."""
 
-import json
 import math
 from dataclasses import dataclass
 from xml.etree.ElementTree import ParseError
@@ -16,7 +15,7 @@ from app.practice.errors import (
     GpxTooLargeError,
     GpxTooManyPointsError,
 )
-from app.road_data.geometry import FloatArray
+from app.road_data.arrays import FloatArray
 
 type ElementPath = tuple[str, ...]
 
@@ -49,22 +48,15 @@ def read_gpx(content: bytes) -> GpxLine:
     collector = _LineCollector()
     parser = DefusedXMLParser(target=collector)
     try:
-        parser.feed(_decode_text(content).strip())
+        parser.feed(content.lstrip())
         parser.close()
     except DefusedXmlException:
         raise GpxHasEntitiesError("file declares an XML entity.") from None
     except ParseError as error:
         raise GpxInvalidError(f"file is not well-formed XML: {error}.") from None
+    except (LookupError, ValueError) as error:
+        raise GpxInvalidError(f"file declares an unsupported encoding: {error}.") from None
     return collector.build_line()
-
-
-def _decode_text(content: bytes) -> str:
-    """Ignore the XML declaration, which an editor leaves as it was when it changes the encoding."""
-    try:
-        # This tells UTF-8, UTF-16 and UTF-32 apart in any text that starts with ASCII or a BOM.
-        return content.decode(json.detect_encoding(content))
-    except UnicodeDecodeError:
-        return content.decode("cp1252", errors="replace")
 
 
 class _LineCollector:

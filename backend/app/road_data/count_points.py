@@ -1,6 +1,5 @@
 """Reads the Department for Transport's annual average daily flow (AADF) CSV."""
 
-import codecs
 import csv
 import re
 from collections.abc import Iterator
@@ -20,12 +19,16 @@ COLUMN_ALIASES = {
     "longitude": ("longitude", "lon"),
     "all_motor_vehicles": ("allmotorvehicles",),
 }
+# The raw and by-direction downloads have every column above, but not a daily two-way flow.
+DIRECTION_COLUMN = "directionoftravel"
 DELIMITERS = ",;\t|"
 MAX_HEADER_LINE = 20
 UK_LATITUDES = (49.0, 61.0)
 UK_LONGITUDES = (-9.0, 2.0)
 # Counts are whole numbers, so a separator before three digits always groups thousands.
 COUNT_PATTERN = re.compile(r"([0-9]{1,3}(?:[,.'\s][0-9]{3}){1,2}|[0-9]{1,9})(?:[.,]0{1,2})?")
+# Some rows write A57(M) as A57M.
+MOTORWAY_SUFFIX_PATTERN = re.compile(r"(?<=[0-9])M$")
 
 
 class CountPoint(NamedTuple):
@@ -39,7 +42,7 @@ def read_count_points(csv_path: Path) -> list[CountPoint]:
     """Return the latest year's count at each point on a numbered road."""
     latest: dict[str, tuple[int, CountPoint]] = {}
     for line_number, row in _iterate_rows(csv_path):
-        road_ref = parse_signed_ref({"ref": row["road_name"]})
+        road_ref = parse_signed_ref({"ref": MOTORWAY_SUFFIX_PATTERN.sub("(M)", row["road_name"])})
         if not road_ref:
             continue
         try:
@@ -55,27 +58,29 @@ def read_count_points(csv_path: Path) -> list[CountPoint]:
         point_id = row["count_point_id"]
         latest[point_id] = max((year, point), latest.get(point_id, (year, point)))
     if not latest:
-        raise RoadDataImportError(f"{csv_path} has no count point on an M, A or B road.")
+        raise RoadDataImportError(
+            f"{csv_path} has no count point on an M, A or B road, or is not UTF-8."
+        )
     return [point for _, point in latest.values()]
 
 
 def _iterate_rows(csv_path: Path) -> Iterator[tuple[int, dict[str, str]]]:
     try:
-        with csv_path.open("rb") as binary_file:
-            is_utf16 = binary_file.read(2) in (codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)
         # The columns that are read hold only ASCII, so other bytes can be replaced.
-        encoding = "utf-16" if is_utf16 else "utf-8-sig"
-        with csv_path.open(encoding=encoding, errors="replace", newline="") as file:
+        with csv_path.open(encoding="utf-8-sig", errors="replace", newline="") as file:
             header_line, delimiter, header = _find_header(csv_path, file)
+            if DIRECTION_COLUMN in _normalize_names(header):
+                raise RoadDataImportError(
+                    f"{csv_path} has a direction_of_travel column, so it holds hourly or "
+                    "one-way counts. Use dft_traffic_counts_aadf.csv."
+                )
             indexes = _find_columns(header)
             reader = csv.reader(file, delimiter=delimiter, skipinitialspace=True)
             for cells in reader:
                 line_number = header_line + reader.line_num
-                if len(cells) > len(header) and any(map(str.strip, cells[len(header) :])):
-                    raise RoadDataImportError(
-                        f"{csv_path}, line {line_number}: {len(cells)} values for "
-                        f"{len(header)} columns."
-                    )
+                if any(map(str.strip, cells[len(header) :])):
+                    cause = f"{len(cells)} values for {len(header)} columns."
+                    raise RoadDataImportError(f"{csv_path}, line {line_number}: {cause}")
                 cells += [""] * (len(header) - len(cells))
                 yield line_number, {name: cells[index].strip() for name, index in indexes.items()}
     except (OSError, csv.Error) as error:
@@ -93,8 +98,12 @@ def _find_header(csv_path: Path, lines: Iterator[str]) -> tuple[int, str, list[s
     )
 
 
+def _normalize_names(header: list[str]) -> list[str]:
+    return [re.sub("[^a-z]", "", cell.lower()) for cell in header]
+
+
 def _find_columns(header: list[str]) -> dict[str, int]:
-    names = [re.sub("[^a-z]", "", cell.lower()) for cell in header]
+    names = _normalize_names(header)
     return {
         column: names.index(alias)
         for column, aliases in COLUMN_ALIASES.items()

@@ -13,10 +13,8 @@ SAVED_FILES = {
     "crlf": TRACK.replace("\n", "\r\n").encode(),
     "leading blank line": f"\n  {TRACK}".encode(),
     "utf-16, declared": TRACK.replace("UTF-8", "UTF-16").encode("utf-16"),
-    "utf-16, declared as utf-8": TRACK.encode("utf-16"),
-    "utf-16 with no byte-order mark": TRACK.encode("utf-16-le"),
+    "utf-16 with no byte-order mark": TRACK.replace("UTF-8", "UTF-16").encode("utf-16-le"),
     "windows-1252, declared": TRACK.replace("UTF-8", "windows-1252").encode("cp1252"),
-    "windows-1252, declared as utf-8": TRACK.encode("cp1252"),
     "no declaration": TRACK.partition("\n")[2].encode(),
     "no namespace": TRACK.replace("xmlns=", "creator=").encode(),
     "doctype": TRACK.replace("<gpx", "<!DOCTYPE gpx><gpx").encode(),
@@ -33,6 +31,8 @@ REFUSED_FILES = {
     "csv": ("lat,lng\n50.7,-1.3\n", "gpx_invalid"),
     "kml": ("<kml><Placemark/></kml>", "gpx_invalid"),
     "truncated": (TRACK[:-20], "gpx_invalid"),
+    "unknown encoding": (TRACK.replace("UTF-8", "UTF-9"), "gpx_invalid"),
+    "multi-byte encoding": (TRACK.replace("UTF-8", "Shift_JIS"), "gpx_invalid"),
     "missing longitude": (TRACK.replace(' lon="-1.3"', ""), "gpx_invalid"),
     "decimal comma": (TRACK.replace("50.701", "50,701"), "gpx_invalid"),
     "not a number": (TRACK.replace("50.701", "NaN"), "gpx_invalid"),
@@ -62,6 +62,14 @@ def test_refusal_names_the_cause(variant):
         read_gpx(text.encode())
 
     assert raised.value.code == expected_code
+
+
+@pytest.mark.parametrize("encoding", ["utf-16", "cp1252"])
+def test_file_that_is_not_in_its_declared_encoding_is_invalid(encoding):
+    with pytest.raises(ApiError) as raised:
+        read_gpx(TRACK.encode(encoding))
+
+    assert raised.value.code == "gpx_invalid"
 
 
 def test_binary_file_is_invalid():

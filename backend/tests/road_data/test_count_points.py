@@ -33,9 +33,18 @@ def test_ordinary_variations_give_the_same_points(read_text, text):
     assert read_text(text) == EXPECTED
 
 
-@pytest.mark.parametrize("encoding", ["utf-8-sig", "utf-16", "cp1252"])
+@pytest.mark.parametrize("encoding", ["utf-8-sig", "cp1252"])
 def test_spreadsheet_encodings_give_the_same_points(read_text, encoding):
     assert read_text(f"Ynys Môn\n{CLEAN_TEXT}", encoding) == EXPECTED
+
+
+def test_utf_16_file_gets_a_message_that_names_the_encoding(read_text):
+    with pytest.raises(RoadDataImportError, match="UTF-8"):
+        read_text(CLEAN_TEXT, "utf-16")
+
+
+def test_motorway_suffix_without_brackets_gives_the_signed_number(read_text):
+    assert read_text(CLEAN_TEXT.replace("A5", "A57M"))[0].road_ref == "A57(M)"
 
 
 def test_latest_year_is_kept(read_text):
@@ -54,6 +63,7 @@ def test_unnumbered_roads_are_skipped(read_text):
         (f"{HEADER}\n7,2025,A5,52.5,-1.25,many\n", "line 2: all_motor_vehicles is 'many'"),
         (f"{HEADER}\n7,2025,A5,-1.25,52.5,100\n", "line 2: latitude is '-1.25'"),
         (f"{HEADER}\n7,2025,A5,52.5,-1.25,12,345\n", "line 2: 7 values for 6 columns"),
+        (f"{HEADER},direction_of_travel\n7,2025,A5,52.5,-1.25,600,N\n", "hourly or one-way counts"),
     ],
 )
 def test_bad_file_gets_a_message_that_names_the_cause(read_text, text, expected_message):
