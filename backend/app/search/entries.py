@@ -1,15 +1,19 @@
 """Turns map data into index entries: one for each street, place, postcode and district."""
 
 import math
-import re
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, field
-from functools import lru_cache
 
 import numpy as np
 import shapely
 
+from app.search.addresses import (
+    expand_house_numbers,
+    format_street_address,
+    get_postcode_district,
+    join_address_parts,
+)
 from app.search.arrival_points import (
     MAX_OWN_STREET_DISTANCE_M,
     MIN_GROUNDS_AREA_M2,
@@ -18,7 +22,7 @@ from app.search.arrival_points import (
 )
 from app.search.categories import POSTCODE, POSTCODE_DISTRICT, STREET, Category
 from app.search.importance import list_adjusted_categories
-from app.search.localities import Locality, LocalityFinder, join_address_parts
+from app.search.localities import Locality, LocalityFinder
 from app.search.map_data import Address, MapData, Place, get_positions
 from app.search.models import House
 from app.search.normalization import normalize_text
@@ -28,9 +32,6 @@ from app.search.streets import Street, group_numbered_roads, group_streets
 
 COORDINATE_DECIMALS = 6
 MAX_POSTCODE_DISTANCE_M = 1000
-MAX_HOUSE_NUMBER_RANGE = 40
-HOUSE_NUMBER_PATTERN = re.compile(r"\d+[a-z]?")
-HOUSE_NUMBER_RANGE_PATTERN = re.compile(r"(\d+) ?- ?(\d+)")
 
 
 @dataclass(slots=True)
@@ -90,7 +91,7 @@ def _assign_postcode_districts(settlements: Sequence[Entry], postcodes: Sequence
     tree = shapely.STRtree([entry.point for entry in postcodes])
     for settlement in settlements:
         for index in tree.query_nearest(settlement.point, MAX_POSTCODE_DISTANCE_M):
-            settlement.postcode = _get_district(postcodes[index].name)
+            settlement.postcode = get_postcode_district(postcodes[index].name)
 
 
 def _move_addresses_onto_street(street: Street) -> None:
@@ -120,17 +121,10 @@ def _build_place_entry(
         category=category,
         point=point,
         aliases=place.aliases,
-        street_address=_format_street_address(address),
+        street_address=format_street_address(address.house_number, address.street),
         postal_town=address.town,
         postcode=address.postcode,
     )
-
-
-def _format_street_address(address: Address) -> str:
-    """Shorten a list of numbers such as "52,54,56" to "52-56"."""
-    first, *others = re.split(r" *[,;] *", address.house_number)
-    house_number = "-".join([first, *others[-1:]])
-    return address.street and f"{house_number} {address.street}".strip()
 
 
 def _build_street_entry(street: Street) -> Entry:
@@ -149,7 +143,7 @@ def _build_street_entry(street: Street) -> Entry:
         point=point,
         aliases=[alias for road in street.roads for alias in road.aliases],
         postal_town=_find_most_common(towns),
-        postcode=_find_most_common(_get_district(postcode) for postcode in postcodes),
+        postcode=_find_most_common(get_postcode_district(postcode) for postcode in postcodes),
         context=list({*postcodes, *towns, *(road.ref for road in street.roads)}),
         houses=_index_houses(street.addresses),
     )
@@ -176,15 +170,17 @@ def _build_postcode_entries(
     for address in addresses:
         groups[address.postcode].append(address)
     groups.pop("", None)
-    for postcode in [postcode for postcode in groups if postcode != _get_district(postcode)]:
-        groups[_get_district(postcode)] += groups[postcode]
+    for postcode in [
+        postcode for postcode in groups if postcode != get_postcode_district(postcode)
+    ]:
+        groups[get_postcode_district(postcode)] += groups[postcode]
 
     for postcode, members in groups.items():
         positions = get_positions(members)
         # The median ignores an address whose postcode is mistyped.
         offsets = positions - np.sort(positions, axis=0)[len(members) // 2]
         central_address = members[int(np.hypot(*offsets.T).argmin())]
-        is_district = postcode == _get_district(postcode)
+        is_district = postcode == get_postcode_district(postcode)
         yield Entry(
             place_id=f"postcode:{postcode.replace(' ', '')}",
             name=postcode,
@@ -203,18 +199,6 @@ def _index_houses(addresses: Sequence[Address]) -> dict[str, House]:
         for address, (lng, lat) in zip(addresses, lng_lats, strict=True)
         for number in expand_house_numbers(address.house_number)
     }
-
-
-@lru_cache(maxsize=4096)
-def expand_house_numbers(tag_value: str) -> Sequence[str]:
-    """Return each number in an `addr:housenumber` such as "12A", "3;5" or "2-8"."""
-    numbers = HOUSE_NUMBER_PATTERN.findall(tag_value.lower())
-    if match := HOUSE_NUMBER_RANGE_PATTERN.fullmatch(tag_value):
-        first, last = int(match[1]), int(match[2])
-        if 0 < last - first <= MAX_HOUSE_NUMBER_RANGE:
-            step = 1 if (last - first) % 2 else 2
-            return [str(number) for number in range(first, last + 1, step)]
-    return numbers
 
 
 def _locate_entries(
@@ -247,10 +231,6 @@ def _format_locality(entry: Entry, locality: Locality) -> str:
 def _convert_to_degrees(positions: Coordinates) -> list[list[float]]:
     lng_lats: list[list[float]] = project_to_degrees(positions).round(COORDINATE_DECIMALS).tolist()
     return lng_lats
-
-
-def _get_district(postcode: str) -> str:
-    return postcode.partition(" ")[0]
 
 
 def _find_most_common(values: Iterable[str]) -> str:

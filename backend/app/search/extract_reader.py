@@ -10,20 +10,24 @@ import shapely
 from osmium.filter import EntityFilter, KeyFilter
 from osmium.osm import AREA, NODE, WAY, Area, Node, TagList, Way
 
-from app.road_data.tags import parse_signed_ref
+from app.road_data.tags import (
+    PUBLIC_ACCESS,
+    get_access_values,
+    is_drivable,
+    is_roundabout,
+    parse_signed_ref,
+)
 from app.search.categories import NAMED_BUILDING, NAMED_HOUSE, find_category
 from app.search.map_data import Address, CarPark, MapData, Place, Road
 from app.search.normalization import format_postcode
 from app.search.projection import project_to_meters
 
-DRIVABLE_HIGHWAYS = frozenset(
+STOPPING_HIGHWAYS = frozenset(
     {"trunk", "primary", "secondary", "tertiary", "unclassified", "residential", "living_street",
      "service"}
 )  # fmt: skip
-STREET_HIGHWAYS = DRIVABLE_HIGHWAYS | {"pedestrian", "track"}
-PUBLIC_ACCESS_VALUES = frozenset(
-    {"yes", "public", "permissive", "customers", "destination", "designated"}
-)
+STREET_HIGHWAYS = STOPPING_HIGHWAYS | {"pedestrian", "track"}
+VISITOR_ACCESS = PUBLIC_ACCESS | {"customers", "destination"}
 ALIAS_KEYS = ("name:en", "name:cy", "name:gd", "alt_name", "short_name", "official_name", "brand")
 PLACE_KEYS = ("name", "amenity", "addr:housename")
 ADDRESS_KEYS = ("addr:housenumber", "addr:postcode")
@@ -177,8 +181,8 @@ def _get_aliases(tags: dict[str, str]) -> tuple[str, ...]:
 
 
 def _is_public(tags: dict[str, str]) -> bool:
-    access_keys = ("motorcar", "motor_vehicle", "vehicle", "access")
-    return next((tags[key] for key in access_keys if key in tags), "yes") in PUBLIC_ACCESS_VALUES
+    values = get_access_values(tags)
+    return not values or bool(values & VISITOR_ACCESS)
 
 
 def _has_evidence_of_public_use(tags: dict[str, str]) -> bool:
@@ -192,10 +196,11 @@ def _allows_stopping(tags: dict[str, str]) -> bool:
         tags["highway"] == "trunk" or tags.get("maxspeed") == "70 mph"
     )
     return (
-        tags["highway"] in DRIVABLE_HIGHWAYS
+        tags["highway"] in STOPPING_HIGHWAYS
+        and is_drivable(tags)
         and _is_public(tags)
         and not is_fast_carriageway
-        and tags.get("service") not in {"driveway", "drive-through", "emergency_access"}
-        and tags.get("junction") != "roundabout"
-        and not tags.keys() & {"tunnel", "bridge", "area"}
+        and tags.get("service") not in {"driveway", "drive-through"}
+        and not is_roundabout(tags)
+        and tags.get("tunnel", "no") == tags.get("bridge", "no") == "no"
     )

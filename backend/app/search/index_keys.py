@@ -44,7 +44,7 @@ def build_word_key(field: str, word: str) -> str:
     return f"{field}_{word[:MAX_KEY_LENGTH]}"
 
 
-def build_neighbourhood_keys(point: Point, cell_size_deg: float) -> list[str]:
+def build_neighborhood_keys(point: Point, cell_size_deg: float) -> list[str]:
     """Return the keys of the cell that holds `point` and of the eight around it."""
     offsets = (-1, 0, 1)
     return [

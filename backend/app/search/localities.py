@@ -45,19 +45,15 @@ class Locality:
     """Settlements by which a driver might describe the position."""
 
 
-def join_address_parts(*parts: str) -> str:
-    return ", ".join(dict.fromkeys(filter(None, ", ".join(parts).split(", "))))
-
-
 class LocalityFinder:
     def __init__(self, places: Sequence[Place]) -> None:
         self._settlements: dict[str, tuple[list[str], KDTree]] = {}
         for settlement_type in TOWN_RADII_M | DISTRICT_RADII_M:
             members = [place for place in places if place.settlement_type == settlement_type]
             if members:
-                centres = shapely.centroid([place.geometry for place in members])
+                centers = shapely.centroid([place.geometry for place in members])
                 names = [place.name for place in members]
-                self._settlements[settlement_type] = names, KDTree(shapely.get_coordinates(centres))
+                self._settlements[settlement_type] = names, KDTree(shapely.get_coordinates(centers))
 
     def find_localities(self, positions: Coordinates) -> list[Locality]:
         towns = self._find_nearest(positions, TOWN_RADII_M)

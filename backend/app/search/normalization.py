@@ -4,7 +4,7 @@ import re
 import unicodedata
 from collections.abc import Sequence
 from functools import lru_cache
-from itertools import pairwise
+from itertools import chain, pairwise
 
 STOP_WORDS = frozenset({"the", "and", "of", "in", "at", "on", "near", "nearest"})
 
@@ -18,6 +18,10 @@ SYNONYM_GROUPS = (
 )  # fmt: skip
 
 _SYNONYM_SETS = [set(group.split()) for group in SYNONYM_GROUPS]
+_VARIANTS_BY_WORD = {
+    word: frozenset[str]().union(*(group for group in _SYNONYM_SETS if word in group))
+    for word in chain(*_SYNONYM_SETS)
+}
 _OUTWARD_CODE = r"[a-z]{1,2}\d[a-z\d]?"
 _INWARD_CODE = r"\d[a-z]{2}"
 _POSTCODE_PATTERN = re.compile(rf"({_OUTWARD_CODE})(?: ({_INWARD_CODE}))?")
@@ -45,10 +49,9 @@ def format_postcode(text: str) -> str:
     return match[0].upper() if match else ""
 
 
-@lru_cache(maxsize=65_536)
 def get_word_variants(word: str) -> frozenset[str]:
     """Return `word` with its abbreviations, or with what it abbreviates."""
-    return frozenset({word}.union(*(group for group in _SYNONYM_SETS if word in group)))
+    return _VARIANTS_BY_WORD.get(word) or frozenset({word})
 
 
 def get_significant_words(name: str) -> list[str]:

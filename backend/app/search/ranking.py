@@ -5,9 +5,10 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 
 from app.geo import Point
-from app.road_data.geometry import METERS_PER_DEGREE
+from app.road_data.geometry import compute_distance_m
+from app.search.addresses import join_address_parts
 from app.search.candidates import Candidate
-from app.search.localities import join_address_parts
+from app.search.models import House
 from app.search.normalization import normalize_text
 from app.search.schemas import PlaceKind, PlacePrediction
 from app.search.text_matching import TextMatch
@@ -42,7 +43,7 @@ def rank_matches(
         if match.text_match.score < ranked[0].text_match.score - MAX_TEXT_SCORE_GAP:
             continue
         prediction = _create_prediction(match.candidate, house_number)
-        if not any(is_duplicate(prediction, other) for other in predictions):
+        if not any(_is_duplicate(prediction, other) for other in predictions):
             predictions.append(prediction)
         if len(predictions) == MAX_RESULT_COUNT:
             break
@@ -52,8 +53,7 @@ def rank_matches(
 def measure_distance_m(
     first: Point | Candidate | PlacePrediction, second: Point | Candidate | PlacePrediction
 ) -> float:
-    east_deg = (first.lng - second.lng) * math.cos(math.radians((first.lat + second.lat) / 2))
-    return math.hypot(east_deg, first.lat - second.lat) * METERS_PER_DEGREE
+    return compute_distance_m((first.lat, first.lng), (second.lat, second.lng))
 
 
 def _score_match(match: MatchedCandidate, origin: Point | None) -> float:
@@ -68,7 +68,8 @@ def _score_match(match: MatchedCandidate, origin: Point | None) -> float:
 
 
 def _create_prediction(candidate: Candidate, house_number: str) -> PlacePrediction:
-    if house := candidate.house:
+    if candidate.house:
+        house = House(*candidate.house)
         return PlacePrediction(
             place_id=f"{candidate.place_id}:{house_number}",
             name=f"{house_number.upper()} {house.street}",
@@ -80,7 +81,7 @@ def _create_prediction(candidate: Candidate, house_number: str) -> PlacePredicti
     return PlacePrediction.model_validate(candidate, from_attributes=True)
 
 
-def is_duplicate(prediction: PlacePrediction, better: PlacePrediction) -> bool:
+def _is_duplicate(prediction: PlacePrediction, better: PlacePrediction) -> bool:
     are_settlements = prediction.kind == better.kind == PlaceKind.SETTLEMENT
     return (
         normalize_text(prediction.name) == normalize_text(better.name)

@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from string import ascii_lowercase
 
 from rapidfuzz.distance import OSA
-from sqlalchemy import Connection, text
+from sqlalchemy import Connection, column, text
 
 from app.search.normalization import get_word_variants
 
@@ -13,10 +13,15 @@ MIN_TWO_TYPO_LENGTH = 8
 MIN_CORRECTABLE_PREFIX_LENGTH = 5
 MAX_CORRECTABLE_LENGTH = 24
 
+FIND_EXACT_TERMS = text("""
+    SELECT term FROM search_term
+    WHERE version_id = :version_id AND term = ANY(string_to_array(:terms, ' '))
+""").columns(column("term"))
+
 # One typo can leave a short word no trigram in common with the original, so single edits are
 # looked up exactly. Trigrams find the long words that are two edits away. The edits are sent
 # as one string, because psycopg escapes the elements of a list one by one, in Python.
-FIND_TERMS = text("""
+FIND_SIMILAR_TERMS = text("""
     SELECT term FROM search_term
     WHERE version_id = :version_id AND term = ANY(string_to_array(:edits, ' '))
     UNION
@@ -26,7 +31,7 @@ FIND_TERMS = text("""
         WHERE version_id = :version_id AND term % word
         ORDER BY term <-> word LIMIT 20
     ) AS similar_term
-""")
+""").columns(column("term"))
 
 
 def list_vocabulary_terms(words: Iterable[str]) -> list[str]:
@@ -56,7 +61,7 @@ def find_corrections(
         "edits": " ".join(edits),
         "long_words": [word for word in words if get_typo_limit(word) > 1],
     }
-    terms = connection.scalars(FIND_TERMS, parameters).all()
+    terms = connection.scalars(FIND_SIMILAR_TERMS, parameters).all()
     return {
         word: [term for term in terms if OSA.distance(word, term) <= get_typo_limit(word)]
         for word in words
@@ -64,8 +69,8 @@ def find_corrections(
 
 
 def find_indexed_terms(connection: Connection, version_id: str, terms: list[str]) -> set[str]:
-    parameters = {"version_id": version_id, "edits": " ".join(terms), "long_words": []}
-    return set(connection.scalars(FIND_TERMS, parameters))
+    parameters = {"version_id": version_id, "terms": " ".join(terms)}
+    return set(connection.scalars(FIND_EXACT_TERMS, parameters))
 
 
 def _list_single_edits(word: str) -> list[str]:

@@ -38,22 +38,22 @@ class Street:
 
 
 def group_streets(map_data: MapData) -> Iterator[Street]:
-    namesakes: dict[str, Street] = defaultdict(Street)
+    groups_by_name: dict[str, Street] = defaultdict(Street)
     for road in map_data.roads:
-        namesakes[get_street_key(road.name)].roads.append(road)
+        groups_by_name[get_street_key(road.name)].roads.append(road)
     for address in map_data.addresses:
-        namesakes[get_street_key(address.street)].addresses.append(address)
-    namesakes.pop("", None)
-    for group in namesakes.values():
+        groups_by_name[get_street_key(address.street)].addresses.append(address)
+    groups_by_name.pop("", None)
+    for group in groups_by_name.values():
         yield from _split_by_proximity(group.roads, group.addresses)
 
 
 def group_numbered_roads(roads: Sequence[Road], locality_finder: LocalityFinder) -> list[Street]:
     """Return one stretch of each numbered road for every locality where a drive can end."""
     numbered = [road for road in roads if road.ref and road.allows_stopping]
-    centres = shapely.get_coordinates(shapely.centroid([road.geometry for road in numbered]))
+    centers = shapely.get_coordinates(shapely.centroid([road.geometry for road in numbered]))
     stretches: dict[tuple[str, str, str], Street] = defaultdict(Street)
-    for road, locality in zip(numbered, locality_finder.find_localities(centres), strict=True):
+    for road, locality in zip(numbered, locality_finder.find_localities(centers), strict=True):
         stretches[road.ref, locality.district, locality.town].roads.append(road)
     return list(stretches.values())
 

@@ -54,7 +54,7 @@ class TextMatcher:
     def __init__(self, query: ParsedQuery, allows_typos: bool) -> None:
         self._query = query
         self._allows_typos = allows_typos
-        self._qualities_by_word: dict[str, list[float]] = {}
+        self._matches_by_word: dict[str, list[tuple[int, float]]] = {}
 
     def match_candidate(self, candidate: Candidate) -> TextMatch | None:
         """Return the best match among the names and keywords, or None if no word is in them."""
@@ -118,10 +118,9 @@ class TextMatcher:
         pairings = [
             (quality, query_index, span)
             for word, span in spans
-            for query_index, quality in enumerate(self._get_qualities(word))
+            for query_index, quality in self._match_word(word)
             # A word matches a joined pair only if it reaches into the second half.
-            if quality
-            and (len(span) == 1 or len(self._query.words[query_index]) > len(words[span[0]]) + 1)
+            if len(span) == 1 or len(self._query.words[query_index]) > len(words[span[0]]) + 1
         ]
         query_qualities = [0.0] * len(self._query.words)
         word_qualities = [0.0] * len(words)
@@ -133,21 +132,24 @@ class TextMatcher:
         return query_qualities, word_qualities
 
     def _find_best_qualities(self, words: Sequence[str]) -> list[float]:
-        rows = [[0.0] * len(self._query.words), *map(self._get_qualities, words)]
-        return [max(column) for column in zip(*rows, strict=True)]
+        best_qualities = [0.0] * len(self._query.words)
+        for word in words:
+            for query_index, quality in self._match_word(word):
+                best_qualities[query_index] = max(best_qualities[query_index], quality)
+        return best_qualities
 
-    def _get_qualities(self, word: str) -> list[float]:
-        """Return how well each query word matches `word`."""
-        if word not in self._qualities_by_word:
+    def _match_word(self, word: str) -> list[tuple[int, float]]:
+        """Return the index and quality of each query word that matches `word`."""
+        if word not in self._matches_by_word:
             last_index = len(self._query.words) - 1
-            self._qualities_by_word[word] = [
-                max(
-                    self._compare_words(typed, variant, index == last_index)
-                    for variant in get_word_variants(word)
-                )
+            variants = get_word_variants(word)
+            self._matches_by_word[word] = [
+                (index, quality)
                 for index, typed in enumerate(self._query.words)
+                for variant in variants
+                if (quality := self._compare_words(typed, variant, index == last_index))
             ]
-        return self._qualities_by_word[word]
+        return self._matches_by_word[word]
 
     def _compare_words(self, typed: str, indexed: str, is_last: bool) -> float:
         if typed == indexed:

@@ -72,6 +72,10 @@ def add_other_towns(builder):
     builder.add_road([(13_900, 100), (14_100, 100)], {"highway": "motorway", "ref": "M27"})
     builder.add_node((14_000, 90), {"tourism": "hotel", "name": "Harbour Hotel"})
     builder.add_node((14_000, 9000), {"amenity": "ferry_terminal", "name": "Santander"})
+    add_street(builder, "Quay Gyratory", (10_000, 300), (10_100, 300), junction="circular")
+    builder.add_node((10_020, 280), {"amenity": "pub", "name": "The Anchor"})
+    add_street(builder, "Narrow Passage", (10_000, -300), (10_100, -300), maxwidth="1.5")
+    builder.add_node((10_020, -280), {"amenity": "pub", "name": "The Bell"})
     add_street(builder, "Regent Street", (150_000, 90_000), (150_300, 90_000))
     add_address(builder, (150_100, 90_010), "1", "Regent Street", "W1B 4BS")
 
@@ -97,11 +101,11 @@ def search_version_id(engine, search_extract_path):
 def find_places(session, search_version_id):
     """Return a function that searches from a position in metres east and north of Newport."""
 
-    def find(query_text, position=(0, 0)):
+    def find_places(query_text, position=(0, 0)):
         origin = position and convert_to_point(ORIGIN, position)
         return search_places(session.connection(), search_version_id, query_text, origin)
 
-    return find
+    return find_places
 
 
 @pytest.fixture

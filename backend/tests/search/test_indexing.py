@@ -1,6 +1,6 @@
 import pytest
 
-from app.search.entries import expand_house_numbers
+from app.search.addresses import expand_house_numbers
 from app.search.indexing import build_search_index, delete_search_indexes
 from app.search.service import search_places
 
@@ -67,5 +67,5 @@ def test_extract_without_roads_or_places_gives_an_empty_index(engine, session, t
         ("1-9999", ["1", "9999"]),
     ],
 )
-def test_expand_house_numbers(tag_value, expected_numbers):
+def test_house_number_tag_expands_to_each_number(tag_value, expected_numbers):
     assert expand_house_numbers(tag_value) == expected_numbers

@@ -144,7 +144,7 @@ def test_distant_street_is_found(find_places):
     assert find_places("regent street")[0].name == "Regent Street"
 
 
-def test_search_without_a_position_finds_every_namesake(find_places):
+def test_search_without_a_position_finds_every_street_of_that_name(find_places):
     assert len(find_places("high street", position=None)) == 3
 
 
@@ -178,6 +178,11 @@ def test_large_site_is_at_its_car_park(find_places, measure_offset_m):
 
 def test_place_beside_a_motorway_is_on_the_local_road(find_places, measure_offset_m):
     assert measure_offset_m(find_places("harbour hotel")[0], (14_000, 20)) < 3
+
+
+@pytest.mark.parametrize("query", ["the anchor", "the bell"], ids=["gyratory", "too_narrow"])
+def test_place_is_not_on_a_road_where_a_car_cannot_stop(find_places, measure_offset_m, query):
+    assert measure_offset_m(find_places(query)[0], (10_020, 0)) < 20
 
 
 @settings(
