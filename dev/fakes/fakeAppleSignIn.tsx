@@ -16,24 +16,15 @@ function FakeAppleButton({ onPress }: { onPress: () => void }) {
   );
 }
 
-interface FakeAppleSignIn extends AppleSignIn {
-  isCancelled: boolean;
-}
-
 export function createFakeAppleSignIn(
   issuer: Pick<DevServerClient, 'issueAppleCredential'>,
-): FakeAppleSignIn {
-  const appleSignIn: FakeAppleSignIn = {
+): AppleSignIn {
+  return {
     isSupported: true,
-    isCancelled: false,
     Button: FakeAppleButton,
-    async requestCredential() {
-      if (appleSignIn.isCancelled) {
-        return null;
-      }
+    requestCredential() {
       const nonce = `fake-nonce-${Date.now()}-${Math.random()}`;
       return issuer.issueAppleCredential(nonce);
     },
   };
-  return appleSignIn;
 }

@@ -5,7 +5,6 @@ import type {
   StopCondition,
 } from '../../dev/preview/simulator/createSimulator';
 import type { DeviceSettings } from '../../dev/preview/simulator/deviceState';
-import type { Point } from '../../src/shared/api/types';
 
 /** Simulated time. A condition that is not met within it fails the test. */
 const MAX_WAIT_MS = 90 * 60 * 1000;
@@ -67,12 +66,8 @@ export function createSimulatorControl(page: Page) {
       await updateSettings({ timeScale: 1 });
     },
     stopCar: () => callMethod('setMoving', false),
-    placeCar: (point: Point) => callMethod('placeCar', point),
     jumpAhead: (distanceM: number) => callMethod('jumpAhead', distanceM),
     deviate: (offsetM: number) => callMethod('deviate', offsetM),
-    takeWrongTurn: () => callMethod('takeWrongTurn'),
-    setPhoneCall: (isActive: boolean) => callMethod('setPhoneCall', isActive),
-    approvePendingPurchase: () => callMethod('approvePendingPurchase'),
     getState: () => callMethod('getState'),
     getCarStatus: () => callMethod('getCarStatus'),
     getDeviceStatus: () => callMethod('getDeviceStatus'),

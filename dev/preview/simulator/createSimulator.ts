@@ -151,7 +151,6 @@ export function createSimulator(
         maxDurationMs,
       ),
     approvePendingPurchase: billing.approvePendingPurchase,
-    setPhoneCall: fakes.audioFocus.setInterrupted,
     getDeviceStatus: () => ({
       isKeptAwake: fakes.keepAwake.isEnabled,
       isBackgroundTaskRunning: fakes.backgroundTask.isRunning,
