@@ -1,6 +1,5 @@
 import type { Route as InterceptedRequest } from '@playwright/test';
 import type { Route } from '../../src/shared/api/types';
-import { translatePoint } from '../../dev/utils/translatePoint';
 import { expect } from '../support/fixtures';
 import { findManeuver, startDriveAndGetRoute } from '../support/plannedRoute';
 import type { ScreenState, StateContext } from '../support/screenStates';
@@ -13,7 +12,8 @@ import {
   ISLAND_HOSPITAL,
   openRoutePreview,
   selectFastestRoute,
-  startFastestDrive,
+  startDrive,
+  waitForRoute,
 } from '../support/trips';
 
 const NOON_HOUR = 12;
@@ -120,10 +120,16 @@ const driveStates: ScreenState[] = [
   },
   {
     name: 'joining-route',
-    async arrange({ account, app, page }) {
-      const point = translatePoint(await getMotorwayNetworkStart(), 345, 480);
+    async arrange({ account, app, page, simulator }) {
+      const point = await getMotorwayNetworkStart();
       await app.open({ account, point, timeMs: getTimeMsAtHour(NOON_HOUR) });
-      await startFastestDrive(page, BEYOND_BYPASS);
+      await openRoutePreview(page, BEYOND_BYPASS);
+      await waitForRoute(page);
+      // The simulator puts the car on a new route, so it is moved off before the first fix.
+      await simulator.updateSettings({ isGpsEnabled: false });
+      await startDrive(page);
+      await simulator.deviate(50);
+      await simulator.updateSettings({ isGpsEnabled: true });
       await expect(
         getVisibleText(page, 'Head for the blue line'),
       ).toBeVisible();

@@ -45,7 +45,7 @@ export const states: ScreenState[] = [
     async arrange({ account, app, page }) {
       await app.stallRequests('/places');
       await app.stallRequests('/drives');
-      await app.open({ account, timeScale: 0 });
+      await app.open({ account });
       await expect(getButton(page, 'Where to?')).toBeVisible();
     },
   },

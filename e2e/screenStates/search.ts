@@ -83,6 +83,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'offline',
+    hasKeyboard: true,
     async arrange({ account, app, page, simulator }) {
       await account.addPlace({ label: 'Work' });
       await app.open({ account });
@@ -100,7 +101,7 @@ export const states: ScreenState[] = [
       await getButton(page, /^No saved places yet/).click();
       await page.getByRole('searchbox').fill(ISLAND_HOSPITAL);
       await selectPrediction(page, ISLAND_HOSPITAL);
-      await expect(getVisibleText(page, 'Name this place')).toBeVisible();
+      await expect(getVisibleText(page, 'Save a place')).toBeVisible();
       await page.getByRole('textbox', { name: 'Name' }).focus();
     },
   },

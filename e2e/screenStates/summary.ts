@@ -1,5 +1,5 @@
 import type { Drive } from '../../src/shared/api/types';
-import { expect } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { openDistantPracticePreview } from '../support/practice';
 import type { ScreenState, StateContext } from '../support/screenStates';
 import {
@@ -21,6 +21,14 @@ async function openRecentDrive(
   await expect(getButton(page, 'Delete drive')).toBeVisible();
 }
 
+function driveWholeRoute(simulator: StateContext['simulator']) {
+  test.slow(
+    true,
+    'A screenshot run draws the map for the whole drive, without a GPU.',
+  );
+  return simulator.driveToDestination();
+}
+
 export const states: ScreenState[] = [
   {
     name: 'arrived',
@@ -30,7 +38,7 @@ export const states: ScreenState[] = [
       await getButton(page, 'How do you feel?').click();
       await page.getByRole('radio', { name: 'Tense', exact: true }).click();
       await startDrive(page);
-      await simulator.driveToDestination();
+      await driveWholeRoute(simulator);
       await page.getByRole('radio', { name: 'Calm', exact: true }).click();
       await expect(getVisibleText(page, 'Calmer than you')).toBeVisible();
     },
@@ -41,7 +49,7 @@ export const states: ScreenState[] = [
       await app.open({ account });
       await openPracticePreview(page);
       await startDrive(page);
-      await simulator.driveToDestination();
+      await driveWholeRoute(simulator);
       await expect(getVisibleText(page, 'Practice complete')).toBeVisible();
     },
   },

@@ -4,6 +4,7 @@ import { DriveControls } from '../../../../src/features/drive/components/DriveCo
 import { DriveMap } from '../../../../src/features/drive/components/DriveMap';
 import { DriveNotices } from '../../../../src/features/drive/components/DriveNotices';
 import { ManeuverPanel } from '../../../../src/features/drive/components/ManeuverPanel';
+import { JOINING_ZOOM } from '../../../../src/features/drive/components/mapAppearance';
 import { PortraitPanels } from '../../../../src/features/drive/components/PortraitPanels';
 import { RouteTimeline } from '../../../../src/features/drive/components/RouteTimeline';
 import { SpeedDial } from '../../../../src/features/drive/components/SpeedDial';
@@ -19,7 +20,11 @@ import {
   renderTripPreview,
   waitForRoute,
 } from '../../../support/renderTrip';
-import { buildRoute, emitFix } from '../../../support/tripFixtures';
+import {
+  buildRoute,
+  emitFix,
+  getMapProps,
+} from '../../../support/tripFixtures';
 
 const COMPONENTS = [
   DriveScreen,
@@ -75,6 +80,16 @@ test('a fix that also changes the speed renders only the map and the dial', asyn
   const names = await listRenderedComponents(() => emitFix(platform, 22, 7));
 
   expect(names).toEqual(['DriveMap', 'SpeedDial']);
+});
+
+test('zooms out while the driver has yet to reach the route', async () => {
+  const { platform } = await renderTripPreview();
+  await waitForRoute();
+  await pressControl('Start');
+
+  await emitFix(platform, -100);
+
+  expect(getMapProps().camera).toEqual({ mode: 'follow', zoom: JOINING_ZOOM });
 });
 
 test('ends with one press while parked', async () => {

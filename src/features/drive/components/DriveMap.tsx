@@ -7,7 +7,7 @@ import { BackgroundMap } from '../../../shared/components/BackgroundMap';
 import { createRouteMarkers } from '../../../shared/utils/createRouteMarkers';
 import { useDriveStore } from '../hooks/useDriveStore';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
-import { getFollowZoom, getMapTheme } from './mapAppearance';
+import { getFollowZoom, getMapTheme, JOINING_ZOOM } from './mapAppearance';
 
 type Props = { padding: MapPadding };
 
@@ -18,14 +18,20 @@ export function DriveMap({ padding }: Props) {
   const routeLine = useDriveStore(view => view.routeLine);
   const stressEvents = useDriveStore(view => view.stressEvents);
   const vehicle = useDriveStore(view => view.vehicle);
+  const isJoining = useDriveStore(
+    view => view.guidanceStatus === 'joining_route',
+  );
   const speedZoom = useDriveStore(({ speedMph }) =>
     speedMph === null ? null : getFollowZoom(speedMph, isCompact),
   );
   // An unknown speed, as in a tunnel, keeps the last zoom.
-  const [zoom, setZoom] = useState(getFollowZoom(0, isCompact));
-  if (speedZoom !== null && speedZoom !== zoom) {
-    setZoom(speedZoom);
+  const [lastSpeedZoom, setLastSpeedZoom] = useState(
+    getFollowZoom(0, isCompact),
+  );
+  if (speedZoom !== null && speedZoom !== lastSpeedZoom) {
+    setLastSpeedZoom(speedZoom);
   }
+  const zoom = isJoining ? JOINING_ZOOM : lastSpeedZoom;
 
   const [startPoint] = routeLine;
   const pendingCenter = vehicle ? undefined : startPoint;

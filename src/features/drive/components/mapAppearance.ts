@@ -10,6 +10,9 @@ const ZOOM_INCREMENT = 0.25;
 /** A short screen has less map between the vehicle and the panels. */
 const COMPACT_ZOOM_OFFSET = -0.75;
 
+/** Wide enough to show a route that starts beside or behind the vehicle, as from a car park. */
+export const JOINING_ZOOM = 16;
+
 /** Zooms out with speed, so that the map shows a similar time ahead. */
 export function getFollowZoom(speedMph: number, isCompact = false): number {
   const fraction = Math.min(speedMph / MOTORWAY_SPEED_MPH, 1);

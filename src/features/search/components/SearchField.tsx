@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
+import { textInputAppearance } from '../../../shared/constants/textInputAppearance';
 import {
   colors,
   maxFontScales,
@@ -50,11 +51,9 @@ export function SearchField({ label, value, onChangeText, onBack }: Props) {
           onChangeText={onChangeText}
           autoCorrect={false}
           enterKeyHint="search"
-          keyboardAppearance="dark"
+          {...textInputAppearance}
           maxLength={MAX_QUERY_LENGTH}
           maxFontSizeMultiplier={maxFontScales.limited}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
           style={styles.input}
         />
         {value !== '' && (

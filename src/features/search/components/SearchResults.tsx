@@ -42,9 +42,7 @@ export function SearchResults({ search, hasRowsAbove, ...listProps }: Props) {
     );
   }
   if (hasRowsAbove) {
-    return search.status === 'offline' ? (
-      <Banner icon="cloud-off-outline" message={t('search.savedPlacesOnly')} />
-    ) : null;
+    return null;
   }
   const emptyState = search.status === 'success' ? 'noMatch' : search.status;
   return (

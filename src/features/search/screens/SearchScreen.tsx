@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../shared/components/Card';
 import { IconNote } from '../../../shared/components/IconNote';
 import { ListRow } from '../../../shared/components/ListRow';
+import { OfflineBanner } from '../../../shared/components/OfflineBanner';
 import { Screen } from '../../../shared/components/Screen';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useCurrentPosition } from '../../location/hooks/useCurrentPosition';
@@ -47,6 +48,7 @@ export function SearchScreen({
   const driverPoint = position?.source === 'live' ? position.point : undefined;
   const isDriverPositionListed =
     isChoosingOrigin && driverPoint !== undefined && text === '';
+  const hasLocalRows = isDriverPositionListed || savedPlaces.length > 0;
 
   return (
     <Screen
@@ -59,6 +61,7 @@ export function SearchScreen({
         />
       }
     >
+      {hasLocalRows && <OfflineBanner message={t('search.savedPlacesOnly')} />}
       {isDriverPositionListed && (
         <Card hasPadding={false}>
           <ListRow
@@ -81,7 +84,7 @@ export function SearchScreen({
       )}
       <SearchResults
         search={search}
-        hasRowsAbove={isDriverPositionListed || savedPlaces.length > 0}
+        hasRowsAbove={hasLocalRows}
         driverPoint={driverPoint}
         onSelect={selectPlace}
       />
