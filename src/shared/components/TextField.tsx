@@ -1,4 +1,5 @@
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { textInputAppearance } from '../constants/textInputAppearance';
 import {
   colors,
   maxFontScales,
@@ -29,10 +30,8 @@ export function TextField({ label, error, ...inputProps }: Props) {
       </AppText>
       <TextInput
         aria-label={label}
-        keyboardAppearance="dark"
+        {...textInputAppearance}
         maxFontSizeMultiplier={maxFontScales.limited}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
         {...focusHandlers}
         style={[
           styles.input,

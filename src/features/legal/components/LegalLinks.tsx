@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Touchable } from '../../../shared/components/Touchable';
 import { maxFontScales, spacing } from '../../../shared/constants/theme';
+import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 
 type Props = { preface: string };
 
@@ -13,8 +14,9 @@ const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
 export function LegalLinks({ preface }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrapped]}>
       <AppText
         variant="label"
         maxFontSizeMultiplier={maxFontScales.limited}
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginVertical: -spacing.sm,
   },
+  wrapped: { marginTop: 0 },
   links: { flexDirection: 'row', alignItems: 'center' },
   link: { justifyContent: 'center', paddingHorizontal: 6 },
 });
