@@ -22,16 +22,25 @@ const newRoute = buildRoute(
 );
 
 async function leaveRoute(drive: ReturnType<typeof startDrive>) {
-  await drive.feed([...listFixesBetween(leftTurnRoute, 0, 300), ...deviation]);
+  await drive.feedFixes([
+    ...listFixesBetween(leftTurnRoute, 0, 300),
+    ...deviation,
+  ]);
 }
 
 describe('approaching a roundabout at 30 mph', () => {
-  it('plays the junction clip at 300 m and not before', async () => {
+  it('does not play the junction clip before 300 m', async () => {
     const drive = startDrive(roundaboutRoute);
-    await drive.feed(listFixesBetween(roundaboutRoute, 0, 685));
-    expect(drive.listClips('junction')).toEqual([]);
 
-    await drive.feed(listFixesBetween(roundaboutRoute, 685, 700));
+    await drive.feedFixes(listFixesBetween(roundaboutRoute, 0, 685));
+
+    expect(drive.listClips('junction')).toEqual([]);
+  });
+
+  it('plays the junction clip at 300 m', async () => {
+    const drive = startDrive(roundaboutRoute);
+
+    await drive.feedFixes(listFixesBetween(roundaboutRoute, 0, 700));
 
     expect(drive.getView().promptCaption).toMatch(/roundabout/i);
   });
@@ -39,7 +48,7 @@ describe('approaching a roundabout at 30 mph', () => {
   it('plays it once, and does not cut off the direction that follows', async () => {
     const drive = startDrive(roundaboutRoute);
 
-    await drive.feed(listFixesBetween(roundaboutRoute, 0, 1030));
+    await drive.feedFixes(listFixesBetween(roundaboutRoute, 0, 1030));
 
     expect(drive.listClips('junction')).toMatchObject([{ result: 'finished' }]);
     expect(drive.audioLog.at(-1)).toMatchObject({
@@ -57,13 +66,9 @@ describe('a direction that falls due during a check-in', () => {
       { direction: 'left', lengthM: 500 },
     ]);
     const drive = startDrive(route);
-    await drive.feed(
-      listFixesBetween(route, 0, 4000, { speedMps: 5 }).concat(
-        listFixesBetween(route, 4001, 4005, { speedMps: 5 }),
-      ),
-    );
+    await drive.feedFixes(listFixesBetween(route, 0, 4005, { speedMps: 5 }));
 
-    await drive.feed(listStraightFixes(getPoint(4025), 0, 25, 1));
+    await drive.feedFixes(listStraightFixes(getPoint(4025), 0, 25, 1));
 
     const [checkIn, direction] = drive.audioLog.slice(-2);
     expect(drive.listClips('quiet_checkin')).toEqual([checkIn]);
@@ -76,28 +81,28 @@ describe('a direction that falls due during a check-in', () => {
 });
 
 describe('a deviation of 60 m for three fixes', () => {
-  async function reroute() {
+  async function driveThroughReroute() {
     const drive = startDrive(leftTurnRoute);
     drive.server.reply = newRoute;
     await leaveRoute(drive);
-    await drive.feed(listFixesBetween(newRoute, 10, 80));
+    await drive.feedFixes(listFixesBetween(newRoute, 10, 80));
     return drive;
   }
 
   it('plays the whole reroute clip', async () => {
-    expect((await reroute()).listClips('reroute')).toMatchObject([
+    expect((await driveThroughReroute()).listClips('reroute')).toMatchObject([
       { result: 'finished' },
     ]);
   });
 
   it('draws the new route', async () => {
-    expect((await reroute()).getView().routeLine).toEqual(
+    expect((await driveThroughReroute()).getView().routeLine).toEqual(
       decodePolyline(newRoute.polyline),
     );
   });
 
   it('counts one reroute', async () => {
-    const drive = await reroute();
+    const drive = await driveThroughReroute();
 
     drive.controller.endDrive();
 
@@ -105,7 +110,7 @@ describe('a deviation of 60 m for three fixes', () => {
   });
 
   it('leaves breadcrumbs that hold no location', async () => {
-    expect((await reroute()).crashReporter.breadcrumbs).toEqual([
+    expect((await driveThroughReroute()).crashReporter.breadcrumbs).toEqual([
       { category: 'reroute', outcome: 'requested' },
       { category: 'reroute', outcome: 'applied' },
     ]);
@@ -118,7 +123,7 @@ describe('a route that joins a motorway', () => {
     const drive = startDrive(route);
     const startTimeMs = drive.clock.getTimeMs();
 
-    await drive.feed(listFixes(route, { speedMps: MPH_70 }));
+    await drive.feedFixes(listFixes(route, { speedMps: MPH_70 }));
 
     const listOffsetsM = (category: string) =>
       drive
@@ -140,7 +145,9 @@ describe('leaving the route while offline', () => {
   async function driveOffline(durationS: number) {
     const drive = startDrive(leftTurnRoute);
     await leaveRoute(drive);
-    await drive.feed(listStraightFixes(getPoint(340, 60), 0, 5, durationS));
+    await drive.feedFixes(
+      listStraightFixes(getPoint(340, 60), 0, 5, durationS),
+    );
     return drive;
   }
 
@@ -171,7 +178,7 @@ describe('leaving the route while offline', () => {
     const drive = await driveOffline(10);
 
     drive.server.reply = buildRoute([{ lengthM: 1500 }], getPoint(500, 60));
-    await drive.feed(listStraightFixes(getPoint(390, 60), 0, MPH_30, 12));
+    await drive.feedFixes(listStraightFixes(getPoint(390, 60), 0, MPH_30, 12));
 
     expect(drive.getView()).toMatchObject({
       guidanceStatus: 'on_route',

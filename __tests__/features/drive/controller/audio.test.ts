@@ -10,9 +10,9 @@ async function startJunctionClip(
   arrange = (_: ReturnType<typeof startDrive>) => {},
 ) {
   const drive = startDrive(leftTurnRoute);
-  await drive.feed(beforeJunctionClip);
+  await drive.feedFixes(beforeJunctionClip);
   arrange(drive);
-  await drive.feed(startOfJunctionClip);
+  await drive.feedFixes(startOfJunctionClip);
   return drive;
 }
 
@@ -24,7 +24,7 @@ describe('the audio focus', () => {
   it('is released when the clip finishes', async () => {
     const drive = await startJunctionClip();
 
-    await drive.feed(restOfJunctionClip);
+    await drive.feedFixes(restOfJunctionClip);
 
     expect(drive.audioFocus.isHeld).toBe(false);
   });
@@ -50,7 +50,7 @@ describe('the audio focus', () => {
       audioPlayer.play = () => new Promise(() => {});
     });
 
-    await drive.feed(listFixesBetween(leftTurnRoute, 715, 860));
+    await drive.feedFixes(listFixesBetween(leftTurnRoute, 715, 860));
 
     expect(drive.audioFocus.isHeld).toBe(false);
   });
@@ -97,13 +97,13 @@ describe('a phone call', () => {
       { maneuver: 'roundabout', lengthM: 3000 },
     ]);
     const drive = startDrive(route);
-    await drive.feed(listFixesBetween(route, 0, 320));
+    await drive.feedFixes(listFixesBetween(route, 0, 320));
     drive.audioFocus.setInterrupted(true);
-    await drive.feed(listFixesBetween(route, 320, 1200));
+    await drive.feedFixes(listFixesBetween(route, 320, 1200));
     const playbackCount = drive.audioLog.length;
 
     drive.audioFocus.setInterrupted(false);
-    await drive.feed(listFixesBetween(route, 1200, 1700));
+    await drive.feedFixes(listFixesBetween(route, 1200, 1700));
 
     expect(drive.audioLog.slice(playbackCount)).toMatchObject([
       { content: 'Follow this road for a mile and a half.' },
@@ -115,7 +115,7 @@ describe('a phone call', () => {
     drive.audioFocus.setInterrupted(true);
 
     drive.audioFocus.request = async () => true;
-    await drive.feed(listFixesBetween(leftTurnRoute, 715, 990));
+    await drive.feedFixes(listFixesBetween(leftTurnRoute, 715, 990));
 
     expect(drive.listSpeech().at(-1)?.content).toBe(
       'Turn left onto Forest Road.',
@@ -131,7 +131,7 @@ describe('clips', () => {
     ]);
     const drive = startDrive(route);
 
-    await drive.feed(listFixes(route));
+    await drive.feedFixes(listFixes(route));
 
     const files = drive.listClips('junction').map(({ content }) => content);
     expect(files).toHaveLength(6);
@@ -151,14 +151,14 @@ describe('clips', () => {
   it('lose their caption when they finish', async () => {
     const drive = await startJunctionClip();
 
-    await drive.feed(restOfJunctionClip);
+    await drive.feedFixes(restOfJunctionClip);
 
     expect(drive.getView().promptCaption).toBeNull();
   });
 
   it('play on after the arrival has ended the drive', async () => {
     const drive = startDrive(leftTurnRoute);
-    await drive.feed(listFixesBetween(leftTurnRoute, 0, 1999));
+    await drive.feedFixes(listFixesBetween(leftTurnRoute, 0, 1999));
     expect(drive.getView().status).toBe('ended');
 
     await drive.clock.advance(15_000);

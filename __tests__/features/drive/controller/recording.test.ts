@@ -16,14 +16,14 @@ const practice: Partial<DrivePlan> = { source: { kind: 'practice', level: 2 } };
 
 async function completeDrive(route = leftTurnRoute, plan?: Partial<DrivePlan>) {
   const drive = startDrive(route, plan);
-  await drive.feed(listFixes(route));
+  await drive.feedFixes(listFixes(route));
   return drive;
 }
 
 async function leaveLoop(plan: Partial<DrivePlan>) {
   const drive = startDrive(loopRoute, plan);
   drive.server.reply = buildRoute([{ lengthM: 300 }], getPoint(520, 60));
-  await drive.feed([
+  await drive.feedFixes([
     ...listFixesBetween(loopRoute, 0, 500),
     ...listStraightFixes(getPoint(500, 60), 0, 10, 3),
   ]);
@@ -52,7 +52,7 @@ describe('saving a drive', () => {
 
   it('records an ended drive as unfinished, once however often End is pressed', async () => {
     const drive = startDrive(leftTurnRoute);
-    await drive.feed(listFixesBetween(leftTurnRoute, 0, 500));
+    await drive.feedFixes(listFixesBetween(leftTurnRoute, 0, 500));
 
     drive.controller.endDrive();
     drive.controller.endDrive();
@@ -82,11 +82,11 @@ describe('saving a drive', () => {
 
   it('keeps the duration right when the clock is set back during the drive', async () => {
     const drive = startDrive(leftTurnRoute);
-    await drive.feed(listFixesBetween(leftTurnRoute, 0, 500));
+    await drive.feedFixes(listFixesBetween(leftTurnRoute, 0, 500));
     const { getTimeMs } = drive.clock;
 
     drive.clock.getTimeMs = () => getTimeMs() - 3_600_000;
-    await drive.feed(listFixesBetween(leftTurnRoute, 500, 2000));
+    await drive.feedFixes(listFixesBetween(leftTurnRoute, 500, 2000));
 
     expect(drive.savedDrives).toMatchObject([
       { completed: true, duration_s: expect.closeTo(148, -1) },
@@ -99,7 +99,7 @@ describe('a second drive straight after the first', () => {
     const drive = await completeDrive();
 
     drive.controller.startDrive(buildPlan(leftTurnRoute));
-    await drive.feed(listFixes(leftTurnRoute));
+    await drive.feedFixes(listFixes(leftTurnRoute));
 
     const [first, second] = drive.savedDrives;
     expect(second.id).not.toBe(first.id);
@@ -172,7 +172,7 @@ describe('a practice drive', () => {
   it('is not completed by arriving after under 80% of the planned distance', async () => {
     const drive = await leaveLoop(practice);
 
-    await drive.feed(listFixes(drive.server.reply!));
+    await drive.feedFixes(listFixes(drive.server.reply!));
 
     expect(drive.savedDrives).toMatchObject([
       { completed: false, planned_distance_m: 4000 },
@@ -196,7 +196,7 @@ describe('a practice drive', () => {
 
   it('is not completed when it is ended just short of the end', async () => {
     const drive = startDrive(loopRoute, practice);
-    await drive.feed(listFixesBetween(loopRoute, 0, 3800));
+    await drive.feedFixes(listFixesBetween(loopRoute, 0, 3800));
 
     drive.controller.endDrive();
 

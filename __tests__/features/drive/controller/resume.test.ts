@@ -16,12 +16,12 @@ type Harness = ReturnType<typeof setUpController>;
 
 async function driveToSixtyPercent() {
   const drive = startDrive(leftTurnRoute);
-  await drive.feed(listFixesBetween(leftTurnRoute, 0, 1210));
+  await drive.feedFixes(listFixesBetween(leftTurnRoute, 0, 1210));
   return drive;
 }
 
 /** The earlier controller's clock is never advanced again, as if its process had been killed. */
-async function relaunch(killed: Harness, delayMs = MINUTE_MS) {
+async function relaunchApp(killed: Harness, delayMs = MINUTE_MS) {
   const app = setUpController({
     storage: killed.account.storage,
     startTimeMs: killed.clock.getTimeMs() + delayMs,
@@ -32,7 +32,7 @@ async function relaunch(killed: Harness, delayMs = MINUTE_MS) {
 
 describe('after the app is killed during a drive', () => {
   it('offers to resume', async () => {
-    const app = await relaunch(await driveToSixtyPercent());
+    const app = await relaunchApp(await driveToSixtyPercent());
 
     expect(app.getView().resumableDrive).toEqual({
       destinationLabel: 'Library',
@@ -41,10 +41,10 @@ describe('after the app is killed during a drive', () => {
 
   it('resumes offline and saves exactly one drive, with both parts', async () => {
     const killed = await driveToSixtyPercent();
-    const app = await relaunch(killed);
+    const app = await relaunchApp(killed);
 
     app.controller.resumeDrive();
-    await app.feed(listFixesBetween(leftTurnRoute, 1210, 2000));
+    await app.feedFixes(listFixesBetween(leftTurnRoute, 1210, 2000));
 
     expect([...killed.savedDrives, ...app.savedDrives]).toMatchObject([
       {
@@ -56,10 +56,10 @@ describe('after the app is killed during a drive', () => {
   });
 
   it('finds a vehicle that moved on while the app was not running', async () => {
-    const app = await relaunch(await driveToSixtyPercent());
+    const app = await relaunchApp(await driveToSixtyPercent());
 
     app.controller.resumeDrive();
-    await app.feed(listFixesBetween(leftTurnRoute, 1700, 1750));
+    await app.feedFixes(listFixesBetween(leftTurnRoute, 1700, 1750));
 
     expect(app.getView()).toMatchObject({
       guidanceStatus: 'on_route',
@@ -71,11 +71,11 @@ describe('after the app is killed during a drive', () => {
     const killed = startDrive(leftTurnRoute);
     const newRoute = buildRoute([{ lengthM: 1500 }], getPoint(330, 60));
     killed.server.reply = newRoute;
-    await killed.feed([
+    await killed.feedFixes([
       ...listFixesBetween(leftTurnRoute, 0, 300),
       ...listStraightFixes(getPoint(310, 60), 0, 10, 4),
     ]);
-    const app = await relaunch(killed);
+    const app = await relaunchApp(killed);
 
     app.controller.resumeDrive();
 
@@ -83,7 +83,7 @@ describe('after the app is killed during a drive', () => {
   });
 
   it('saves the drive as unfinished when the offer is declined', async () => {
-    const app = await relaunch(await driveToSixtyPercent());
+    const app = await relaunchApp(await driveToSixtyPercent());
 
     app.controller.dismissResumableDrive();
 
@@ -93,14 +93,14 @@ describe('after the app is killed during a drive', () => {
   });
 
   it('saves the drive as unfinished on a launch over 30 minutes later', async () => {
-    const app = await relaunch(await driveToSixtyPercent(), 31 * MINUTE_MS);
+    const app = await relaunchApp(await driveToSixtyPercent(), 31 * MINUTE_MS);
 
     expect(app.getView().resumableDrive).toBeNull();
     expect(app.savedDrives).toMatchObject([{ completed: false }]);
   });
 
   it('withdraws an offer that is still open after 30 minutes', async () => {
-    const app = await relaunch(await driveToSixtyPercent());
+    const app = await relaunchApp(await driveToSixtyPercent());
 
     await app.clock.advance(30 * MINUTE_MS);
 
@@ -109,14 +109,14 @@ describe('after the app is killed during a drive', () => {
   });
 
   it('saves the old drive and keeps the new checkpoint when another drive starts', async () => {
-    const app = await relaunch(await driveToSixtyPercent());
+    const app = await relaunchApp(await driveToSixtyPercent());
     const destination = { label: 'Station', point: getPoint(1000, -1000) };
 
     app.controller.startDrive(buildPlan(leftTurnRoute, { destination }));
     await app.clock.advance(0);
 
     expect(app.savedDrives).toMatchObject([{ dest_label: 'Library' }]);
-    expect((await relaunch(app)).getView().resumableDrive).toEqual({
+    expect((await relaunchApp(app)).getView().resumableDrive).toEqual({
       destinationLabel: 'Station',
     });
   });
@@ -129,7 +129,7 @@ describe('after the app is killed during a drive', () => {
     const killed = await driveToSixtyPercent();
     await killed.account.storage.setItem('activeDrive.route', text);
 
-    expect((await relaunch(killed)).getView().resumableDrive).toBeNull();
+    expect((await relaunchApp(killed)).getView().resumableDrive).toBeNull();
   });
 });
 
@@ -149,9 +149,9 @@ describe('the checkpoint', () => {
       .spyOn(killed.account.storage, 'setItem')
       .mockRejectedValueOnce(new Error('The disk is full.'));
     killed.controller.startDrive(buildPlan(leftTurnRoute));
-    await killed.feed(listFixesBetween(leftTurnRoute, 0, 300));
+    await killed.feedFixes(listFixesBetween(leftTurnRoute, 0, 300));
 
-    const app = await relaunch(killed);
+    const app = await relaunchApp(killed);
 
     expect(app.getView().resumableDrive).toEqual({
       destinationLabel: 'Library',
@@ -164,7 +164,7 @@ describe('the checkpoint', () => {
       Promise.reject(new Error('The disk is full.'));
 
     drive.controller.startDrive(buildPlan(leftTurnRoute));
-    await drive.feed(listFixesBetween(leftTurnRoute, 0, 2000));
+    await drive.feedFixes(listFixesBetween(leftTurnRoute, 0, 2000));
 
     expect(drive.savedDrives).toMatchObject([{ completed: true }]);
   });

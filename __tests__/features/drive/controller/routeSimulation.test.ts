@@ -137,7 +137,7 @@ describe('a route simulation', () => {
 describe('a route simulation on a device that moves', () => {
   async function moveDevice(speedMps: number, fixCount: number) {
     const app = startSimulation();
-    await app.feed(listStraightFixes(getPoint(0), 0, speedMps, fixCount));
+    await app.feedFixes(listStraightFixes(getPoint(0), 0, speedMps, fixCount));
     await app.clock.advance(10_000);
     return app;
   }

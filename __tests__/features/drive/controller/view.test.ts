@@ -22,7 +22,7 @@ const townRoute = buildRoute([
 
 async function driveTo(route: Route, offsetM: number) {
   const drive = startDrive(route);
-  await drive.feed(listFixesBetween(route, 0, offsetM));
+  await drive.feedFixes(listFixesBetween(route, 0, offsetM));
   return drive;
 }
 
@@ -57,7 +57,7 @@ describe('the drive view', () => {
     expect((await driveTo(townRoute, 1100)).getView().speedLimitMph).toBeNull();
   });
 
-  it('promises the quiet miles after the next manoeuvre', async () => {
+  it('shows the quiet miles after the next manoeuvre', async () => {
     expect((await driveTo(townRoute, 1100)).getView().aheadChips).toEqual([
       { kind: 'quiet_stretch', mileCount: 2 },
     ]);
@@ -111,7 +111,7 @@ describe('the drive view', () => {
     const drive = await driveTo(townRoute, 790);
     const before = drive.getView();
 
-    await drive.feed(listStraightFixes(getPoint(780), 0, 13.4, 1));
+    await drive.feedFixes(listStraightFixes(getPoint(780), 0, 13.4, 1));
 
     const changedFields = (Object.keys(before) as (keyof DriveView)[]).filter(
       field => drive.getView()[field] !== before[field],
@@ -121,13 +121,13 @@ describe('the drive view', () => {
     );
   });
 
-  it('notifies nobody while the vehicle stands still', async () => {
+  it('notifies no subscriber while the vehicle stands still', async () => {
     const drive = await driveTo(leftTurnRoute, 300);
-    await drive.feed(listStraightFixes(getPoint(300), 0, 0, 5));
+    await drive.feedFixes(listStraightFixes(getPoint(300), 0, 0, 5));
     const listener = jest.fn();
     drive.controller.store.subscribe(listener);
 
-    await drive.feed(listStraightFixes(getPoint(300), 0, 0, 10));
+    await drive.feedFixes(listStraightFixes(getPoint(300), 0, 0, 10));
 
     expect(listener).not.toHaveBeenCalled();
   });

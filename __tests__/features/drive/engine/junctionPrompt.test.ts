@@ -1,9 +1,6 @@
 import { buildRoute, type Leg } from '../../../../dev/driveHarness/buildRoute';
-import { driveRoute, listKinds } from '../support/driving';
+import { driveRoute, driveThroughLegs, listKinds } from '../support/driving';
 import { leftTurnRoute } from '../support/routes';
-
-const driveThrough = (...legs: Leg[]) =>
-  driveRoute(buildRoute([{ lengthM: 1000 }, ...legs]));
 
 describe('the junction prompt', () => {
   it.each<[Partial<Leg>, string]>([
@@ -13,9 +10,10 @@ describe('the junction prompt', () => {
     [{ maneuver: 'roundabout', direction: 'left' }, 'roundabout'],
     [{ maneuver: 'mini_roundabout' }, 'mini_roundabout'],
   ])('for %j has the variant %s', (leg, variant) => {
-    const [junction] = driveThrough({ ...leg, lengthM: 300 }).listUtterances(
-      'junction',
-    );
+    const [junction] = driveThroughLegs({
+      ...leg,
+      lengthM: 300,
+    }).listUtterances('junction');
 
     expect(junction.item).toEqual({
       type: 'prompt',
@@ -28,7 +26,11 @@ describe('the junction prompt', () => {
     maneuver => {
       expect(
         listKinds(
-          driveThrough({ maneuver, direction: 'slight_left', lengthM: 300 }),
+          driveThroughLegs({
+            maneuver,
+            direction: 'slight_left',
+            lengthM: 300,
+          }),
         ),
       ).not.toContain('junction');
     },
@@ -43,7 +45,7 @@ describe('the junction prompt', () => {
   });
 
   it('takes the place of the advance direction on a short step', () => {
-    const runner = driveThrough(
+    const runner = driveThroughLegs(
       { direction: 'left', lengthM: 280 },
       { direction: 'right', lengthM: 300 },
     );
@@ -68,7 +70,7 @@ describe('the junction prompt', () => {
   });
 
   it('gives way to the advance direction on a short step before a roundabout', () => {
-    const runner = driveThrough(
+    const runner = driveThroughLegs(
       { direction: 'left', lengthM: 280 },
       { maneuver: 'roundabout', lengthM: 300 },
     );
@@ -81,7 +83,7 @@ describe('the junction prompt', () => {
   });
 
   it('gives way to an advance direction that has a lane hint on a short step', () => {
-    const runner = driveThrough(
+    const runner = driveThroughLegs(
       { direction: 'left', lengthM: 280 },
       {
         direction: 'right',
@@ -110,7 +112,7 @@ describe('the junction prompt', () => {
   });
 
   it('is dropped on a step too short for the 12-second rule', () => {
-    const runner = driveThrough(
+    const runner = driveThroughLegs(
       { direction: 'left', lengthM: 150 },
       { direction: 'right', lengthM: 300 },
     );

@@ -79,7 +79,7 @@ describe('one stray fix beyond the next turn', () => {
     expect(runner.state.approach.maneuverIndex).toBe(1);
   });
 
-  it('is believed once the next fix agrees', () => {
+  it('is accepted once the next fix agrees', () => {
     const runner = driveToOffset(leftTurnRoute, 900);
 
     continueWith(runner, listFixesBetween(leftTurnRoute, 1020, 1050));

@@ -3,6 +3,7 @@ import { EngineRunner } from '../../../../dev/driveHarness/EngineRunner';
 import {
   continueWith,
   driveRoute,
+  driveThroughLegs,
   driveToOffset,
   getPoint,
   listFixesBetween,
@@ -11,9 +12,6 @@ import {
   MPH_30,
 } from '../support/driving';
 import { leftTurnRoute } from '../support/routes';
-
-const driveThrough = (...legs: Leg[]) =>
-  driveRoute(buildRoute([{ lengthM: 1000 }, ...legs]));
 
 describe('the start prompt', () => {
   it('comes before the first direction when the car is still', () => {
@@ -91,13 +89,13 @@ describe('the manoeuvre-done prompt', () => {
       ],
     ],
   ])('follows a junction with %s', (_, legs) => {
-    expect(driveThrough(...legs).listUtterances('manoeuvre_done')).toHaveLength(
-      1,
-    );
+    expect(
+      driveThroughLegs(...legs).listUtterances('manoeuvre_done'),
+    ).toHaveLength(1);
   });
 
   it('does not tell a driver on a slip road to relax', () => {
-    const runner = driveThrough({
+    const runner = driveThroughLegs({
       maneuver: 'roundabout',
       lengthM: 2000,
       isMotorway: true,
@@ -151,7 +149,7 @@ describe('the manoeuvre-done prompt', () => {
   it('plays at most once in 3 minutes', () => {
     const roundabout: Leg = { maneuver: 'roundabout', lengthM: 1300 };
 
-    const runner = driveThrough(roundabout, roundabout, roundabout);
+    const runner = driveThroughLegs(roundabout, roundabout, roundabout);
 
     expect(
       runner

@@ -19,7 +19,7 @@ function leaveRoute() {
   return continueWith(driveToOffset(leftTurnRoute, 300), listParallelFixes(3));
 }
 
-function reply(runner: EngineRunner, route: Route, requestIndex = -1) {
+function receiveRoute(runner: EngineRunner, route: Route, requestIndex = -1) {
   runner.dispatch({
     type: 'route_received',
     requestId: runner.routeRequests.at(requestIndex)!.id,
@@ -168,7 +168,7 @@ describe('a reply', () => {
   it('lets the reroute clip finish before the first new direction', () => {
     const runner = leaveRoute();
 
-    reply(runner, buildReroute(400));
+    receiveRoute(runner, buildReroute(400));
     continueWith(runner, listStraightFixes(getPoint(340, 60), 0, 10, 4));
 
     expect(runner.utterances.slice(-2)).toMatchObject([
@@ -183,7 +183,7 @@ describe('a reply', () => {
       listStraightFixes(getPoint(340, 60), 0, 10, 8),
     );
 
-    reply(runner, buildReroute(400));
+    receiveRoute(runner, buildReroute(400));
 
     expect(runner.state.tracking.progressM).toBeCloseTo(80, 0);
   });
@@ -196,7 +196,7 @@ describe('a reply', () => {
         listStraightFixes(getPoint(340, 60), 0, 10, 8),
       );
 
-      reply(runner, buildReroute(firstTurnM));
+      receiveRoute(runner, buildReroute(firstTurnM));
 
       expect(runner.state.totals.rerouteCount).toBe(0);
       expect(runner.routeRequests).toHaveLength(2);
@@ -209,7 +209,7 @@ describe('a reply', () => {
       listStraightFixes(getPoint(340, 60), 0, 10, 22),
     );
 
-    reply(runner, buildReroute(900), 0);
+    receiveRoute(runner, buildReroute(900), 0);
 
     expect(runner.state.route.source).toBe(leftTurnRoute);
   });
@@ -220,7 +220,7 @@ describe('a reply', () => {
       listFixesBetween(leftTurnRoute, 340, 380),
     );
 
-    reply(runner, buildReroute(400));
+    receiveRoute(runner, buildReroute(400));
 
     expect(runner.state.route.source).toBe(leftTurnRoute);
   });
@@ -231,7 +231,7 @@ describe('a road that the map lacks', () => {
   function driveThroughThreeReroutes() {
     const runner = leaveRoute();
     for (const northM of [330, 430, 530]) {
-      reply(runner, buildRoute([{ lengthM: 2000 }], getPoint(northM)));
+      receiveRoute(runner, buildRoute([{ lengthM: 2000 }], getPoint(northM)));
       continueWith(
         runner,
         listStraightFixes(getPoint(northM + 10, 60), 0, 10, 10),
@@ -265,7 +265,7 @@ describe('a failed request', () => {
     const runner = leaveRoute();
     failRequest(runner);
     continueWith(runner, listStraightFixes(getPoint(340, 60), 0, 10, 21));
-    reply(runner, buildRoute([{ lengthM: 2000 }], getPoint(530, 60)));
+    receiveRoute(runner, buildRoute([{ lengthM: 2000 }], getPoint(530, 60)));
     continueWith(runner, listStraightFixes(getPoint(550, 60), 0, 10, 10));
     continueWith(runner, listStraightFixes(getPoint(650, 120), 0, 10, 10));
 

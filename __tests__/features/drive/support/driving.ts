@@ -1,4 +1,8 @@
-import { ROUTE_ORIGIN } from '../../../../dev/driveHarness/buildRoute';
+import {
+  buildRoute,
+  ROUTE_ORIGIN,
+  type Leg,
+} from '../../../../dev/driveHarness/buildRoute';
 import {
   buildPlan,
   createTestController,
@@ -67,6 +71,11 @@ export function driveRoute(
   return new EngineRunner(route, options).feedFixes(listFixes(route, driver));
 }
 
+/** Drives 1 km north, then through `legs`. */
+export function driveThroughLegs(...legs: Leg[]) {
+  return driveRoute(buildRoute([{ lengthM: 1000 }, ...legs]));
+}
+
 export function driveToOffset(
   route: Route,
   offsetM: number,
@@ -124,7 +133,7 @@ export function setUpController(options: TestControllerOptions = {}) {
     ...harness,
     server,
     getView: () => controller.store.getState(),
-    async feed(fixes: readonly LocationFix[]) {
+    async feedFixes(fixes: readonly LocationFix[]) {
       for (const fix of fixes) {
         locationProvider.emit({ ...fix, timestampMs: clock.getTimeMs() });
         // Reading a request's or a response's body takes a turn of the event loop.

@@ -77,11 +77,21 @@ export interface DriveView {
   promptCaption: string | null;
   isMuted: boolean;
   isTouchLocked: boolean;
-  /** A drive that was cut short when the app was killed, and can still be resumed. */
+  /** A drive that was interrupted when the app was killed, and can still be resumed. */
   resumableDrive: { destinationLabel: string } | null;
 }
 
+export const EMPTY_MANEUVER_VIEW = {
+  nextStep: null,
+  thenStep: null,
+  stepDistance: null,
+  stepProgress: 0,
+  lanes: [],
+  aheadChips: [],
+} satisfies Partial<DriveView>;
+
 export const IDLE_DRIVE_VIEW: DriveView = {
+  ...EMPTY_MANEUVER_VIEW,
   status: 'idle',
   driveId: null,
   simulation: null,
@@ -90,11 +100,6 @@ export const IDLE_DRIVE_VIEW: DriveView = {
   routeLine: [],
   stressEvents: [],
   vehicle: null,
-  nextStep: null,
-  thenStep: null,
-  stepDistance: null,
-  stepProgress: 0,
-  lanes: [],
   speedMph: null,
   speedLimitMph: null,
   etaMs: 0,
@@ -102,7 +107,6 @@ export const IDLE_DRIVE_VIEW: DriveView = {
   remainingDistanceM: 0,
   routeProgress: 0,
   timelineItems: [],
-  aheadChips: [],
   promptCaption: null,
   isMuted: false,
   isTouchLocked: false,

@@ -61,7 +61,7 @@ export class RecordedDrive implements Run {
       },
       requestRoute: request => this.requestRoute(request),
       onChange: state => this.handleChange(state),
-      onArrival: () => this.save(),
+      onArrival: () => this.saveDrive(),
       onClose: () => platform.backgroundTask.stop(),
     });
     this.allowInterruptions = account.deferInterruptions();
@@ -80,7 +80,7 @@ export class RecordedDrive implements Run {
 
   end(): void {
     this.session.close();
-    this.save();
+    this.saveDrive();
   }
 
   suspend(): void {
@@ -123,7 +123,7 @@ export class RecordedDrive implements Run {
     }
   }
 
-  private async save(): Promise<void> {
+  private async saveDrive(): Promise<void> {
     if (this.hasEnded) {
       return;
     }

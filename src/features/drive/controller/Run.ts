@@ -17,7 +17,7 @@ export type DriveAccount = Pick<
   | 'deferInterruptions'
 >;
 
-/** What the controller lends to a run. */
+/** The controller's dependencies and callbacks for one run. */
 export interface RunContext {
   platform: DrivePlatform;
   account: DriveAccount;
@@ -31,7 +31,7 @@ export interface RunContext {
 /** A recorded drive or a route simulation. */
 export interface Run {
   setMuted(isMuted: boolean): void;
-  /** Falls silent at once, even after the arrival. It can be called more than once. */
+  /** Stops the audio at once, even after the arrival. It can be called more than once. */
   end(): void;
   /** Stops without ending, as when the app's tree unmounts. */
   suspend(): void;

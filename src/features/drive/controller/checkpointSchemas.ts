@@ -3,11 +3,14 @@ import type { Route } from '../../../shared/api/types';
 import type { DriveTotals } from '../engine/types';
 import type { DrivePlan } from '../types';
 
-const quantity = z.number().nonnegative();
-const index = z.int().nonnegative();
-const text = z.string().nullable();
-const point = z.object({ lat: z.number(), lng: z.number() });
-const indexRange = z.object({ start_idx: index, end_idx: index });
+const quantitySchema = z.number().nonnegative();
+const indexSchema = z.int().nonnegative();
+const textSchema = z.string().nullable();
+const pointSchema = z.object({ lat: z.number(), lng: z.number() });
+const indexRangeSchema = z.object({
+  start_idx: indexSchema,
+  end_idx: indexSchema,
+});
 
 export const turnDirectionSchema = z.enum([
   'straight',
@@ -35,13 +38,13 @@ export const maneuverSchema = z.enum([
   'arrive',
 ]);
 
-const step = z.object({
+const stepSchema = z.object({
   maneuver: maneuverSchema,
   direction: turnDirectionSchema,
-  location: point,
-  start_idx: index,
-  distance_m: quantity,
-  duration_s: quantity,
+  location: pointSchema,
+  start_idx: indexSchema,
+  distance_m: quantitySchema,
+  duration_s: quantitySchema,
   road_class: z.enum([
     'motorway',
     'trunk',
@@ -52,13 +55,17 @@ const step = z.object({
     'residential',
     'service',
   ]),
-  road_name: text,
-  road_ref: text,
-  junction_ref: text,
+  road_name: textSchema,
+  road_ref: textSchema,
+  junction_ref: textSchema,
   destinations: z.array(z.string()),
-  arm_count: index,
+  arm_count: indexSchema,
   roundabout: z
-    .object({ exit_number: index, exit_angle_deg: z.number(), exit_idx: index })
+    .object({
+      exit_number: indexSchema,
+      exit_angle_deg: z.number(),
+      exit_idx: indexSchema,
+    })
     .nullable(),
   lanes: z.array(
     z.object({
@@ -68,7 +75,7 @@ const step = z.object({
   ),
 });
 
-const stressEvent = z.object({
+const stressEventSchema = z.object({
   type: z.enum([
     'right_turn_across_traffic',
     'major_road_crossing',
@@ -77,28 +84,28 @@ const stressEvent = z.object({
     'single_track_road',
     'u_turn',
   ]),
-  location: point,
-  polyline_idx: index,
-  road_name: text,
+  location: pointSchema,
+  polyline_idx: indexSchema,
+  road_name: textSchema,
 });
 
-const route: z.ZodType<Route> = z.object({
+const routeSchema: z.ZodType<Route> = z.object({
   polyline: z.string().min(2),
-  distance_m: quantity,
-  duration_s: quantity,
+  distance_m: quantitySchema,
+  duration_s: quantitySchema,
   eta: z.string(),
-  steps: z.array(step).min(2),
-  motorway_segments: z.array(indexRange),
-  motorway_m: quantity,
-  junction_count: index,
-  roundabout_count: index,
-  speed_limits: z.array(indexRange.extend({ limit_mph: quantity })),
-  stress_events: z.array(stressEvent),
+  steps: z.array(stepSchema).min(2),
+  motorway_segments: z.array(indexRangeSchema),
+  motorway_m: quantitySchema,
+  junction_count: indexSchema,
+  roundabout_count: indexSchema,
+  speed_limits: z.array(indexRangeSchema.extend({ limit_mph: quantitySchema })),
+  stress_events: z.array(stressEventSchema),
   is_peak_period: z.boolean(),
 });
 
-const plan: z.ZodType<DrivePlan> = z.object({
-  route,
+const planSchema: z.ZodType<DrivePlan> = z.object({
+  route: routeSchema,
   source: z.discriminatedUnion('kind', [
     z.object({
       kind: z.literal('trip'),
@@ -106,43 +113,43 @@ const plan: z.ZodType<DrivePlan> = z.object({
       avoidMotorways: z.boolean(),
       avoidTraffic: z.boolean(),
     }),
-    z.object({ kind: z.literal('practice'), level: index }),
+    z.object({ kind: z.literal('practice'), level: indexSchema }),
     z.object({ kind: z.literal('imported') }),
   ]),
-  destination: z.object({ label: z.string(), point }),
+  destination: z.object({ label: z.string(), point: pointSchema }),
   hasApprovedInstructor: z.boolean(),
   calmRatingBefore: z.number().nullable(),
 });
 
-const totals: z.ZodType<DriveTotals> = z.object({
-  distanceM: quantity,
-  motorwayM: quantity,
-  motorwaySegmentCount: index,
-  currentMotorwayM: quantity,
-  rerouteCount: index,
-  promptCount: index,
+const totalsSchema: z.ZodType<DriveTotals> = z.object({
+  distanceM: quantitySchema,
+  motorwayM: quantitySchema,
+  motorwaySegmentCount: indexSchema,
+  currentMotorwayM: quantitySchema,
+  rerouteCount: indexSchema,
+  promptCount: indexSchema,
 });
 
 /** Written when the drive starts and after each reroute. */
 export const routeCheckpointSchema = z.object({
   driveId: z.string(),
-  startedAtMs: quantity,
-  plan,
+  startedAtMs: quantitySchema,
+  plan: planSchema,
   /** Null until the first reroute. */
-  currentRoute: route.nullable(),
-  rerouteCount: index,
+  currentRoute: routeSchema.nullable(),
+  rerouteCount: indexSchema,
 });
 
 /** Written every 10 s. */
 export const progressCheckpointSchema = z.object({
   driveId: z.string(),
-  savedAtMs: quantity,
-  durationMs: quantity,
-  progressM: quantity,
+  savedAtMs: quantitySchema,
+  durationMs: quantitySchema,
+  progressM: quantitySchema,
   /** The length of the planned line that is still to be driven. */
-  plannedRemainingM: quantity,
+  plannedRemainingM: quantitySchema,
   isMuted: z.boolean(),
-  totals,
+  totals: totalsSchema,
 });
 
 export interface Checkpoint {

@@ -20,7 +20,7 @@ interface ResumeOffer {
 }
 
 interface ManagedDriveController extends DriveController {
-  /** Looks for a drive that was cut short. The returned function stops all activity. */
+  /** Reads the checkpoint of an unfinished drive. The returned function stops all activity. */
   open(): () => void;
 }
 

@@ -16,7 +16,7 @@ import {
 import type { DriveState } from '../engine/types';
 import { getDisplayDistance } from '../text/distanceText';
 import {
-  IDLE_DRIVE_VIEW,
+  EMPTY_MANEUVER_VIEW,
   type DriveView,
   type GuidanceStatus,
   type TimelineItem,
@@ -73,22 +73,7 @@ function getGuidanceStatus(state: DriveState): GuidanceStatus {
 
 function presentManeuver(state: DriveState, view: DriveView) {
   if (state.rerouting.request) {
-    const {
-      nextStep,
-      thenStep,
-      stepDistance,
-      stepProgress,
-      lanes,
-      aheadChips,
-    } = IDLE_DRIVE_VIEW;
-    return {
-      nextStep,
-      thenStep,
-      stepDistance,
-      stepProgress,
-      lanes,
-      aheadChips,
-    };
+    return EMPTY_MANEUVER_VIEW;
   }
   const { progressM } = state.tracking;
   const { step, startOffsetM, endOffsetM } = getNextManeuver(state);
@@ -113,7 +98,7 @@ function presentManeuver(state: DriveState, view: DriveView) {
       progressM - approachStartM,
       startOffsetM - approachStartM,
     ),
-    lanes: distanceM <= lanesDistanceM ? step.lanes : IDLE_DRIVE_VIEW.lanes,
+    lanes: distanceM <= lanesDistanceM ? step.lanes : EMPTY_MANEUVER_VIEW.lanes,
     aheadChips: reuseListIfEqual(view.aheadChips, listAheadChips(state)),
   };
 }

@@ -96,7 +96,7 @@ function getDoneVariant(
     maneuverIndex,
   );
   const following = route.maneuvers[maneuverIndex + 1];
-  // A slip road is no place to be told to relax.
+  // Praise tells the driver to relax, which is wrong just before a merge.
   if (motorwayJoinOffsetM !== null || following?.step.maneuver === 'merge') {
     return null;
   }

@@ -138,7 +138,7 @@ function findTriggeredPrompt(
   state: DriveState,
   category: Category,
 ): Prompt | null {
-  const createIf = (isTriggered: boolean) =>
+  const createPromptIf = (isTriggered: boolean) =>
     isTriggered ? { category, variant: null } : null;
   switch (category) {
     case 'offline':
@@ -157,17 +157,17 @@ function findTriggeredPrompt(
         ? { category, variant: getJunctionVariant(getNextManeuver(state).step) }
         : null;
     case 'motorway_join':
-      return createIf(
+      return createPromptIf(
         isFollowingRoute(state) &&
           isMoving(state.motion) &&
           isJoinTriggered(state),
       );
     case 'motorway_exit':
-      return createIf(isFollowingRoute(state) && isExitTriggered(state));
+      return createPromptIf(isFollowingRoute(state) && isExitTriggered(state));
     case 'motorway_cruise':
-      return createIf(isQuietMoment(state) && isCruiseTriggered(state));
+      return createPromptIf(isQuietMoment(state) && isCruiseTriggered(state));
     case 'quiet_checkin':
-      return createIf(isQuietMoment(state) && isCheckInTriggered(state));
+      return createPromptIf(isQuietMoment(state) && isCheckInTriggered(state));
   }
 }
 
@@ -185,7 +185,7 @@ export function selectDuePrompt(state: DriveState): Prompt | null {
   return null;
 }
 
-function getPlayedMarks(
+function getCoachingChanges(
   state: DriveState,
   category: Category,
 ): Partial<Coaching> {
@@ -205,13 +205,13 @@ function getPlayedMarks(
 }
 
 export function recordPrompt(state: DriveState, prompt: Prompt): DriveState {
-  // A welcome that comes after any other prompt is out of place.
+  // The start prompt is a greeting, so it cannot follow another prompt.
   const { coaching } = dequeuePrompts(state, prompt.category, 'start');
   return {
     ...state,
     coaching: {
       ...coaching,
-      ...getPlayedMarks(state, prompt.category),
+      ...getCoachingChanges(state, prompt.category),
       lastPromptAtMs: state.timeMs,
     },
     totals: { ...state.totals, promptCount: state.totals.promptCount + 1 },

@@ -3,7 +3,7 @@ import { findRangeAtOffset } from './indexedRoute';
 import { estimateTravelM, isMoving } from './motion';
 import type { DriveState, DriveTotals, Motion, Tracking } from './types';
 
-/** Driving past the mouth of a slip road does not count as a stretch of motorway. */
+/** Driving past the start of a slip road does not count as a stretch of motorway. */
 const MIN_MOTORWAY_SEGMENT_M = 300;
 const MAX_PROGRESS_RATIO = 1.5;
 const PROGRESS_TOLERANCE_M = 50;
@@ -21,7 +21,7 @@ function isMatched(tracking: Tracking): boolean {
   return tracking.hasJoined && !tracking.isDiverging;
 }
 
-/** Progress along the line is free of noise, but a part that was skipped earns nothing. */
+/** Progress along the line is free of noise, but must not include a part that was skipped. */
 function measureDrivenM(
   before: Tracking,
   after: Tracking,

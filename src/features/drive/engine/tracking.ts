@@ -121,7 +121,7 @@ export function trackFix(
   const projection = matchFix(line, motion, {
     progressM,
     travelM: estimateTravelM(previous, motion),
-    // With no new route to be had, the rest of the old one will do.
+    // While reroute requests fail, the vehicle may rejoin the old line anywhere ahead.
     isRejoining: state.rerouting.hasFailed,
   });
   const tracking = {

@@ -9,7 +9,7 @@ const MIN_APPROACH_M = 120;
 const CRUISING_SAMPLE_M = 300;
 const MANEUVER_CLEARANCE_M = 15;
 /** Just after a skip, "previous" means the stress event before this one. */
-const REWIND_GRACE_M = 60;
+const MIN_REWIND_M = 60;
 
 /** For each stress event, where a simulation starts so that the whole approach is heard. */
 export function listApproachOffsetsM(route: IndexedRoute): number[] {
@@ -37,6 +37,6 @@ export function findSkipOffsetM(
   return target === 'next'
     ? approachOffsetsM.find(offsetM => offsetM > progressM + 1)
     : approachOffsetsM
-        .filter(offsetM => offsetM < progressM - REWIND_GRACE_M)
+        .filter(offsetM => offsetM < progressM - MIN_REWIND_M)
         .pop();
 }

@@ -74,7 +74,7 @@ function appendRoad(action: string, step: Step, previousStep?: Step): string {
     });
   }
   const isSameRoad = previousStep && road === formatRoad(previousStep);
-  // At a roundabout the exit already says it all, and the number would come up again and again.
+  // At a roundabout the exit number is enough, and the road's number would be repeated at each one.
   if (!road || (isSameRoad && (isSlipRoad || step.roundabout))) {
     return action;
   }
