@@ -10,7 +10,7 @@ import { loadScreenStates } from './support/screenStates';
 const keyboardStates = loadScreenStates().filter(state => state.hasKeyboard);
 
 for (const { id, arrange } of keyboardStates) {
-  test(`${id} keeps its field above the keyboard on a small screen with large text`, async ({
+  test(`${id} keeps its field and any error above the keyboard on a small screen with large text`, async ({
     account,
     app,
     page,
@@ -24,6 +24,9 @@ for (const { id, arrange } of keyboardStates) {
 
     const field = page.locator(':focus');
     await expect(field).toBeInViewport({ ratio: 1 });
+    for (const error of await page.getByRole('alert').all()) {
+      await expect(error).toBeInViewport({ ratio: 0.99 });
+    }
     await expect
       .poll(async () => {
         const fieldBox = (await field.boundingBox())!;

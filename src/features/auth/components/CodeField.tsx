@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
+import { FieldError } from '../../../shared/components/FieldError';
 import {
   colors,
   maxFontScales,
@@ -11,7 +12,7 @@ import { useFieldFocus } from '../../../shared/hooks/useFieldFocus';
 
 type Props = {
   value: string;
-  isInvalid: boolean;
+  error: string | null;
   /** Receives digits only, so that a pasted "123 456" works. */
   onChange: (code: string) => void;
 };
@@ -27,48 +28,54 @@ function parseCode(text: string, previousCode: string): string {
 }
 
 /** One real input over the boxes, which keeps paste, autofill and screen readers working. */
-export function CodeField({ value, isInvalid, onChange }: Props) {
+export function CodeField({ value, error, onChange }: Props) {
   const { t } = useTranslation();
   const { fieldRef, focusHandlers } = useFieldFocus();
+  // A refused code is cleared, so a complete one means a transient error.
+  const isInvalid = error !== null && value.length < CODE_LENGTH;
   return (
-    <View ref={fieldRef} collapsable={false}>
-      <View aria-hidden style={styles.boxes}>
-        {Array.from({ length: CODE_LENGTH }, (_, index) => (
-          <View
-            key={index}
-            style={[
-              styles.box,
-              isInvalid && styles.invalid,
-              index === value.length && styles.active,
-            ]}
-          >
-            <AppText
-              variant="title"
-              maxFontSizeMultiplier={maxFontScales.limited}
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
+      <View>
+        <View aria-hidden style={styles.boxes}>
+          {Array.from({ length: CODE_LENGTH }, (_, index) => (
+            <View
+              key={index}
+              style={[
+                styles.box,
+                isInvalid && styles.invalid,
+                index === value.length && styles.active,
+              ]}
             >
-              {value[index]}
-            </AppText>
-          </View>
-        ))}
+              <AppText
+                variant="title"
+                maxFontSizeMultiplier={maxFontScales.limited}
+              >
+                {value[index]}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        <TextInput
+          autoFocus
+          caretHidden
+          aria-label={t('auth.code.label')}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          keyboardAppearance="dark"
+          selectionColor={colors.transparent}
+          value={value}
+          {...focusHandlers}
+          onChangeText={text => onChange(parseCode(text, value))}
+          style={[StyleSheet.absoluteFill, styles.input]}
+        />
       </View>
-      <TextInput
-        autoFocus
-        caretHidden
-        aria-label={t('auth.code.label')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        keyboardAppearance="dark"
-        selectionColor={colors.transparent}
-        value={value}
-        {...focusHandlers}
-        onChangeText={text => onChange(parseCode(text, value))}
-        style={[StyleSheet.absoluteFill, styles.input]}
-      />
+      {error !== null && <FieldError align="center" message={error} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
   boxes: { flexDirection: 'row', gap: spacing.sm },
   box: {
     flex: 1,

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
-import { FieldError } from '../../../shared/components/FieldError';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { OfflineBanner } from '../../../shared/components/OfflineBanner';
 import { Screen } from '../../../shared/components/Screen';
@@ -25,7 +24,6 @@ export function EmailCodeScreen({
   const isCompact = useIsCompactHeight();
   const { code, errorMessage, isVerifying, changeCode } =
     useCodeVerification(email);
-  const isComplete = code.length === CODE_LENGTH;
   const title = t('auth.code.title');
   const subtitle = t('auth.code.subtitle', { email: addLineBreakHints(email) });
   return (
@@ -52,16 +50,9 @@ export function EmailCodeScreen({
           <ScreenIntro align="center" title={title} subtitle={subtitle} />
         </View>
       )}
-      <CodeField
-        value={code}
-        isInvalid={errorMessage !== null && !isComplete}
-        onChange={changeCode}
-      />
+      <CodeField value={code} error={errorMessage} onChange={changeCode} />
       <View>
-        {errorMessage !== null && (
-          <FieldError align="center" message={errorMessage} />
-        )}
-        {isComplete && (
+        {code.length === CODE_LENGTH && (
           <Button
             variant="text"
             label={t(isVerifying ? 'auth.signingIn' : 'common.retry')}
