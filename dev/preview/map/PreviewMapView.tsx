@@ -87,11 +87,12 @@ export function PreviewMapView({
     <View
       role="img"
       aria-label={accessibilityLabel}
+      testID={`${theme}-map`}
       style={[styles.map, { backgroundColor: mapColors[theme].land }]}
     >
       <div
         aria-hidden
-        data-map-theme={theme}
+
         ref={setContainer}
         style={CONTAINER_STYLE}
       />

@@ -112,6 +112,6 @@ textarea {
 }
 
 /* react-native-web ignores StatusBar, which Drive sets to dark content over the day map. */
-body:has([data-map-theme='day']) .status-bar {
+body:has([data-testid='day-map']) .status-bar {
   color: #0d1424;
 }
