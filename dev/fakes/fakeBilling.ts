@@ -12,6 +12,7 @@ export const STORE_OUTCOMES = [
   'fail',
   'pending',
   'unavailable',
+  'unresponsive',
 ] as const;
 
 export type StoreOutcome = (typeof STORE_OUTCOMES)[number];
@@ -70,6 +71,9 @@ export function createFakeBilling(
     finishedPurchases: [],
     async getPackages() {
       assertAvailable();
+      if (billing.outcome === 'unresponsive') {
+        return new Promise(() => {});
+      }
       return [MONTHLY_PACKAGE, ANNUAL_PACKAGE];
     },
     async purchase(productId, accountId) {

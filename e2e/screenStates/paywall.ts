@@ -57,6 +57,15 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'loading',
+    async arrange(context) {
+      await openPaywall(context, { storeOutcome: 'unresponsive' });
+      await expect(
+        context.page.getByRole('progressbar', { name: 'Loading' }),
+      ).toBeVisible();
+    },
+  },
+  {
     name: 'store-unavailable',
     async arrange(context) {
       await openPaywall(context, { storeOutcome: 'unavailable' });
