@@ -37,11 +37,6 @@ describe('a driver who misses an exit at 70 mph', () => {
   it.each<[string, Leg, Leg[]]>([
     ['a roundabout 400 m on', { lengthM: 400 }, [roundabout]],
     ['a roundabout 700 m on', { lengthM: 700 }, [roundabout]],
-    [
-      'a merge 250 m on',
-      { lengthM: 250 },
-      [{ maneuver: 'merge', lengthM: 2000 }],
-    ],
     ['a destination 300 m on', { lengthM: 300 }, []],
     [
       'the roundabout after a dual carriageway',
@@ -106,18 +101,21 @@ describe('a driver who takes an exit at 70 mph', () => {
     );
   });
 
-  it('gets the final direction for a fork without slowing', () => {
-    const route = buildExitRoute(
-      { lengthM: 500 },
-      { maneuver: 'fork', direction: 'slight_left', lengthM: 2000 },
-    );
+  it.each(['fork', 'merge'] as const)(
+    'gets the final direction for a %s without slowing',
+    maneuver => {
+      const route = buildExitRoute(
+        { lengthM: 250 },
+        { maneuver, direction: 'slight_left', lengthM: 2000 },
+      );
 
-    const [, final] = driveRoute(route, { speedMps: MPH_70 }).listUtterances(
-      'final',
-    );
+      const [, final] = driveRoute(route, { speedMps: MPH_70 }).listUtterances(
+        'final',
+      );
 
-    expect(final.maneuverDistanceM).toBeGreaterThan(5 * MPH_70);
-  });
+      expect(final.maneuverDistanceM).toBeGreaterThan(5 * MPH_70);
+    },
+  );
 
   it('gets every direction on a long link road without slowing', () => {
     const route = buildExitRoute({ lengthM: 1800 }, roundabout);

@@ -20,7 +20,7 @@ import {
   PROMPT_CLEARANCE_S,
   requiresBraking,
 } from './timing';
-import type { Direction, DriveState, UnconfirmedExit } from './types';
+import type { Direction, DriveState } from './types';
 
 const THEN_INTERVAL_S = 10;
 /** With less time than this, the final direction would cut an advance direction off. */
@@ -190,17 +190,6 @@ function scheduleFresh(state: DriveState): ScheduledDirection | null {
   };
 }
 
-/** Braking confirms an exit, but a driver does not brake for a fork or a merge. */
-function canFinalAwaitConfirmation(
-  state: DriveState,
-  exit: UnconfirmedExit,
-): boolean {
-  const { step, startOffsetM } = getNextManeuver(state);
-  const isJoinedByThen =
-    startOffsetM - exit.offsetM < THEN_INTERVAL_S * exit.speedMps;
-  return requiresBraking(step) || (step.maneuver === 'merge' && isJoinedByThen);
-}
-
 /** Most urgent first. */
 export function listScheduledDirections(
   state: DriveState,
@@ -215,8 +204,8 @@ export function listScheduledDirections(
   const isFinalPast =
     approach.isFinalSpoken || getManeuverDistanceM(state) < -PASSED_MARGIN_M;
   if (tracking.unconfirmedExit) {
-    return isFinalPast ||
-      canFinalAwaitConfirmation(state, tracking.unconfirmedExit)
+    // Braking confirms the exit, but a driver who took it does not brake for a fork or a merge.
+    return isFinalPast || requiresBraking(getNextManeuver(state).step)
       ? []
       : [scheduleFinal(state)];
   }
