@@ -8,7 +8,7 @@ import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
 import { MapScreen } from '../../../shared/components/MapScreen';
 import { MapSheet } from '../../../shared/components/MapSheet';
-import { maxFontScales, spacing } from '../../../shared/constants/theme';
+import { spacing } from '../../../shared/constants/theme';
 import { useLayoutHeight } from '../../../shared/hooks/useLayoutHeight';
 import type { DrivePlan } from '../../drive/types';
 import { ExpectedRatingButton } from './ExpectedRatingButton';
@@ -24,6 +24,9 @@ type Props = Omit<DrivePlan, 'route' | 'calmRatingBefore'> & {
   mapAction?: ReactNode;
   children: ReactNode;
 };
+
+/** Any larger, and a typical name would take two lines of a small sheet. */
+const MAX_TITLE_SCALE = 1.4;
 
 /** What every kind of preview shares: the map, the step list, the rating and Start. */
 export function RoutePreviewLayout({
@@ -82,7 +85,7 @@ export function RoutePreviewLayout({
               <AppText
                 role="heading"
                 variant="title"
-                maxFontSizeMultiplier={maxFontScales.limited}
+                maxFontSizeMultiplier={MAX_TITLE_SCALE}
                 style={styles.fill}
               >
                 {t('routePreview.steps.title')}
@@ -110,7 +113,7 @@ export function RoutePreviewLayout({
                 role="heading"
                 variant="title"
                 numberOfLines={2}
-                maxFontSizeMultiplier={maxFontScales.limited}
+                maxFontSizeMultiplier={MAX_TITLE_SCALE}
               >
                 {destination.label}
               </AppText>
