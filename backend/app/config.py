@@ -4,7 +4,15 @@ from pathlib import Path
 from typing import Annotated, Literal, Self
 
 from limits import parse_many
-from pydantic import AfterValidator, Field, FilePath, SecretStr, field_validator, model_validator
+from pydantic import (
+    AfterValidator,
+    Field,
+    FilePath,
+    PositiveInt,
+    SecretStr,
+    field_validator,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 BACKEND_DIRECTORY = Path(__file__).resolve().parent.parent
@@ -69,7 +77,8 @@ class Settings(StorageSettings):
     account_rate_limit: RateLimitExpression = "200/10 seconds"
     practice_rate_limit: RateLimitExpression = "60/minute"
     billing_rate_limit: RateLimitExpression = "20/minute"
-    max_concurrent_requests: int = 128
+    max_concurrent_requests: PositiveInt = 128
+    executor_thread_count: PositiveInt = 2
 
     app_bundle_id: str = "uk.steadyway.app"
     apple_team_id: str | None = None

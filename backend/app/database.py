@@ -15,7 +15,6 @@ from sqlmodel import Session, SQLModel, create_engine
 from app.errors import NotFoundError
 
 POOL_SIZE = 7
-LOOKUP_POOL_SIZE = 5
 POOL_TIMEOUT_S = 5
 CONNECT_TIMEOUT_S = 2
 PING_AFTER_IDLE_S = 1
@@ -58,13 +57,13 @@ def has_pending_input(connection: DBAPIConnection) -> bool:
     return bool(poller.poll(0))
 
 
-def create_lookup_engine(url: str) -> Engine:
+def create_lookup_engine(url: str, pool_size: int = 1) -> Engine:
     """Create the engine for the indexed reads of authentication and search.
 
     Autocommit saves BEGIN and ROLLBACK, and psycopg discards prepared statements on a ROLLBACK.
     """
     engine = create_database_engine(
-        url, LOOKUP_POOL_SIZE, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
+        url, pool_size, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
     )
 
     @event.listens_for(engine, "connect")

@@ -1,7 +1,9 @@
 """The API application. Serve it with `uvicorn --factory app.main:create_production_app`."""
 
+import asyncio
 import gc
 from collections.abc import AsyncIterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
@@ -33,7 +35,11 @@ GC_ALLOCATION_THRESHOLD = 5000
 
 
 @asynccontextmanager
-async def close_connections_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    # Authentication, search and routing run here, through `asyncio.to_thread`. In FastAPI's pool
+    # of 40 threads, a backlog of them contends for the GIL and so lowers the throughput.
+    executor = ThreadPoolExecutor(app.state.settings.executor_thread_count)
+    asyncio.get_running_loop().set_default_executor(executor)
     yield
     await app.state.live_update_hub.close()
     app.state.services.close_connections()
@@ -44,7 +50,7 @@ def create_api() -> FastAPI:
     app = FastAPI(
         title="Steadyway API",
         version="1.0.0",
-        lifespan=close_connections_on_shutdown,
+        lifespan=manage_resources,
         docs=None,
         redirect_slashes=False,
         # Spans and log records would carry URLs, request values and exception messages.

@@ -1,5 +1,6 @@
 """Authentication and the rate limits that depend on who is calling."""
 
+import asyncio
 from ipaddress import IPv6Address, IPv6Network, ip_address
 from typing import Annotated
 
@@ -24,10 +25,11 @@ def authenticate_and_rate_limit(services: Services, token: str) -> Principal:
     return principal
 
 
-def get_principal(credentials: BearerDep, request: Request) -> Principal:
+async def get_principal(credentials: BearerDep, request: Request) -> Principal:
     if credentials is None:
         raise UnauthorizedError("The Authorization header has no bearer token.")
-    return authenticate_and_rate_limit(request.app.state.services, credentials.credentials)
+    services: Services = request.app.state.services
+    return await asyncio.to_thread(authenticate_and_rate_limit, services, credentials.credentials)
 
 
 PrincipalDep = Annotated[Principal, Depends(get_principal)]

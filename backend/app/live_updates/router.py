@@ -9,7 +9,6 @@ import asyncio
 from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
-from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -52,7 +51,7 @@ async def reject_further_messages(websocket: WebSocket) -> CloseCode:
 async def serve_connection(websocket: WebSocket, services: Services) -> CloseCode:
     text = await asyncio.wait_for(receive_text(websocket), AUTHENTICATION_TIMEOUT_S)
     token = AuthenticationMessage.model_validate_json(text).token
-    principal = await run_in_threadpool(authenticate_and_rate_limit, services, token)
+    principal = await asyncio.to_thread(authenticate_and_rate_limit, services, token)
     hub: LiveUpdateHub = websocket.app.state.live_update_hub
     async with hub.subscribe(principal.user_id, principal.session_id) as subscriber:
         tasks = [

@@ -1,5 +1,6 @@
+import asyncio
+
 from fastapi import APIRouter
-from fastapi.concurrency import run_in_threadpool
 
 from app.auth.dependencies import PrincipalDep
 from app.road_data.dependencies import RoadDataDep
@@ -14,8 +15,8 @@ async def create_route(
     request: RouteRequest, principal: PrincipalDep, road_data: RoadDataDep
 ) -> Route:
     """Plan a drive. Errors: `outside_coverage`, `no_route`, `no_route_without_motorways`."""
-    # A sync endpoint would take a second trip to the thread pool, to validate its response.
-    return await run_in_threadpool(plan_route, road_data, request, principal.licence_type)
+    # Not a sync endpoint, so that it runs in the executor that `manage_resources` bounds.
+    return await asyncio.to_thread(plan_route, road_data, request, principal.licence_type)
 
 
 @router.get("/route/coverage")

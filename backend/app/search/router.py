@@ -1,7 +1,7 @@
+import asyncio
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
-from fastapi.concurrency import run_in_threadpool
 
 from app.auth.dependencies import get_principal
 from app.road_data.dependencies import RoadDataDep
@@ -26,5 +26,5 @@ async def search_places(
                 connection, road_data.version_id, parameters.q, parameters.origin
             )
 
-    # A sync endpoint would take a second trip to the thread pool, to validate its response.
-    return await run_in_threadpool(run_search)
+    # Not a sync endpoint, so that it runs in the executor that `manage_resources` bounds.
+    return await asyncio.to_thread(run_search)

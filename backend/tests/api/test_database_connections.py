@@ -1,6 +1,9 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import get_ident
+
 import psycopg
 import pytest
-from sqlalchemy import text
+from sqlalchemy import event, text
 
 from app.database import create_lookup_engine
 
@@ -46,3 +49,13 @@ def test_planner_settings_survive_checkin(lookup_engine):
 
     with lookup_engine.connect() as connection:
         assert connection.scalar(text("SHOW enable_seqscan")) == "off"
+
+
+def test_authentication_uses_no_more_threads_than_connections(signed_in_client, services):
+    thread_ids = set()
+    event.listen(services.lookup_engine, "checkout", lambda *_: thread_ids.add(get_ident()))
+
+    with ThreadPoolExecutor(16) as executor:
+        list(executor.map(signed_in_client.get, ["/profile"] * 32))
+
+    assert 1 <= len(thread_ids) <= services.lookup_engine.pool.size()
