@@ -1,6 +1,6 @@
 import type { Point } from '../../src/shared/api/types';
 import {
-  METRES_PER_DEGREE,
+  METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '../../src/shared/utils/geo';
 
@@ -11,7 +11,7 @@ export function translatePoint(
   distanceM: number,
 ): Point {
   const bearing = bearingDeg * RADIANS_PER_DEGREE;
-  const degrees = distanceM / METRES_PER_DEGREE;
+  const degrees = distanceM / METERS_PER_DEGREE;
   return {
     lat: point.lat + degrees * Math.cos(bearing),
     lng:

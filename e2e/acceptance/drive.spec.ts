@@ -1,4 +1,4 @@
-import { METRES_PER_MILE, MPS_PER_MPH } from '../../src/shared/utils/units';
+import { METERS_PER_MILE, MPS_PER_MPH } from '../../src/shared/utils/units';
 import { expect, test } from '../support/fixtures';
 import { findManeuver, startDriveAndGetRoute } from '../support/plannedRoute';
 import {
@@ -121,7 +121,7 @@ test('coaches joining, cruising on and leaving a motorway at their set distances
   expect((cruise!.startTimeMs - joinTimeMs) / MINUTE_MS).toBeCloseTo(10, 0);
   expectWithinOneFix(
     exitOffsetM - exit!.routeDistanceM,
-    1.5 * METRES_PER_MILE,
+    1.5 * METERS_PER_MILE,
     50,
   );
 });

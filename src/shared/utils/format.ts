@@ -2,11 +2,11 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { i18n } from '../../i18n';
-import { METRES_PER_MILE } from './units';
+import { METERS_PER_MILE } from './units';
 
 /** The number alone: one decimal place under 10 miles, whole miles above. */
 export function formatMileCount(distanceM: number): string {
-  const miles = distanceM / METRES_PER_MILE;
+  const miles = distanceM / METERS_PER_MILE;
   return String(Number(miles.toFixed(miles < 10 ? 1 : 0)));
 }
 

@@ -2,7 +2,7 @@ import type { Point } from '../api/types';
 
 const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
-export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** Great-circle distance, by the haversine formula. */
 export function getDistanceM(from: Point, to: Point): number {

@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { clamp } from '../../../shared/utils/clamp';
-import { METRES_PER_MILE, MPS_PER_MPH } from '../../../shared/utils/units';
+import { METERS_PER_MILE, MPS_PER_MPH } from '../../../shared/utils/units';
 import {
   getRemainingDurationS,
   getSpeedLimitMph,
@@ -26,7 +26,7 @@ import { listAheadChips, listTimelineItems } from './routeAhead';
 const ARRIVING_DISTANCE_M = 150;
 const THEN_STEP_DISTANCE_M = 800;
 const LANES_DISTANCE_M = 600;
-const MOTORWAY_LANES_DISTANCE_M = METRES_PER_MILE;
+const MOTORWAY_LANES_DISTANCE_M = METERS_PER_MILE;
 const MAX_TIMELINE_ITEM_COUNT = 3;
 /** Finer steps than this are less than a pixel on a progress bar. */
 const PROGRESS_STEP = 1 / 250;
@@ -149,7 +149,7 @@ export function presentDriveState(
     remainingDurationS: roundTo(remainingDurationS, 60),
     remainingDistanceM: roundTo(
       getRemainingDistanceM(state),
-      METRES_PER_MILE / 10,
+      METERS_PER_MILE / 10,
     ),
     routeProgress: getProgressFraction(progressM, route.line.lengthM),
     timelineItems: reuseListIfEqual(

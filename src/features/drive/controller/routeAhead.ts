@@ -1,4 +1,4 @@
-import { METRES_PER_MILE } from '../../../shared/utils/units';
+import { METERS_PER_MILE } from '../../../shared/utils/units';
 import {
   findItemAfterOffset,
   type IndexedRoute,
@@ -10,7 +10,7 @@ import type { AheadChip, TimelineItem } from './DriveView';
 
 const MAX_CHIP_COUNT = 2;
 const STRESS_EVENT_CHIP_DISTANCE_M = 500;
-const MOTORWAY_CHIP_DISTANCE_M = METRES_PER_MILE;
+const MOTORWAY_CHIP_DISTANCE_M = METERS_PER_MILE;
 const QUIET_CHIP_DISTANCE_M = 800;
 /** As a fraction of the timeline's height, which is what one icon needs. */
 const MIN_TIMELINE_SPACING = 0.16;
@@ -70,7 +70,7 @@ function countQuietMiles(state: DriveState): number {
     following.startOffsetM,
     stressEvent?.startOffsetM ?? Infinity,
   );
-  return Math.floor((endM - endOffsetM) / METRES_PER_MILE);
+  return Math.floor((endM - endOffsetM) / METERS_PER_MILE);
 }
 
 export function listAheadChips(state: DriveState): AheadChip[] {

@@ -2,7 +2,7 @@ import type { Point } from '../../../shared/api/types';
 import { clamp } from '../../../shared/utils/clamp';
 import {
   getBearingDifferenceDeg,
-  METRES_PER_DEGREE,
+  METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '../../../shared/utils/geo';
 import { getItem } from '../../../shared/utils/getItem';
@@ -34,8 +34,8 @@ export function projectOntoRoute(
   line: RouteLine,
   { point, headingDeg, window, expectedOffsetM }: ProjectionQuery,
 ): Projection {
-  const metresPerLngDegree =
-    METRES_PER_DEGREE * Math.cos(point.lat * RADIANS_PER_DEGREE);
+  const metersPerLngDegree =
+    METERS_PER_DEGREE * Math.cos(point.lat * RADIANS_PER_DEGREE);
   const lastIndex = findSegmentIndex(line, window.endOffsetM);
   let best = { offsetM: 0, distanceM: Infinity, headingErrorDeg: 0 };
   let bestCost = Infinity;
@@ -49,8 +49,8 @@ export function projectOntoRoute(
       line.segments,
       index,
     );
-    const eastM = (point.lng - start.lng) * metresPerLngDegree;
-    const northM = (point.lat - start.lat) * METRES_PER_DEGREE;
+    const eastM = (point.lng - start.lng) * metersPerLngDegree;
+    const northM = (point.lat - start.lat) * METERS_PER_DEGREE;
     const unitEast = Math.sin(bearingDeg * RADIANS_PER_DEGREE);
     const unitNorth = Math.cos(bearingDeg * RADIANS_PER_DEGREE);
     const alongM = clamp(

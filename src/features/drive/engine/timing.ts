@@ -1,7 +1,7 @@
 import type { Step } from '../../../shared/api/types';
 import {
-  METRES_PER_MILE,
-  METRES_PER_YARD,
+  METERS_PER_MILE,
+  METERS_PER_YARD,
   MPS_PER_MPH,
 } from '../../../shared/utils/units';
 import { getSpeedLimitMph } from './indexedRoute';
@@ -18,8 +18,8 @@ export const PROMPT_CLEARANCE_S = 12;
 /** The time allowed for an advance direction before the prompt that follows it. */
 export const ADVANCE_LEAD_S = 8;
 export const JOIN_PROMPT_DISTANCE_M = 800;
-export const EXIT_PROMPT_DISTANCE_M = 1.5 * METRES_PER_MILE;
-export const EXIT_PROMPT_EXPIRY_M = 0.5 * METRES_PER_MILE;
+export const EXIT_PROMPT_DISTANCE_M = 1.5 * METERS_PER_MILE;
+export const EXIT_PROMPT_EXPIRY_M = 0.5 * METERS_PER_MILE;
 
 const FINAL_LEAD_S = 6;
 /** A lead of 5 s, and one tick. */
@@ -27,8 +27,8 @@ const MIN_FINAL_LEAD_S = 5.5;
 const MIN_FINAL_DISTANCE_M = 50;
 /** What an acceleration of 2 m/s² adds to the travel in FINAL_LEAD_S. */
 const ACCELERATION_MARGIN_M = 36;
-const EXIT_FINAL_DISTANCE_M = 300 * METRES_PER_YARD;
-const EXIT_ADVANCE_DISTANCES_M = [METRES_PER_MILE, METRES_PER_MILE / 2];
+const EXIT_FINAL_DISTANCE_M = 300 * METERS_PER_YARD;
+const EXIT_ADVANCE_DISTANCES_M = [METERS_PER_MILE, METERS_PER_MILE / 2];
 const FAST_ROAD_MPH = 40;
 const SLOW_ROAD_PROMPT_DISTANCE_M = 300;
 const FAST_ROAD_PROMPT_DISTANCE_M = 500;

@@ -1,6 +1,6 @@
 import { i18n } from '../../../i18n';
 import { formatMileCount } from '../../../shared/utils/format';
-import { METRES_PER_MILE, METRES_PER_YARD } from '../../../shared/utils/units';
+import { METERS_PER_MILE, METERS_PER_YARD } from '../../../shared/utils/units';
 
 export interface DisplayDistance {
   value: string;
@@ -18,7 +18,7 @@ function roundYards(yards: number): number {
 }
 
 export function getDisplayDistance(distanceM: number): DisplayDistance {
-  const yards = roundYards(Math.max(0, distanceM) / METRES_PER_YARD);
+  const yards = roundYards(Math.max(0, distanceM) / METERS_PER_YARD);
   return yards <= MAX_DISPLAYED_YARDS
     ? { value: String(yards), unit: i18n.t('directions.display.yards') }
     : {
@@ -33,8 +33,8 @@ export function formatStepDistance(distanceM: number): string {
 }
 
 export function formatSpokenDistance(distanceM: number): string {
-  const yards = distanceM / METRES_PER_YARD;
-  const miles = distanceM / METRES_PER_MILE;
+  const yards = distanceM / METERS_PER_YARD;
+  const miles = distanceM / METERS_PER_MILE;
   if (Math.abs(yards - QUARTER_MILE_YARDS) <= QUARTER_MILE_TOLERANCE_YARDS) {
     return i18n.t('directions.spoken.distance.quarterMile');
   }

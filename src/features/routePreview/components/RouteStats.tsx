@@ -3,12 +3,12 @@ import type { Route } from '../../../shared/api/types';
 import { IconNote } from '../../../shared/components/IconNote';
 import { StatRow } from '../../../shared/components/StatRow';
 import { formatMiles } from '../../../shared/utils/format';
-import { METRES_PER_MILE } from '../../../shared/utils/units';
+import { METERS_PER_MILE } from '../../../shared/utils/units';
 
 type Props = { route: Route };
 
 /** A short stretch of motorway must not round down to "0 mi". */
-const MIN_MOTORWAY_M = METRES_PER_MILE / 10;
+const MIN_MOTORWAY_M = METERS_PER_MILE / 10;
 
 export function RouteStats({ route }: Props) {
   const { t } = useTranslation();

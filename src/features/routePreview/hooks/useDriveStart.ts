@@ -6,14 +6,14 @@ import {
 import { useState } from 'react';
 import { useLocationPermission } from '../../../shared/hooks/useLocationPermission';
 import { getDistanceM } from '../../../shared/utils/geo';
-import { METRES_PER_MILE } from '../../../shared/utils/units';
+import { METERS_PER_MILE } from '../../../shared/utils/units';
 import { useDriveController } from '../../drive/hooks/useDriveController';
 import type { DrivePlan } from '../../drive/types';
 import { useDevicePosition } from '../../location/hooks/useDevicePosition';
 import { getRouteStart } from '../getRouteStart';
 
 /** More than a route planned from the driver's position can be snapped from it. */
-const MAX_START_DISTANCE_M = METRES_PER_MILE / 2;
+const MAX_START_DISTANCE_M = METERS_PER_MILE / 2;
 
 /**
  * Removes the current preview, so that its instructor confirmation cannot be used twice.
