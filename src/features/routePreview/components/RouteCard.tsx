@@ -42,7 +42,6 @@ export function RouteCard({ label, route, selection }: Props) {
       style={[styles.card, isWide && styles.wide]}
     >
       <View>
-        {' '}
         <AppText
           maxFontSizeMultiplier={maxFontScales.limited}
           variant="label"
