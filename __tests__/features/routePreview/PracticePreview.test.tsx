@@ -198,6 +198,16 @@ describe('a loop that starts far from the driver', () => {
     expect(getMapProps().routeLine).toEqual(decodePolyline(LOOP.polyline));
   });
 
+  it('is left for Home when that trip is ended early and saved', async () => {
+    await renderTripToStart();
+    await pressControl('Start');
+    await pressControl('End drive');
+
+    await pressControl('Save drive');
+
+    expect(await screen.findByLabelText('Where to?')).toBeOnTheScreen();
+  });
+
   it('is not offered again once it has been driven', async () => {
     await renderTripToStart();
     await finishTripToStart();

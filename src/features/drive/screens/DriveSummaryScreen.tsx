@@ -53,15 +53,24 @@ export function DriveSummaryScreen({
   const hasPendingRoute = useNavigationState(({ routes }) =>
     routes.some(({ name }) => name === 'RoutePreview'),
   );
+  // A driver who ended that drive early may not want to drive any further.
+  const isAtPendingRoute = hasPendingRoute && drive?.completed;
   const repeatParams = drive && getRepeatParams(drive);
 
   function closeScreen() {
     guard.bypassGuard();
     if (practiceLevel && !isFromHistory) {
       navigation.replace('ExposureProgress', { level: practiceLevel });
+    } else if (hasPendingRoute) {
+      navigation.popToTop();
     } else {
       navigation.goBack();
     }
+  }
+
+  function openPendingRoute() {
+    guard.bypassGuard();
+    navigation.goBack();
   }
 
   function openRoutePreview(previewParams: RoutePreviewParams) {
@@ -71,7 +80,7 @@ export function DriveSummaryScreen({
 
   function getSaveLabel() {
     if (drive && !isFromHistory) {
-      return t(hasPendingRoute ? 'summary.saveAndContinue' : 'summary.save');
+      return t(isAtPendingRoute ? 'summary.saveAndContinue' : 'summary.save');
     }
     return t(isDirty ? 'summary.saveChanges' : 'common.done');
   }
@@ -100,7 +109,9 @@ export function DriveSummaryScreen({
         <Button
           label={getSaveLabel()}
           isLoading={isSubmitting}
-          onPress={() => saveReview(closeScreen)}
+          onPress={() =>
+            saveReview(isAtPendingRoute ? openPendingRoute : closeScreen)
+          }
         />
       }
     >
@@ -118,6 +129,13 @@ export function DriveSummaryScreen({
             control={control}
             expectedRating={drive.calm_rating_before}
           />
+          {hasPendingRoute && !isAtPendingRoute && (
+            <Chip
+              icon="map-marker-path"
+              label={t('summary.saveAndContinue')}
+              onPress={() => saveReview(openPendingRoute)}
+            />
+          )}
           {repeatParams && (
             <Chip
               icon="repeat"
