@@ -133,24 +133,14 @@ describe('on any route, at any speed and with any noise', () => {
     });
   });
 
-  // Just after an exit, a final direction waits for braking, which a steady driver never does.
-  it('every manoeuvre that is not within 1 km after an exit gets one final direction', () => {
+  it('every manoeuvre gets one final direction', () => {
     assertForEveryDrive(runner => {
-      const { maneuvers } = runner.state.route;
-      const isClearOfExits = (index: number) =>
-        maneuvers
-          .slice(0, index)
-          .filter(({ step }) => /motorway_exit|slip_road/.test(step.maneuver))
-          .every(
-            exit => maneuvers[index].startOffsetM - exit.startOffsetM > 1000,
-          );
-
       const announcedIndexes = runner
         .listUtterances('final')
         .map(({ maneuverIndex }) => maneuverIndex);
 
-      expect(announcedIndexes.filter(isClearOfExits)).toEqual(
-        [...maneuvers.keys()].slice(1).filter(isClearOfExits),
+      expect(announcedIndexes).toEqual(
+        [...runner.state.route.maneuvers.keys()].slice(1),
       );
     });
   });

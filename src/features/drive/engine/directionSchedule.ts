@@ -1,6 +1,10 @@
 import type { Step } from '../../../shared/api/types';
 import { PASSED_MARGIN_M } from './approach';
-import { EXIT_CONFIRMATION_DISTANCE_M, isHighSpeedExit } from './highSpeedExit';
+import {
+  EXIT_CONFIRMATION_DISTANCE_M,
+  isApproachHeld,
+  isHighSpeedExit,
+} from './highSpeedExit';
 import { isMoving } from './motion';
 import {
   estimateOffsetM,
@@ -18,7 +22,6 @@ import {
   isJunction,
   isJunctionPromptTriggered,
   PROMPT_CLEARANCE_S,
-  requiresBraking,
 } from './timing';
 import type { Direction, DriveState } from './types';
 
@@ -67,7 +70,7 @@ function findThenStep(state: DriveState): Step | null {
   if (!following) {
     return null;
   }
-  // The junction's advance direction would come while the exit is unconfirmed.
+  // The junction's advance direction may be held while the exit is unconfirmed.
   const maxGapM =
     isHighSpeedExit(step, speedMps) && isJunction(following.step)
       ? EXIT_CONFIRMATION_DISTANCE_M
@@ -106,6 +109,23 @@ function scheduleRoundaboutExit(state: DriveState): ScheduledDirection | null {
   };
 }
 
+function hasLaneRestriction({ lanes }: Step): boolean {
+  return lanes.some(lane => !lane.is_valid);
+}
+
+/** The exit's final direction has named this junction, but cannot give its lane. */
+function isAdvanceHeldForExit(state: DriveState): boolean {
+  const { step, startOffsetM } = getNextManeuver(state);
+  const { endOffsetM: previousOffsetM } = getPreviousManeuver(state);
+  return (
+    isApproachHeld(state) &&
+    previousOffsetM === state.tracking.unconfirmedExit?.offsetM &&
+    startOffsetM - previousOffsetM < EXIT_CONFIRMATION_DISTANCE_M &&
+    isJunction(step) &&
+    !hasLaneRestriction(step)
+  );
+}
+
 /**
  * A short step has room for the advance direction or the junction prompt, not both. The prompt
  * names the turn, so it serves as the advance notice. It cannot name a roundabout's exit or a
@@ -114,7 +134,7 @@ function scheduleRoundaboutExit(state: DriveState): ScheduledDirection | null {
 function isAdvanceReplacedByPrompt(state: DriveState): boolean {
   const { step } = getNextManeuver(state);
   const needsLaneChoice =
-    step.maneuver === 'roundabout' || step.lanes.some(lane => !lane.is_valid);
+    step.maneuver === 'roundabout' || hasLaneRestriction(step);
   if (!isJunction(step) || needsLaneChoice) {
     return false;
   }
@@ -149,6 +169,7 @@ function scheduleAdvance(state: DriveState): ScheduledDirection | null {
     // The direction onto the slip road has already announced the merge.
     getNextManeuver(state).step.maneuver === 'merge' ||
     getTimeToFinalS(state, getPlanningSpeedMps(state)) < MIN_ADVANCE_TIME_S ||
+    isAdvanceHeldForExit(state) ||
     isAdvanceReplacedByPrompt(state)
   ) {
     return null;
@@ -203,12 +224,6 @@ export function listScheduledDirections(
   }
   const isFinalPast =
     approach.isFinalSpoken || getManeuverDistanceM(state) < -PASSED_MARGIN_M;
-  if (tracking.unconfirmedExit) {
-    // Braking confirms the exit, but a driver who took it does not brake for a fork or a merge.
-    return isFinalPast || requiresBraking(getNextManeuver(state).step)
-      ? []
-      : [scheduleFinal(state)];
-  }
   if (isFinalPast) {
     return [scheduleRoundaboutExit(state)];
   }

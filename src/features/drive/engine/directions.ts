@@ -50,8 +50,8 @@ export function getTimeToDirectionS(state: DriveState): number {
   const isInManeuver =
     state.tracking.hasJoined &&
     (state.approach.isFinalSpoken || getManeuverDistanceM(state) <= 0);
-  // The next step's first direction can fall due as soon as the manoeuvre is over or confirmed.
-  if (isInManeuver || state.tracking.unconfirmedExit) {
+  // The next step's first direction can fall due as soon as the manoeuvre is over.
+  if (isInManeuver) {
     return 0;
   }
   return Math.min(

@@ -7,14 +7,23 @@ import type { DriveState, UnconfirmedExit } from './types';
 
 /** By this distance, a vehicle on the main line has been found to be off the route. */
 export const EXIT_CONFIRMATION_DISTANCE_M = 800;
-/** Slower traffic need not brake in time for a final direction. */
+/** Slower traffic need not brake on a slip road, so its speed is no evidence. */
 const MIN_EXIT_SPEED_MPS = 45 * MPS_PER_MPH;
+/** A slower driver can hold their speed for most of a slip road, and needs its guidance. */
+const MIN_APPROACH_HOLD_SPEED_MPS = 55 * MPS_PER_MPH;
 const CONFIRMING_SPEED_RATIO = 0.85;
 
 export function isHighSpeedExit({ maneuver }: Step, speedMps: number): boolean {
   return (
     (maneuver === 'motorway_exit' || maneuver === 'slip_road') &&
     speedMps >= MIN_EXIT_SPEED_MPS
+  );
+}
+
+/** Whether the junction prompt, which tells the driver to slow, waits for an exit to be confirmed. */
+export function isApproachHeld({ tracking }: DriveState): boolean {
+  return (
+    (tracking.unconfirmedExit?.speedMps ?? 0) >= MIN_APPROACH_HOLD_SPEED_MPS
   );
 }
 
@@ -39,7 +48,7 @@ function isConfirmed(exit: UnconfirmedExit, state: DriveState): boolean {
 
 /** `before` and `after` are the states on either side of one fix. */
 export function trackExit(before: DriveState, after: DriveState): DriveState {
-  const exit = after.tracking.unconfirmedExit ?? findPassedExit(before, after);
+  const exit = findPassedExit(before, after) ?? after.tracking.unconfirmedExit;
   if (!exit) {
     return after;
   }

@@ -65,6 +65,7 @@ function isFollowingRoute(state: DriveState): boolean {
 function isQuietMoment(state: DriveState): boolean {
   return (
     isFollowingRoute(state) &&
+    !state.tracking.unconfirmedExit &&
     state.timeMs - state.audio.idleSinceMs >= MIN_SILENCE_MS &&
     // The junction prompt can have a window of one second, which another clip would cover.
     !isJunctionPromptTriggered(state, MAX_CLIP_DURATION_S)

@@ -4,6 +4,7 @@ import {
   METERS_PER_YARD,
   MPS_PER_MPH,
 } from '../../../shared/utils/units';
+import { isApproachHeld } from './highSpeedExit';
 import { getSpeedLimitMph } from './indexedRoute';
 import { isMoving } from './motion';
 import {
@@ -105,7 +106,7 @@ export function isJunction({ maneuver, direction }: Step): boolean {
 }
 
 /** Before any other manoeuvre, such as a fork or a merge, the driver may speed up at any moment. */
-export function requiresBraking(step: Step): boolean {
+function requiresBraking(step: Step): boolean {
   return isJunction(step) || step.maneuver === 'arrive';
 }
 
@@ -120,6 +121,7 @@ export function isJunctionPromptTriggered(
     state.coaching.promptedManeuverIndex < state.approach.maneuverIndex &&
     // Prompts to slow down make no sense to a driver who is standing still.
     isMoving(state.motion) &&
+    !isApproachHeld(state) &&
     getManeuverDistanceM(state) <= getJunctionPromptDistanceM(state) + leadM
   );
 }
