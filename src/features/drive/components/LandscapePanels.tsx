@@ -1,8 +1,13 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../../shared/constants/theme';
+import { useLayoutHeight } from '../../../shared/hooks/useLayoutHeight';
 import { DriveControls } from './DriveControls';
-import { getSideColumnWidth, PANEL_MARGIN } from './driveLayout';
+import {
+  getCaptionHeight,
+  getSideColumnWidth,
+  PANEL_MARGIN,
+} from './driveLayout';
 import { DriveNotices } from './DriveNotices';
 import { ManeuverPanel } from './ManeuverPanel';
 import { panelStyles } from './panelStyles';
@@ -10,9 +15,13 @@ import { PromptCaption } from './PromptCaption';
 import { RouteTimeline } from './RouteTimeline';
 import { SpeedGauges } from './SpeedGauges';
 
+/** In any less, the caption would cover the lanes or the following manoeuvre. */
+const MIN_HEIGHT_FOR_CAPTION = getCaptionHeight(true) - spacing.xs;
+
 export function LandscapePanels() {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const [freeHeight, handleFreeAreaLayout] = useLayoutHeight();
   const safeArea = {
     paddingTop: insets.top + spacing.sm,
     paddingRight: insets.right + PANEL_MARGIN,
@@ -23,11 +32,11 @@ export function LandscapePanels() {
     <View style={[styles.overlay, safeArea]}>
       <View style={[styles.sideColumn, { width: getSideColumnWidth(width) }]}>
         <ManeuverPanel />
-        <View style={styles.fill}>
+        <View style={styles.fill} onLayout={handleFreeAreaLayout}>
           <DriveNotices />
           {/* Over the map, it would hide the junction that it announces. */}
           <View style={styles.caption}>
-            <PromptCaption />
+            {freeHeight >= MIN_HEIGHT_FOR_CAPTION && <PromptCaption />}
           </View>
         </View>
         <View style={[panelStyles.overlay, styles.controls]}>
