@@ -3,6 +3,7 @@ import type { SavedPlace } from '../../../src/shared/api/types';
 import { buildPlace } from '../../support/accountFixtures';
 import { createErrorResponse } from '../../support/fakeServer';
 import { enterText, pressControl, renderApp } from '../../support/renderApp';
+import { emitFix } from '../../support/tripFixtures';
 
 const PREDICTION = {
   place_id: 'street:2',
@@ -30,6 +31,22 @@ test('lists matching saved places before predictions', async () => {
   await screen.findByText('Worsley Road');
   const rows = screen.getAllByText(/^Wor/);
   expect(rows.map(row => row.props.children)).toEqual(['Work', 'Worsley Road']);
+});
+
+test('leaves a listed saved place out of the predictions', async () => {
+  const { server } = await renderHome([
+    buildPlace({ label: 'Work', place_id: 'street:3' }),
+  ]);
+  server.addRoute('GET /places/search', () => [
+    { ...PREDICTION, place_id: 'street:3', name: 'Workhouse Lane' },
+    PREDICTION,
+  ]);
+  await pressControl('Where to?');
+
+  await enterText('Where to?', 'wor');
+
+  await screen.findByText('Worsley Road');
+  expect(screen.queryByText('Workhouse Lane')).toBeNull();
 });
 
 test('shows only saved places while offline', async () => {
@@ -101,4 +118,16 @@ test('lists twelve of many saved places, and says how to find the rest', async (
 
   expect(screen.getAllByText(/^Place \d/)).toHaveLength(12);
   expect(screen.getByText(/^Type a name/)).toBeOnTheScreen();
+});
+
+test('suggests what to type when the only start is the current location', async () => {
+  const { platform } = await renderHome();
+  await pressControl(/^Gradual Exposure/);
+  await pressControl('Build route');
+  await pressControl('Somewhere else');
+
+  await emitFix(platform);
+
+  await screen.findByLabelText('Current location');
+  expect(screen.getByText('Find a place')).toBeOnTheScreen();
 });

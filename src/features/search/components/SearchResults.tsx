@@ -10,13 +10,13 @@ import { PlaceList } from './PlaceList';
 
 type Props = {
   search: PlaceSearch;
-  /** Rows above the results replace the empty state. */
-  hasRowsAbove: boolean;
+  /** The `place_id` of each saved place above, which is not listed twice. */
+  listedPlaceIds: readonly string[];
   driverPoint: Point | undefined;
   onSelect: (destination: Destination) => void;
 };
 
-export function SearchResults({ search, hasRowsAbove, ...listProps }: Props) {
+export function SearchResults({ search, listedPlaceIds, ...listProps }: Props) {
   const { t } = useTranslation();
 
   if (search.status === 'loading') {
@@ -32,16 +32,23 @@ export function SearchResults({ search, hasRowsAbove, ...listProps }: Props) {
       />
     );
   }
-  if (search.status === 'success' && search.predictions.length > 0) {
+  const predictions =
+    search.status === 'success'
+      ? search.predictions.filter(
+          ({ place_id }) => !listedPlaceIds.includes(place_id),
+        )
+      : [];
+  if (predictions.length > 0) {
     return (
       <PlaceList
         title={t('search.results')}
-        places={search.predictions}
+        places={predictions}
         {...listProps}
       />
     );
   }
-  if (hasRowsAbove) {
+  // Saved places replace the empty state.
+  if (listedPlaceIds.length > 0) {
     return null;
   }
   const emptyState = search.status === 'success' ? 'noMatch' : search.status;

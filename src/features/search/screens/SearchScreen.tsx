@@ -48,7 +48,7 @@ export function SearchScreen({
   const driverPoint = position?.source === 'live' ? position.point : undefined;
   const isDriverPositionListed =
     isChoosingOrigin && driverPoint !== undefined && text === '';
-  const hasLocalRows = isDriverPositionListed || savedPlaces.length > 0;
+  const hasSavedPlaces = savedPlaces.length > 0;
 
   return (
     <Screen
@@ -61,7 +61,9 @@ export function SearchScreen({
         />
       }
     >
-      {hasLocalRows && <OfflineBanner message={t('search.savedPlacesOnly')} />}
+      {hasSavedPlaces && (
+        <OfflineBanner message={t('search.savedPlacesOnly')} />
+      )}
       {isDriverPositionListed && (
         <Card hasPadding={false}>
           <ListRow
@@ -71,7 +73,7 @@ export function SearchScreen({
           />
         </Card>
       )}
-      {savedPlaces.length > 0 && (
+      {hasSavedPlaces && (
         <PlaceList
           title={t('search.savedPlaces')}
           places={savedPlaces}
@@ -84,7 +86,7 @@ export function SearchScreen({
       )}
       <SearchResults
         search={search}
-        hasRowsAbove={hasLocalRows}
+        listedPlaceIds={savedPlaces.map(place => place.place_id)}
         driverPoint={driverPoint}
         onSelect={selectPlace}
       />
