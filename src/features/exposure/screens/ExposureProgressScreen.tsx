@@ -9,7 +9,7 @@ import { OfflineBanner } from '../../../shared/components/OfflineBanner';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { StatRow } from '../../../shared/components/StatRow';
-import { spacing } from '../../../shared/constants/theme';
+import { maxFontScales, spacing } from '../../../shared/constants/theme';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { formatMileCount } from '../../../shared/utils/format';
 import { CalmRatingCard } from '../components/CalmRatingCard';
@@ -68,7 +68,11 @@ export function ExposureProgressScreen({
             <AppText variant="label" color="textSecondary">
               {t('exposure.level', { level })}
             </AppText>
-            <AppText role="heading" variant="title">
+            <AppText
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={maxFontScales.limited}
+            >
               {name}
             </AppText>
             {completionCount === 0 && (
@@ -82,6 +86,7 @@ export function ExposureProgressScreen({
         {nextLevel?.isUnlocked && (
           <Card hasPadding={false}>
             <ActionRow
+              hasChevron
               icon="lock-open-variant-outline"
               tone="success"
               title={t('exposure.progress.levelUnlocked', { level: level + 1 })}
