@@ -1,7 +1,10 @@
+import { generateEmailAddress } from './support/account';
 import {
+  enterSignInCode,
   launchHistory,
   launchSavedPlaces,
   launchSettings,
+  submitEmailAddress,
 } from './support/accountScreens';
 import { expect, test } from './support/fixtures';
 import {
@@ -21,6 +24,21 @@ test('signs in with Apple', async ({ app, page }) => {
   await expect(
     getVisibleText(page, /First, your location|Where to/),
   ).toBeVisible();
+});
+
+test('appends the next digit of the code after a tap on its first box', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await submitEmailAddress(page, generateEmailAddress());
+  await enterSignInCode(page, '2048');
+  const codeField = page.getByRole('textbox', { name: 'Sign-in code' });
+  await codeField.click({ position: { x: 16, y: 30 } });
+
+  await page.keyboard.press('1');
+
+  await expect(codeField).toHaveValue('20481');
 });
 
 test('reaches the oldest of 120 drives by scrolling History', async ({

@@ -62,6 +62,34 @@ describe('signing in', () => {
     expect(await screen.findByText('Where to?')).toBeVisible();
   });
 
+  it('ignores edits to the code while it is being verified', async () => {
+    const { server } = await requestCode('driver@example.com');
+    let sendResponse;
+    server.addRoute(
+      'POST /auth/email/verify',
+      () => new Promise(resolve => (sendResponse = resolve)),
+    );
+    await enterText('Sign-in code', '000000');
+
+    await enterText('Sign-in code', '00000');
+
+    expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('000000');
+    await act(async () =>
+      sendResponse(createErrorResponse(400, 'invalid_code')),
+    );
+  });
+
+  it('clears a partial code when a new one is sent', async () => {
+    const { platform } = await requestCode('driver@example.com');
+    await enterText('Sign-in code', '204');
+    await act(() => platform.clock.advance(30_000));
+
+    await pressControl('Send a new code');
+
+    await screen.findByText('A new code is on its way.');
+    expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
+  });
+
   it('closes the keyboard before the code screen opens', async () => {
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 

@@ -92,6 +92,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceSelected,
   },
   invalid: { borderColor: colors.caution },
-  // iOS sends no touches to a view whose opacity is under 0.01.
-  input: { color: colors.transparent, opacity: 0.02 },
+  input: {
+    color: colors.transparent,
+    // The hidden digits take almost no width, so a tap puts the caret after them.
+    fontSize: 1,
+    // iOS sends no touches to a view whose opacity is under 0.01.
+    opacity: 0.02,
+  },
 });
