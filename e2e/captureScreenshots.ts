@@ -11,7 +11,8 @@ import {
   SMALL,
   type ScreenSize,
 } from './support/screenEmulation';
-import { loadScreenStates } from './support/screenStates';
+import { loadScreenStates, type ScreenState } from './support/screenStates';
+import { getVisibleText } from './support/trips';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../screenshots');
 
@@ -23,17 +24,20 @@ interface Capture {
 
 async function captureScreen(
   page: Page,
-  stateId: string,
+  { id, scrollTargetText }: ScreenState & { id: string },
   size: ScreenSize,
   nameSuffix = '',
 ): Promise<Capture> {
   const name = `${size.width}x${size.height}${nameSuffix}`;
   await resizeScreen(page, size);
+  if (scrollTargetText) {
+    await getVisibleText(page, scrollTargetText).scrollIntoViewIfNeeded();
+  }
   await expect(page.locator('[data-drawing]:visible')).toHaveCount(0, {
     timeout: 60_000,
   });
   const image = await page.screenshot({
-    path: path.join(OUTPUT_DIRECTORY, stateId, `${name}.png`),
+    path: path.join(OUTPUT_DIRECTORY, id, `${name}.png`),
   });
   return { name, width: size.width, image };
 }
@@ -60,7 +64,8 @@ async function writeContactSheet(
 
 test.use({ isMapDrawn: true });
 
-for (const { id, hasKeyboard, hasLandscape, arrange } of loadScreenStates()) {
+for (const state of loadScreenStates()) {
+  const { id, hasKeyboard, hasLandscape, arrange } = state;
   test(id, async ({ account, app, context, page, simulator }) => {
     await arrange({ account, app, page, simulator });
     if (hasKeyboard) {
@@ -69,15 +74,15 @@ for (const { id, hasKeyboard, hasLandscape, arrange } of loadScreenStates()) {
 
     const captures: Capture[] = [];
     for (const size of [MEDIUM, SMALL, LARGE]) {
-      captures.push(await captureScreen(page, id, size));
+      captures.push(await captureScreen(page, state, size));
     }
     const landscapeCaptures: Capture[] = [];
     for (const size of hasLandscape ? LANDSCAPE_SIZES : []) {
-      landscapeCaptures.push(await captureScreen(page, id, size));
+      landscapeCaptures.push(await captureScreen(page, state, size));
     }
     await enlargeText(page);
     for (const size of [MEDIUM, SMALL]) {
-      captures.push(await captureScreen(page, id, size, '-large-text'));
+      captures.push(await captureScreen(page, state, size, '-large-text'));
     }
     await writeContactSheet(context, id, [...captures, ...landscapeCaptures]);
   });

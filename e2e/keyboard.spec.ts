@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import {
   enlargeText,
@@ -6,11 +7,25 @@ import {
   SMALL,
 } from './support/screenEmulation';
 import { loadScreenStates } from './support/screenStates';
+import { getButton } from './support/trips';
 
 const keyboardStates = loadScreenStates().filter(state => state.hasKeyboard);
 
-for (const { id, arrange } of keyboardStates) {
-  test(`${id} keeps its field and any error above the keyboard on a small screen with large text`, async ({
+async function expectAboveKeyboard(element: Locator) {
+  // Under 1, because a fractional scroll offset can clip part of a pixel.
+  await expect(element).toBeInViewport({ ratio: 0.99 });
+  const keyboard = element.page().locator('.keyboard');
+  const keyboardTop = (await keyboard.boundingBox())!.y;
+  await expect
+    .poll(async () => {
+      const { y, height } = (await element.boundingBox())!;
+      return y + height;
+    })
+    .toBeLessThanOrEqual(keyboardTop);
+}
+
+for (const { id, submitLabel, arrange } of keyboardStates) {
+  test(`${id} keeps its form above the keyboard on a small screen with large text`, async ({
     account,
     app,
     page,
@@ -22,17 +37,10 @@ for (const { id, arrange } of keyboardStates) {
 
     await openKeyboard(page);
 
-    const field = page.locator(':focus');
-    await expect(field).toBeInViewport({ ratio: 1 });
-    for (const error of await page.getByRole('alert').all()) {
-      await expect(error).toBeInViewport({ ratio: 0.99 });
+    const errors = await page.getByRole('alert').all();
+    const buttons = submitLabel ? [getButton(page, submitLabel)] : [];
+    for (const element of [page.locator(':focus'), ...errors, ...buttons]) {
+      await expectAboveKeyboard(element);
     }
-    await expect
-      .poll(async () => {
-        const fieldBox = (await field.boundingBox())!;
-        const keyboardBox = (await page.locator('.keyboard').boundingBox())!;
-        return keyboardBox.y - (fieldBox.y + fieldBox.height);
-      })
-      .toBeGreaterThanOrEqual(0);
   });
 }

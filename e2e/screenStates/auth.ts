@@ -26,6 +26,7 @@ export const states: ScreenState[] = [
   {
     name: 'welcome-keyboard',
     hasKeyboard: true,
+    submitLabel: 'Continue',
     async arrange({ app, page }) {
       await app.open();
       await page.getByLabel('Email address').fill('driver@example.com');
@@ -41,6 +42,7 @@ export const states: ScreenState[] = [
   {
     name: 'welcome-invalid-email',
     hasKeyboard: true,
+    submitLabel: 'Continue',
     async arrange({ app, page }) {
       await app.open();
       await submitEmailAddress(page, 'driver.example.com');
@@ -77,6 +79,7 @@ export const states: ScreenState[] = [
   {
     name: 'code-wrong',
     hasKeyboard: true,
+    submitLabel: 'Send a new code',
     async arrange(context) {
       await context.app.failRequests('/auth/email/verify', {
         status: 400,
@@ -90,6 +93,8 @@ export const states: ScreenState[] = [
   },
   {
     name: 'code-offline',
+    hasKeyboard: true,
+    submitLabel: 'Try again',
     async arrange(context) {
       await openEmailCode(context);
       await expect(getHeading(context.page, 'Check your email')).toBeVisible();

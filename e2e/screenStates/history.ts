@@ -64,6 +64,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'older-drives-error',
+    scrollTargetText: 'Try again',
     async arrange(context) {
       const { account, page } = context;
       await addDrives(account, 51);

@@ -38,6 +38,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'levels-not-nearby',
+    scrollTargetText: 'no roads near you',
     async arrange(context) {
       const [island] = await devServer.getStartPoints();
       await openPaywall(context, { point: island });
@@ -74,6 +75,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'offline',
+    scrollTargetText: 'Connect to buy',
     async arrange(context) {
       await openPaywall(context);
       await context.simulator.updateSettings({ isOnline: false });
@@ -82,6 +84,7 @@ export const states: ScreenState[] = [
   },
   ...PURCHASE_OUTCOMES.map(({ storeOutcome, text }): ScreenState => ({
     name: `purchase-${storeOutcome}`,
+    scrollTargetText: text,
     async arrange(context) {
       await openPaywall(context, { storeOutcome });
       await getButton(context.page, 'Purchase').click();

@@ -65,6 +65,7 @@ export const states: ScreenState[] = [
   {
     name: 'rename',
     hasKeyboard: true,
+    submitLabel: 'Save',
     async arrange(context) {
       await openPlaces(context);
       await getButton(context.page, /^Rename Grandma/).click();
@@ -74,6 +75,7 @@ export const states: ScreenState[] = [
   {
     name: 'rename-too-long',
     hasKeyboard: true,
+    submitLabel: 'Save',
     async arrange(context) {
       await openPlaces(context);
       await renameWork(

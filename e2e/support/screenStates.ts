@@ -13,6 +13,10 @@ export interface ScreenState {
   hasLandscape?: boolean;
   /** Opens the keyboard for the text field that `arrange` leaves focused. */
   hasKeyboard?: boolean;
+  /** The button that must stay above that keyboard. */
+  submitLabel?: string;
+  /** Text that is scrolled into view at each size, because it can be below the fold. */
+  scrollTargetText?: string;
   /** Opens the app, brings it to the state, and waits until the state is visible. */
   arrange: (context: StateContext) => Promise<void>;
 }

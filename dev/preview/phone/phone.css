@@ -82,6 +82,11 @@ textarea {
   outline: none;
 }
 
+/* react-native-web ignores `selectionColor`. This is the one that Android gets. */
+::selection {
+  background: #0a6db3;
+}
+
 .status-bar,
 .home-indicator {
   position: fixed;
