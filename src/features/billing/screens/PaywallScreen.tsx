@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   overview: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.md,
+    gap: spacing.lg,
     paddingBottom: spacing.sm,
   },
   hero: { alignItems: 'center', gap: spacing.sm },

@@ -7,6 +7,7 @@ import { SectionHeader } from '../../../shared/components/SectionHeader';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { spacing } from '../../../shared/constants/theme';
 import { useBottomInset } from '../../../shared/hooks/useBottomInset';
+import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { groupDrivesByMonth } from '../groupDrivesByMonth';
 import { useDrives } from '../hooks/useDrives';
 import { DriveRow } from './DriveRow';
@@ -16,6 +17,7 @@ type Props = { onOpenDrive: (driveId: string) => void };
 export function DriveList({ onOpenDrive }: Props) {
   const { t } = useTranslation();
   const { drives, hasNextPage, nextPageError, fetchNextPage } = useDrives();
+  const isOnline = useIsOnline();
   const bottomInset = useBottomInset();
   const sections = useMemo(() => groupDrivesByMonth(drives), [drives]);
   const loadNextPage = () => fetchNextPage({ cancelRefetch: false });
@@ -35,7 +37,8 @@ export function DriveList({ onOpenDrive }: Props) {
       sections={sections}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
-      ListHeaderComponent={<OfflineBanner />}
+      ListHeaderComponent={isOnline ? null : <OfflineBanner />}
+      ListHeaderComponentStyle={styles.item}
       ListFooterComponent={hasNextPage ? footer : null}
       renderSectionHeader={({ section }) => (
         <SectionHeader title={section.title} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { Chip } from '../../../shared/components/Chip';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
@@ -33,6 +33,7 @@ export function LicencesScreen({ navigation }: ScreenProps<'Licences'>) {
           icon="open-in-new"
           label={text.roadData.link}
           onPress={openRoadDataLicence}
+          style={styles.link}
         />
       </TextSection>
       {text.credits.map(credit => (
@@ -53,3 +54,5 @@ export function LicencesScreen({ navigation }: ScreenProps<'Licences'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start' } });

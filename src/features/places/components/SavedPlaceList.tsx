@@ -6,6 +6,7 @@ import type { SavedPlace } from '../../../shared/api/types';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { OfflineBanner } from '../../../shared/components/OfflineBanner';
 import { spacing } from '../../../shared/constants/theme';
+import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import type { Write } from '../../../shared/writeQueue/Write';
 import { PlaceLabelDialog } from './PlaceLabelDialog';
 import { SavedPlaceRow } from './SavedPlaceRow';
@@ -17,6 +18,7 @@ type Edit = { action: 'rename' | 'delete'; place: SavedPlace };
 export function SavedPlaceList({ places, onOpenPlace }: Props) {
   const { t } = useTranslation();
   const enqueueWrite = useEnqueueWrite();
+  const isOnline = useIsOnline();
   const [edit, setEdit] = useState<Edit | null>(null);
   const closeDialog = () => setEdit(null);
 
@@ -30,7 +32,8 @@ export function SavedPlaceList({ places, onOpenPlace }: Props) {
       <FlatList
         data={places}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={<OfflineBanner />}
+        // An empty header would still be followed by the list's gap.
+        ListHeaderComponent={isOnline ? null : <OfflineBanner />}
         renderItem={({ item: place }) => (
           <SavedPlaceRow
             place={place}
@@ -73,6 +76,7 @@ const styles = StyleSheet.create({
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
 });
