@@ -96,6 +96,7 @@ export const states: ScreenState[] = [
   {
     name: 'save-place',
     hasKeyboard: true,
+    submitLabel: 'Save',
     async arrange({ account, app, page }) {
       await app.open({ account });
       await getButton(page, /^No saved places yet/).click();

@@ -68,6 +68,7 @@ export const states: ScreenState[] = [
   {
     name: 'note',
     hasKeyboard: true,
+    submitLabel: 'Save changes',
     async arrange(context) {
       await openRecentDrive(context, {});
       await context.page
