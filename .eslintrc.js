@@ -66,7 +66,14 @@ module.exports = {
     },
     {
       files: ['src/**/*.tsx'],
-      rules: { 'react-native/no-color-literals': 'error' },
+      rules: {
+        'react-native/no-color-literals': 'error',
+        // The preview renders text outside a Text component; a phone does not.
+        'react-native/no-raw-text': [
+          'error',
+          { skip: ['AppText', 'DriveText'] },
+        ],
+      },
     },
     {
       files: ['src/features/drive/engine/**'],

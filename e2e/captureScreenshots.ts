@@ -62,12 +62,20 @@ async function writeContactSheet(
   });
 }
 
+/** Otherwise a stalled request would time out between two captures of a loading state. */
+function disableRequestTimeouts(page: Page) {
+  return page.evaluate(() => {
+    AbortController.prototype.abort = () => {};
+  });
+}
+
 test.use({ isMapDrawn: true });
 
 for (const state of loadScreenStates()) {
   const { id, hasKeyboard, hasLandscape, arrange } = state;
   test(id, async ({ account, app, context, page, simulator }) => {
     await arrange({ account, app, page, simulator });
+    await disableRequestTimeouts(page);
     if (hasKeyboard) {
       await openKeyboard(page);
     }

@@ -172,6 +172,8 @@ const driveStates: ScreenState[] = [
   },
   {
     name: 'locked-end',
+    // A rotation cancels the confirmation.
+    hasLandscape: false,
     async arrange(context) {
       const { page, simulator } = context;
       await startIslandDrive(context);
@@ -203,6 +205,6 @@ const driveStates: ScreenState[] = [
 ];
 
 export const states = driveStates.map(state => ({
-  ...state,
   hasLandscape: true,
+  ...state,
 }));
