@@ -26,6 +26,11 @@ class GpxInvalidError(ApiError):
     code = "gpx_invalid"
 
 
+class GpxEncodingError(ApiError):
+    status_code = 422
+    code = "gpx_bad_encoding"
+
+
 class GpxEmptyError(ApiError):
     status_code = 422
     code = "gpx_empty"

@@ -1,5 +1,6 @@
 """Reads the line of a GPX 1.0 or 1.1 file."""
 
+import codecs
 import math
 from dataclasses import dataclass
 from xml.etree.ElementTree import ParseError
@@ -10,6 +11,7 @@ from defusedxml.ElementTree import DefusedXMLParser
 
 from app.practice.errors import (
     GpxEmptyError,
+    GpxEncodingError,
     GpxHasEntitiesError,
     GpxInvalidError,
     GpxTooLargeError,
@@ -48,15 +50,34 @@ def read_gpx(content: bytes) -> GpxLine:
     collector = _LineCollector()
     parser = DefusedXMLParser(target=collector)
     try:
-        parser.feed(content.lstrip())
+        parser.feed(_decode_by_bom(content).lstrip())
         parser.close()
     except DefusedXmlException:
         raise GpxHasEntitiesError("file declares an XML entity.") from None
     except ParseError as error:
+        if b"<gpx" in content and not _is_utf8(content):
+            raise GpxEncodingError(f"file is not UTF-8 and failed to parse: {error}.") from None
         raise GpxInvalidError(f"file is not well-formed XML: {error}.") from None
     except (LookupError, ValueError) as error:
-        raise GpxInvalidError(f"file declares an unsupported encoding: {error}.") from None
+        raise GpxEncodingError(f"file cannot be decoded: {error}.") from None
     return collector.build_line()
+
+
+def _decode_by_bom(content: bytes) -> str | bytes:
+    """A byte-order mark overrides the XML declaration. Without one, the parser decodes."""
+    if content.startswith(codecs.BOM_UTF8):
+        return content.decode("utf-8-sig")
+    if content.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)):
+        return content.decode("utf-16")
+    return content
+
+
+def _is_utf8(content: bytes) -> bool:
+    try:
+        content.decode()
+    except UnicodeDecodeError:
+        return False
+    return True
 
 
 class _LineCollector:

@@ -82,8 +82,8 @@ def import_route(
 ) -> ImportedRoute:
     """Match a GPX 1.0 or 1.1 track or route to the roads.
 
-    Errors: `gpx_invalid`, `gpx_empty`, `gpx_has_entities`, `gpx_too_large`, `gpx_too_many_points`,
-    `gpx_too_long`, `gpx_off_road`, `instructor_required`.
+    Errors: `gpx_invalid`, `gpx_bad_encoding`, `gpx_empty`, `gpx_has_entities`, `gpx_too_large`,
+    `gpx_too_many_points`, `gpx_too_long`, `gpx_off_road`, `instructor_required`.
     """
     return service.import_gpx_route(
         road_data.graph, file.file.read(), principal, has_approved_instructor

@@ -1,5 +1,6 @@
 """Reads the Department for Transport's annual average daily flow (AADF) CSV."""
 
+import codecs
 import csv
 import re
 from collections.abc import Iterator
@@ -58,16 +59,17 @@ def read_count_points(csv_path: Path) -> list[CountPoint]:
         point_id = row["count_point_id"]
         latest[point_id] = max((year, point), latest.get(point_id, (year, point)))
     if not latest:
-        raise RoadDataImportError(
-            f"{csv_path} has no count point on an M, A or B road, or is not UTF-8."
-        )
+        raise RoadDataImportError(f"{csv_path} has no count point on an M, A or B road.")
     return [point for _, point in latest.values()]
 
 
 def _iterate_rows(csv_path: Path) -> Iterator[tuple[int, dict[str, str]]]:
     try:
+        with csv_path.open("rb") as binary_file:
+            has_utf16_bom = binary_file.read(2) in (codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)
+        encoding = "utf-16" if has_utf16_bom else "utf-8-sig"
         # The columns that are read hold only ASCII, so other bytes can be replaced.
-        with csv_path.open(encoding="utf-8-sig", errors="replace", newline="") as file:
+        with csv_path.open(encoding=encoding, errors="replace", newline="") as file:
             header_line, delimiter, header = _find_header(csv_path, file)
             if DIRECTION_COLUMN in _normalize_names(header):
                 raise RoadDataImportError(

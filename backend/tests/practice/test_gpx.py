@@ -12,6 +12,9 @@ SAVED_FILES = {
     "byte-order mark": TRACK.encode("utf-8-sig"),
     "crlf": TRACK.replace("\n", "\r\n").encode(),
     "leading blank line": f"\n  {TRACK}".encode(),
+    "byte-order mark and blank line": f"\r\n{TRACK}".encode("utf-8-sig"),
+    "utf-16, declared as utf-8": TRACK.encode("utf-16"),
+    "utf-16 with a leading blank line": f"\r\n{TRACK}".encode("utf-16"),
     "utf-16, declared": TRACK.replace("UTF-8", "UTF-16").encode("utf-16"),
     "utf-16 with no byte-order mark": TRACK.replace("UTF-8", "UTF-16").encode("utf-16-le"),
     "windows-1252, declared": TRACK.replace("UTF-8", "windows-1252").encode("cp1252"),
@@ -31,8 +34,8 @@ REFUSED_FILES = {
     "csv": ("lat,lng\n50.7,-1.3\n", "gpx_invalid"),
     "kml": ("<kml><Placemark/></kml>", "gpx_invalid"),
     "truncated": (TRACK[:-20], "gpx_invalid"),
-    "unknown encoding": (TRACK.replace("UTF-8", "UTF-9"), "gpx_invalid"),
-    "multi-byte encoding": (TRACK.replace("UTF-8", "Shift_JIS"), "gpx_invalid"),
+    "unknown encoding": (TRACK.replace("UTF-8", "UTF-9"), "gpx_bad_encoding"),
+    "multi-byte encoding": (TRACK.replace("UTF-8", "Shift_JIS"), "gpx_bad_encoding"),
     "missing longitude": (TRACK.replace(' lon="-1.3"', ""), "gpx_invalid"),
     "decimal comma": (TRACK.replace("50.701", "50,701"), "gpx_invalid"),
     "not a number": (TRACK.replace("50.701", "NaN"), "gpx_invalid"),
@@ -64,12 +67,11 @@ def test_refusal_names_the_cause(variant):
     assert raised.value.code == expected_code
 
 
-@pytest.mark.parametrize("encoding", ["utf-16", "cp1252"])
-def test_file_that_is_not_in_its_declared_encoding_is_invalid(encoding):
+def test_file_that_is_not_in_its_declared_encoding_is_an_encoding_error():
     with pytest.raises(ApiError) as raised:
-        read_gpx(TRACK.encode(encoding))
+        read_gpx(TRACK.encode("cp1252"))
 
-    assert raised.value.code == "gpx_invalid"
+    assert raised.value.code == "gpx_bad_encoding"
 
 
 def test_binary_file_is_invalid():
