@@ -73,7 +73,8 @@ def decode_token(token: str, secret: bytes) -> TokenClaims:
             jwt.Key.from_secret(secret, TOKEN_ALGORITHM),
             algorithms=[TOKEN_ALGORITHM],
             audience=TOKEN_AUDIENCE,
-            options={"require": ["jti", "sub"]},
+            # An `exp` claim would end a session that has been renewed.
+            options={"require": ["jti", "sub"], "verify_exp": False},
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("The session token is invalid.") from error

@@ -58,6 +58,13 @@ def test_session_in_use_outlasts_a_year(get_profile, account, set_elapsed_days):
     assert get_profile(account.token).status_code == 200
 
 
+def test_exp_claim_does_not_end_a_current_session(get_profile, settings, claims):
+    past_time = get_current_time() - timedelta(days=1)
+    token = jwt.encode(claims | {"exp": past_time}, load_signing_key(settings))
+
+    assert get_profile(token).status_code == 200
+
+
 def test_recent_session_is_not_renewed(get_profile, account, set_elapsed_days, session):
     initial_expiry_time = session.exec(select(AuthSession.expires_at)).one()
     set_elapsed_days(6)
