@@ -18,6 +18,16 @@ POOL_SIZE = 7
 POOL_TIMEOUT_S = 5
 CONNECT_TIMEOUT_S = 2
 PING_AFTER_IDLE_S = 1
+# The libpq parameters that close a connection 10 s after its host stops responding.
+TCP_TIMEOUTS = {"tcp_user_timeout": "10000", "keepalives_idle": "5", "keepalives_interval": "1"}
+
+
+def add_tcp_timeouts(url: str) -> str:
+    """Without these, a query to a failed host blocks its thread for 15 minutes or more.
+
+    They do not suit an import, whose COPY can fill the server's receive window for longer.
+    """
+    return make_url(url).update_query_dict(TCP_TIMEOUTS).render_as_string(hide_password=False)
 
 
 def create_database_engine(url: str, pool_size: int = POOL_SIZE, **options: object) -> Engine:

@@ -36,8 +36,8 @@ GC_ALLOCATION_THRESHOLD = 5000
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    # Authentication, search and routing run here, through `asyncio.to_thread`. In FastAPI's pool
-    # of 40 threads, a backlog of them contends for the GIL and so lowers the throughput.
+    # Authentication and routing run here, through `asyncio.to_thread`. In FastAPI's pool of
+    # 40 threads, a backlog of them contends for the GIL and so lowers the throughput.
     executor = ThreadPoolExecutor(app.state.settings.executor_thread_count)
     asyncio.get_running_loop().set_default_executor(executor)
     yield

@@ -1,6 +1,7 @@
 """The long-lived objects that endpoints and tasks share."""
 
 from collections.abc import Mapping
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from typing import Annotated
 
@@ -14,7 +15,7 @@ from app.billing.app_store import create_app_store_gateway
 from app.billing.gateway import Store, StoreGateway
 from app.billing.google_play import create_google_play_gateway
 from app.config import Settings
-from app.database import create_database_engine, create_lookup_engine
+from app.database import add_tcp_timeouts, create_database_engine, create_lookup_engine
 from app.live_updates.publisher import LiveUpdatePublisher
 from app.rate_limits import RateLimiter
 from app.redis_client import create_redis_client
@@ -35,6 +36,7 @@ class Services:
     integrations: Integrations
     engine: Engine
     lookup_engine: Engine
+    search_executor: ThreadPoolExecutor
     redis: Redis
     rate_limiter: RateLimiter
     live_updates: LiveUpdatePublisher
@@ -60,11 +62,14 @@ def create_integrations(settings: Settings) -> Integrations:
 def create_services(settings: Settings, integrations: Integrations | None = None) -> Services:
     """Build the services without connecting, so that a process starts during an outage."""
     redis = create_redis_client(settings.redis_url)
+    database_url = add_tcp_timeouts(settings.database_url)
     return Services(
         settings=settings,
         integrations=integrations or create_integrations(settings),
-        engine=create_database_engine(settings.database_url),
-        lookup_engine=create_lookup_engine(settings.database_url, settings.executor_thread_count),
+        engine=create_database_engine(database_url),
+        # One connection for each thread of the default executor and of `search_executor`.
+        lookup_engine=create_lookup_engine(database_url, 2 * settings.executor_thread_count),
+        search_executor=ThreadPoolExecutor(settings.executor_thread_count),
         redis=redis,
         rate_limiter=RateLimiter(redis, settings.redis_key_prefix),
         live_updates=LiveUpdatePublisher(redis, settings.redis_key_prefix),

@@ -26,5 +26,5 @@ async def search_places(
                 connection, road_data.version_id, parameters.q, parameters.origin
             )
 
-    # Not a sync endpoint, so that it runs in the executor that `manage_resources` bounds.
-    return await asyncio.to_thread(run_search)
+    # In an executor of its own, so that slow searches cannot delay authentication or a reroute.
+    return await asyncio.get_running_loop().run_in_executor(services.search_executor, run_search)

@@ -1,9 +1,16 @@
 import logging
+from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from sqlalchemy import text
 
 from app.search.indexing import build_search_index
-from dev.motorway_network import CRESTHAVEN_POINT
+from dev.motorway_network import CRESTHAVEN_POINT, START_POINT
+from dev.processes import wait_until
+
+COUNT_BLOCKED_SEARCHES = text(
+    "SELECT count(*) FROM pg_locks WHERE relation = 'search_entry'::regclass AND NOT granted"
+)
 
 
 @pytest.fixture(scope="module", autouse=True)
@@ -28,6 +35,25 @@ def test_search_lists_the_street_nearest_to_lat_and_lng_first(request_search):
         "Cresthaven",
         "street",
     )
+
+
+def test_blocked_searches_do_not_delay_a_route(request_search, signed_in_client, settings, engine):
+    search_count = settings.executor_thread_count
+    body = {
+        "origin": START_POINT.model_dump(),
+        "destination": CRESTHAVEN_POINT.model_dump(),
+        "avoid_motorways": False,
+        "avoid_traffic": False,
+    }
+    with ThreadPoolExecutor(search_count + 1) as executor, engine.begin() as connection:
+        connection.execute(text("LOCK TABLE search_entry"))
+        for _ in range(search_count):
+            executor.submit(request_search, q="alderwick")
+        wait_until(lambda: connection.scalar(COUNT_BLOCKED_SEARCHES) == search_count)
+
+        response = executor.submit(signed_in_client.post, "/route", json=body).result(timeout=10)
+
+    assert response.status_code == 200
 
 
 @pytest.mark.parametrize(
