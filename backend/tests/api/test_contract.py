@@ -13,7 +13,11 @@ from app.main import create_api
 from app.services import Integrations
 from dev.processes import find_free_port, wait_until
 
-schema = schemathesis.openapi.from_dict(create_api().openapi())
+# The default list of refusals lacks 413, which a string far over its `maxLength` gets.
+config = schemathesis.Config.from_dict(
+    {"checks": {"negative_data_rejection": {"expected-statuses": ["4xx", "503"]}}}
+)
+schema = schemathesis.openapi.from_dict(create_api().openapi(), config=config)
 
 
 @pytest.fixture
