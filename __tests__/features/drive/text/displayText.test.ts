@@ -1,6 +1,7 @@
 import { buildStep } from '../../../../dev/driveHarness/buildRoute';
 import { formatStepDistance } from '../../../../src/features/drive/text/distanceText';
 import {
+  formatBriefInstruction,
   formatInstruction,
   formatRoadLabel,
 } from '../../../../src/features/drive/text/instructionText';
@@ -55,6 +56,20 @@ describe('formatInstruction', () => {
     ],
   ])('shows %j as "%s"', (step, expected) => {
     expect(formatInstruction(buildStep(step))).toBe(expected);
+  });
+});
+
+describe('formatBriefInstruction', () => {
+  it('names only the road for a plain turn', () => {
+    const step = buildStep({ maneuver: 'turn', road_name: 'Forest Road' });
+
+    expect(formatBriefInstruction(step)).toBe('Forest Road');
+  });
+
+  it('gives only the action at a mini-roundabout', () => {
+    const step = buildStep({ maneuver: 'mini_roundabout', direction: 'left' });
+
+    expect(formatBriefInstruction(step)).toBe('Turn left');
   });
 });
 

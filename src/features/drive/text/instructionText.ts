@@ -90,3 +90,16 @@ export function formatInstruction(step: Step): string {
 export function formatRoadLabel(step: Step): string | null {
   return step.road_name ?? (step.destinations.slice(0, 2).join(', ') || null);
 }
+
+/** One line beside the step's arrow, without the words that the arrow makes redundant. */
+export function formatBriefInstruction(step: Step): string {
+  switch (step.maneuver) {
+    case 'turn':
+    case 'end_of_road':
+      return formatRoadLabel(step) ?? step.road_ref ?? formatInstruction(step);
+    case 'mini_roundabout':
+      return capitalizeFirstLetter(formatAction(step));
+    default:
+      return formatInstruction(step);
+  }
+}
